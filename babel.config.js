@@ -1,0 +1,10 @@
+module.exports = {
+  presets: ['module:@react-native/babel-preset'],
+  plugins: [
+    '@babel/plugin-transform-export-namespace-from',
+    [
+      'react-native-worklets/plugin',
+      { bundleMode: true, importForwarding: { relativePaths: ['src/tray'] } },
+    ],
+  ],
+};

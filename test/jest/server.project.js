@@ -1,0 +1,5 @@
+module.exports = {
+  ...require('./node.config'),
+  displayName: 'server',
+  testMatch: ['<rootDir>/server/**/*.test.ts'],
+};
