@@ -1,0 +1,70 @@
+import { type Quat, unitQuat } from '../physics/quaternion';
+
+/** Fills `words` with uniform random bits. */
+export type RandomSource = (words: Uint32Array) => void;
+
+/** Hands out a source's bits one 32-bit word at a time. */
+export type NextWord = () => number;
+
+const WORD_VALUES = 2 ** 32;
+
+/** The secure source is a native call, so it is asked for this many words at once. */
+const BATCH = 128;
+
+/**
+ * A repeatable source for tests, benchmarks and `simulate --seed`: the sfc32 generator, whose
+ * counter guarantees a period of at least 2³². `seed` is any safe integer.
+ */
+export function seededRandom(seed: number): RandomSource {
+  let [a, b, c, counter] = [0, seed | 0, Math.floor(seed / WORD_VALUES) | 0, 1];
+  const fill: RandomSource = (words) => {
+    for (let index = 0; index < words.length; index++) {
+      const word = (a + b + counter) | 0;
+      counter = (counter + 1) | 0;
+      a = b ^ (b >>> 9);
+      b = (c + (c << 3)) | 0;
+      c = (((c << 21) | (c >>> 11)) + word) | 0;
+      words[index] = word;
+    }
+  };
+  // Neighbouring seeds give similar words until the state has mixed.
+  fill(new Uint32Array(16));
+  return fill;
+}
+
+export function wordsFrom(source: RandomSource): NextWord {
+  const words = new Uint32Array(BATCH);
+  let used = BATCH;
+  return () => {
+    if (used === BATCH) {
+      source(words);
+      used = 0;
+    }
+    return words[used++]!;
+  };
+}
+
+export function uniform(next: NextWord, low: number, high: number): number {
+  return low + (high - low) * (next() / WORD_VALUES);
+}
+
+/** Exactly uniform on 0 to `count` − 1: words past the last whole multiple of `count` are redrawn. */
+export function uniformIndex(next: NextWord, count: number): number {
+  const limit = WORD_VALUES - (WORD_VALUES % count);
+  for (;;) {
+    const word = next();
+    if (word < limit) return word % count;
+  }
+}
+
+/** Uniform over all orientations (the Haar measure): the direction of a point in the 4-ball. */
+export function uniformOrientation(next: NextWord): Quat {
+  for (;;) {
+    const x = uniform(next, -1, 1);
+    const y = uniform(next, -1, 1);
+    const z = uniform(next, -1, 1);
+    const w = uniform(next, -1, 1);
+    const squared = x * x + y * y + z * z + w * w;
+    if (squared > 0 && squared <= 1) return unitQuat(x, y, z, w);
+  }
+}
