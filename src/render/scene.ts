@@ -1,0 +1,48 @@
+import type { BodyKind } from '../dice/dieType';
+import type { Skin } from '../skins/skins';
+
+/** A rectangle of the floor, in world units. `near` is its least y, at the bottom of the screen. */
+export interface Bounds {
+  left: number;
+  right: number;
+  near: number;
+  far: number;
+}
+
+export interface SceneBody {
+  kind: BodyKind;
+  /** Which d100 this is half of, 0 to 14, shown as a lettered tag. Null for no tag. */
+  pair: number | null;
+  /** 1 at full size, down to 0 for a die that is arriving or leaving. */
+  scale: number;
+}
+
+/** The brief mark around a natural 20 (`max`) or a natural 1 (`min`). */
+export interface Flourish {
+  /** An index into the scene's bodies. */
+  body: number;
+  kind: 'max' | 'min';
+  /** Runs from 0 to 1, and shows nothing at either end. 0.5 is a good still. */
+  progress: number;
+}
+
+/** Where everything is: all that a hit test needs. */
+export interface Layout {
+  /** The view's size in points. */
+  width: number;
+  height: number;
+  /** The floor to show, shelf included. */
+  bounds: Bounds;
+  bodies: readonly SceneBody[];
+  /** One pose per body, in the layout of `roll/pose`. */
+  poses: ArrayLike<number>;
+}
+
+export interface Scene extends Layout {
+  /** Device pixels per point, which sets how sharp edges and numerals are drawn. */
+  pixelRatio: number;
+  /** The world y beyond which the floor is the shelf for held dice. Null for no shelf. */
+  shelfEdge: number | null;
+  skin: Skin;
+  flourishes: readonly Flourish[];
+}
