@@ -41,3 +41,9 @@ export function labelsOf({ type, value }: DieResult): number[] {
 export function totalOf(results: readonly DieResult[]): number {
   return results.reduce((sum, result) => sum + result.value, 0);
 }
+
+/** The result of a die that shows `value`. */
+export function resultShowing(type: DieType, value: number): DieResult {
+  const labels = labelsOf({ type, value });
+  return resultOf(type, () => labels.shift() ?? 0);
+}

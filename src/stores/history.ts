@@ -1,0 +1,99 @@
+import { reaction } from 'mobx';
+import { z } from 'zod/v3';
+import { MAX_BODIES, sidesOf } from '../dice/dieType';
+import { type DieResult, resultShowing, totalOf } from '../dice/result';
+import type { Roll } from '../dice/roll';
+import type { Format, Persisted, Saver } from './persisted';
+import { dieTypeSchema, idSchema, nameSchema } from './schemas';
+
+export const MAX_ROLLS = 50;
+
+interface StoredHistory {
+  /** Newest first. */
+  rolls: Roll[];
+  /** Goes up by one with each roll and by `MAX_ROLLS` with each clearing. */
+  position: number;
+}
+
+function isPossible({ type, value, tens, units }: DieResult): boolean {
+  const shown = resultShowing(type, value);
+  return value <= sidesOf(type) && tens === shown.tens && units === shown.units;
+}
+
+const resultsSchema = z
+  .array(
+    z
+      .object({
+        type: dieTypeSchema,
+        value: z.number().int().min(1),
+        tens: z.number().optional(),
+        units: z.number().optional(),
+      })
+      .refine(isPossible),
+  )
+  .min(1)
+  .max(MAX_BODIES);
+
+const rollSchema = z
+  .object({
+    id: idSchema,
+    createdAt: z.string().datetime({ offset: true }),
+    trigger: z.enum(['tap', 'shake']),
+    results: resultsSchema,
+    total: z.number(),
+    skinId: idSchema,
+    name: nameSchema.optional(),
+    held: resultsSchema.optional(),
+  })
+  .refine((roll) => roll.total === totalOf(roll.results));
+
+const FORMAT: Format<StoredHistory> = {
+  key: 'history',
+  version: 1,
+  schema: z.object({
+    rolls: z.array(rollSchema).transform((rolls) => rolls.slice(0, MAX_ROLLS)),
+    position: z.number().int().min(0).safe().default(0),
+  }),
+  initial: { rolls: [], position: 0 },
+};
+
+export class HistoryStore {
+  private readonly stored: Persisted<StoredHistory>;
+  /** The rolls made here that should still be listed, with the position that each was given. */
+  private own: { roll: Roll; position: number }[] = [];
+
+  constructor(saver: Saver) {
+    this.stored = saver.open(FORMAT);
+    reaction(
+      () => this.stored.value,
+      () => this.restoreOverwritten(),
+    );
+  }
+
+  get rolls(): readonly Roll[] {
+    return this.stored.value.rolls;
+  }
+
+  record(roll: Roll): void {
+    this.stored.update(({ rolls, position }) => {
+      this.own.push({ roll, position });
+      return { rolls: [roll, ...rolls].slice(0, MAX_ROLLS), position: position + 1 };
+    });
+  }
+
+  clear(): void {
+    this.stored.update(({ position }) => ({ rolls: [], position: position + MAX_ROLLS }));
+  }
+
+  /**
+   * Browser storage has no lock, so when two tabs write in the same instant one write is lost.
+   * A roll of ours that is missing, and was neither pushed off the end nor cleared, goes in again.
+   */
+  private restoreOverwritten(): void {
+    const { rolls, position } = this.stored.value;
+    const isListed = (roll: Roll) => rolls.some(({ id }) => id === roll.id);
+    const recent = this.own.filter((entry) => position - entry.position < MAX_ROLLS);
+    this.own = recent.filter(({ roll }) => isListed(roll));
+    for (const { roll } of recent) if (!isListed(roll)) this.record(roll);
+  }
+}
