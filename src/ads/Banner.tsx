@@ -1,0 +1,69 @@
+import { useEffect, useState } from 'react';
+import { AppState, Platform } from 'react-native';
+import mobileAds, {
+  AdsConsent,
+  BannerAd,
+  BannerAdSize,
+  MaxAdContentRating,
+  TestIds,
+} from 'react-native-google-mobile-ads';
+import app from '../../app.json';
+import type { BannerProps } from './bannerProps';
+import { HouseBanner } from './HouseBanner';
+
+/** Tapping a real ad in a development build can get the AdMob account closed. */
+const ownUnitId = __DEV__ ? '' : Platform.select(app.bannerAdUnitIds);
+
+type Phase = 'waiting' | 'consenting' | 'loading' | 'loaded' | 'empty';
+
+/** Settles consent and only then starts the ad library. Says whether ads may be requested. */
+async function startAds(): Promise<boolean> {
+  // When the consent service cannot be reached, the answer from an earlier launch still stands.
+  const { canRequestAds } = await AdsConsent.gatherConsent().catch(() =>
+    AdsConsent.getConsentInfo(),
+  );
+  if (canRequestAds) {
+    await mobileAds().setRequestConfiguration({ maxAdContentRating: MaxAdContentRating.PG });
+    await mobileAds().initialize();
+  }
+  return canRequestAds;
+}
+
+/** An AdMob banner. The house banner holds its place until the first request has an answer. */
+export function Banner({ mayAskConsent, interactive, onFill, onOpenPurchase }: BannerProps) {
+  const [phase, setPhase] = useState<Phase>('waiting');
+  if (phase === 'waiting' && mayAskConsent) setPhase('consenting');
+
+  useEffect(() => {
+    if (phase === 'consenting') {
+      startAds().then(
+        (allowed) => setPhase(allowed ? 'loading' : 'empty'),
+        () => setPhase('empty'),
+      );
+    }
+    if (phase === 'loaded') onFill(true);
+    if (phase === 'empty') {
+      onFill(false);
+      // Coming back to the app is the time to try again: it needs no timer, and no roll is on.
+      const retry = AppState.addEventListener('change', (state) => {
+        if (state === 'active') setPhase('waiting');
+      });
+      return () => retry.remove();
+    }
+  }, [phase, onFill]);
+
+  return (
+    <>
+      {(phase === 'loading' || phase === 'loaded') && (
+        <BannerAd
+          unitId={ownUnitId || TestIds.BANNER}
+          size={BannerAdSize.BANNER}
+          onAdLoaded={() => setPhase('loaded')}
+          // A refresh that fails leaves the last ad on show.
+          onAdFailedToLoad={() => setPhase((was) => (was === 'loaded' ? was : 'empty'))}
+        />
+      )}
+      {phase !== 'loaded' && <HouseBanner {...{ interactive, onOpenPurchase }} />}
+    </>
+  );
+}

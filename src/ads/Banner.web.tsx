@@ -1,0 +1,1 @@
+export { HouseBanner as Banner } from './HouseBanner';
