@@ -20,6 +20,22 @@ export const fonts = {
   strong: 'Barlow-SemiBold',
 } as const;
 
+/** `max` is the most that the system's text size may enlarge a variant. */
+export const textVariants = {
+  hero: { font: fonts.display, size: 60, line: 64, max: 1.2 },
+  total: { font: fonts.display, size: 42, line: 46, max: 1.2 },
+  title: { font: fonts.display, size: 24, line: 30, max: 1.5 },
+  heading: { font: fonts.display, size: 19, line: 25, max: 2 },
+  body: { font: fonts.body, size: 17, line: 23, max: 2 },
+  label: { font: fonts.strong, size: 16, line: 21, max: 2 },
+  caption: { font: fonts.body, size: 14, line: 19, max: 2 },
+  tag: { font: fonts.strong, size: 13, line: 16, max: 1.5 },
+} as const;
+
+export type TextVariant = keyof typeof textVariants;
+
+export type Color = keyof typeof colors;
+
 export const space = { xs: 4, s: 8, m: 12, l: 16, xl: 24, xxl: 32 } as const;
 
 export const radius = { control: 10, panel: 14 } as const;

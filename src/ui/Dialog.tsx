@@ -1,0 +1,62 @@
+import type { ReactNode } from 'react';
+import { Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import { Text } from './Text';
+import { colors, radius, space } from './theme';
+
+interface Props {
+  title: string;
+  /** Called for Escape and for Android's Back. */
+  onDismiss: () => void;
+  buttons: ReactNode;
+  children: ReactNode;
+}
+
+/** A panel over the screen. It is open for as long as it is mounted. */
+export function Dialog({ title, onDismiss, buttons, children }: Props) {
+  return (
+    <Modal
+      transparent
+      aria-label={title}
+      supportedOrientations={['portrait', 'landscape']}
+      onRequestClose={onDismiss}
+    >
+      <SafeAreaView style={styles.scrim}>
+        <View style={styles.panel} onAccessibilityEscape={onDismiss}>
+          <Text variant="heading" role="heading" aria-level={2} style={styles.title}>
+            {title}
+          </Text>
+          <ScrollView>{children}</ScrollView>
+          <View style={styles.buttons}>{buttons}</View>
+        </View>
+      </SafeAreaView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrim: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    padding: space.l,
+    backgroundColor: colors.scrim,
+  },
+  panel: {
+    width: '100%',
+    maxWidth: 400,
+    flexShrink: 1,
+    borderRadius: radius.panel,
+    borderWidth: 1,
+    borderColor: colors.line,
+    backgroundColor: colors.table,
+  },
+  title: { padding: space.l, paddingBottom: space.s },
+  buttons: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    gap: space.s,
+    padding: space.l,
+  },
+});

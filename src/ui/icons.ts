@@ -1,0 +1,20 @@
+// Icons are imported one by one because Metro does not tree-shake.
+export type { LucideIcon as Icon } from 'lucide-react-native';
+export { default as ArrowDown } from 'lucide-react-native/icons/arrow-down';
+export { default as ArrowDownToLine } from 'lucide-react-native/icons/arrow-down-to-line';
+export { default as ArrowUp } from 'lucide-react-native/icons/arrow-up';
+export { default as Bookmark } from 'lucide-react-native/icons/bookmark';
+export { default as Chart } from 'lucide-react-native/icons/chart-column';
+export { default as Check } from 'lucide-react-native/icons/check';
+export { default as ChevronLeft } from 'lucide-react-native/icons/chevron-left';
+export { default as ChevronRight } from 'lucide-react-native/icons/chevron-right';
+export { default as Dices } from 'lucide-react-native/icons/dices';
+export { default as Hand } from 'lucide-react-native/icons/hand';
+export { default as Lock } from 'lucide-react-native/icons/lock';
+export { default as Plus } from 'lucide-react-native/icons/plus';
+export { default as History } from 'lucide-react-native/icons/rotate-ccw-clock';
+export { default as Gear } from 'lucide-react-native/icons/settings';
+export { default as Share } from 'lucide-react-native/icons/share-2';
+export { default as Trash } from 'lucide-react-native/icons/trash';
+export { default as Warning } from 'lucide-react-native/icons/triangle-alert';
+export { default as Undo } from 'lucide-react-native/icons/undo-2';
