@@ -1,0 +1,78 @@
+import cors from '@fastify/cors';
+import rateLimit from '@fastify/rate-limit';
+import Fastify, {
+  LogController,
+  type FastifyInstance,
+  type FastifyRequest,
+  type FastifyServerOptions,
+} from 'fastify';
+import type { Price } from '../contract/price';
+import { Ledger } from './database/ledger';
+import { openDatabase } from './database/open';
+import { replyWithError } from './errors';
+import type { Gateway } from './gateways/gateway';
+import { addApiRoutes } from './routes/api';
+import { addCheckoutRoutes } from './routes/checkout';
+import { Shop } from './shop';
+
+export interface MerchantOptions {
+  /** A `postgres://` URL or an SQLite file's path. */
+  database: string;
+  gateway: Gateway;
+  price: Price;
+  /** Where buyers reach the merchant. Without it, each request's own origin. */
+  publicUrl?: string;
+  /** The proxies whose `X-Forwarded-For` is believed. */
+  trustProxy?: string;
+  requestsPerMinute: number;
+  logger?: FastifyServerOptions['logger'];
+}
+
+/** The app's largest request is under 400 bytes. */
+const BODY_LIMIT = 2048;
+const REQUEST_TIMEOUT_MS = 15_000;
+const SWEEP_INTERVAL_MS = 24 * 60 * 60 * 1000;
+
+/** The merchant, not yet listening. Closing it closes its database. */
+export async function createMerchant(options: MerchantOptions): Promise<FastifyInstance> {
+  const { gateway, publicUrl } = options;
+  const db = await openDatabase(options.database);
+  const app = Fastify({
+    logger: options.logger,
+    // A careless client could put a credential in a URL, so requests are not logged.
+    logController: new LogController({ disableRequestLogging: true }),
+    trustProxy: options.trustProxy,
+    bodyLimit: BODY_LIMIT,
+    requestTimeout: REQUEST_TIMEOUT_MS,
+  });
+  const ledger = new Ledger(db, gateway.name);
+  const shop = new Shop(ledger, options.price, app.log);
+  const checkoutUrl = (request: FastifyRequest, orderId: string) =>
+    `${publicUrl ?? `${request.protocol}://${request.host}`}/checkout/${orderId}`;
+
+  // In a scope of their own, so that files served beside them are neither limited nor shared.
+  await app.register(async (routes) => {
+    routes.setErrorHandler(replyWithError);
+    // No cookie is used, so a page on any origin can act only with an install ID that it holds.
+    await routes.register(cors, { origin: '*', methods: ['POST'], maxAge: 7200 });
+    await routes.register(rateLimit, { max: options.requestsPerMinute, timeWindow: 60_000 });
+
+    routes.get('/health', { config: { rateLimit: false } }, async () => {
+      await ledger.ping();
+      return { status: 'ok', gateway: gateway.name };
+    });
+    addApiRoutes(routes, shop, checkoutUrl);
+    addCheckoutRoutes(routes, { shop, ledger, gateway, checkoutUrl });
+    gateway.addRoutes(routes, shop);
+  });
+
+  const sweep = () =>
+    shop.forgetUnpaid().catch((error) => app.log.error(error, 'Could not delete unpaid orders'));
+  await sweep();
+  const sweeper = setInterval(sweep, SWEEP_INTERVAL_MS).unref();
+  app.addHook('onClose', async () => {
+    clearInterval(sweeper);
+    await db.destroy();
+  });
+  return app;
+}
