@@ -28,7 +28,10 @@ export const orderReply = priceSchema.extend({
 });
 export type OrderReply = z.infer<typeof orderReply>;
 
-const purchase = z.object({ purchaseRef: referenceSchema, recoveryCode: z.string().nullish() });
+const purchase = z.object({
+  purchaseRef: referenceSchema,
+  recoveryCode: referenceSchema.nullish(),
+});
 export type Purchase = z.infer<typeof purchase>;
 
 export const confirmRequest = z.object({ installId, orderId: referenceSchema });

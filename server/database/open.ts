@@ -8,8 +8,9 @@ import type { Database } from './schema';
 
 function postgres(connectionString: string) {
   const pool = new Pool({ connectionString, connectionTimeoutMillis: 5000 });
-  // The pool replaces an idle connection that drops, but with no listener the process would end.
+  // A dropped connection fails its query and is replaced, but unheard it would end the process.
   pool.on('error', () => {});
+  pool.on('connect', (client) => client.on('error', () => {}));
   return new PostgresDialect({ pool });
 }
 

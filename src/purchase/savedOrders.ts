@@ -1,0 +1,57 @@
+import { z } from 'zod/v3';
+import { referenceSchema } from '../../contract/api';
+import type { Format, Persisted, Saver } from '../stores/persisted';
+import { soundEntries } from '../stores/schemas';
+
+/** Each is asked after at every launch. Restore finds a payment for one that has dropped off. */
+const MAX_ORDERS = 10;
+
+const savedOrder = z.object({
+  orderId: referenceSchema,
+  /** Paid on a checkout page. Otherwise confirming it is what takes the payment. */
+  hosted: z.boolean(),
+  /** What the merchant last said of it. */
+  status: z.enum(['unanswered', 'checkout', 'processing', 'declined', 'cancelled']),
+});
+
+export type SavedOrder = z.infer<typeof savedOrder>;
+
+const FORMAT: Format<SavedOrder[]> = {
+  key: 'orders',
+  version: 1,
+  schema: z.array(savedOrder).max(MAX_ORDERS),
+  initial: [],
+  salvage: (data) => soundEntries(data, savedOrder).slice(-MAX_ORDERS),
+};
+
+/** The orders for which Buy was tapped and which may yet turn out paid, oldest first. */
+export class SavedOrders {
+  private readonly stored: Persisted<SavedOrder[]>;
+
+  constructor(saver: Saver) {
+    this.stored = saver.open(FORMAT);
+  }
+
+  get all(): readonly SavedOrder[] {
+    return this.stored.value;
+  }
+
+  find(orderId: string): SavedOrder | undefined {
+    return this.all.find((order) => order.orderId === orderId);
+  }
+
+  /** Returns whether it reached storage. */
+  save(order: SavedOrder): boolean {
+    return this.stored.update((orders) =>
+      [...orders.filter(({ orderId }) => orderId !== order.orderId), order].slice(-MAX_ORDERS),
+    );
+  }
+
+  forget(orderId: string): void {
+    this.stored.update((orders) => orders.filter((order) => order.orderId !== orderId));
+  }
+
+  clear(): void {
+    this.stored.update(() => []);
+  }
+}
