@@ -1,6 +1,8 @@
 import { useEffect } from 'react';
-import { STANDARD_GRAVITY } from '../shake/detector';
 import { useShakeDetector, type ShakeListenerProps } from './useShakeDetector';
+
+/** One g, in m/s². */
+const STANDARD_GRAVITY = 9.80665;
 
 /** A sensor reports within a few frames. Safari says nothing until allowed, nor Firefox without one. */
 const PROBE_MS = 500;

@@ -3,9 +3,6 @@ export const SHAKE_THRESHOLDS = { low: 2.7, medium: 2.2, high: 1.8 } as const;
 
 export type ShakeSensitivity = keyof typeof SHAKE_THRESHOLDS;
 
-/** One g, in m/s². */
-export const STANDARD_GRAVITY = 9.80665;
-
 /** Time above the threshold that makes a shake: 100 ms, less the rounding of a browser's clock. */
 const FIRE_MS = 99;
 

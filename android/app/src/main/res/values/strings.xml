@@ -1,3 +1,3 @@
 <resources>
-    <string name="app_name">DiceRoller</string>
+    <string name="app_name">Polyhedral Dice</string>
 </resources>
