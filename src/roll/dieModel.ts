@@ -8,6 +8,7 @@ import {
   multiply,
   rotate,
 } from '../physics/quaternion';
+import { type Shape, shapeOf } from '../physics/shape';
 import * as shapes from '../physics/shapes';
 import { type Vec3, add, dot, normalize, reject, vec3 } from '../physics/vector';
 import type { Pose } from './pose';
@@ -25,6 +26,7 @@ export interface Label {
 /** A solid with numbers on it. */
 export interface DieModel {
   polyhedron: Polyhedron;
+  shape: Shape;
   /** Lowest first. */
   labels: Label[];
   /** The solid's rotation group: every way to lay the numbers on it without changing the die. */
@@ -77,13 +79,12 @@ export function restingPose(
   y: number,
   heading: number,
 ): Pose {
-  const { polyhedron, labels } = modelOf(kind);
+  const { shape, labels } = modelOf(kind);
   const top = labels.find((each) => each.label === label);
   if (!top) throw new RangeError(`A ${kind} has no ${label} on it`);
   const flat = inverse(fromFrame(top.direction, top.upright));
   return {
-    // The first face is one that the die can rest on, and all of those are equally deep.
-    position: vec3(x, y, polyhedron.faces[0]!.distance),
+    position: vec3(x, y, shape.innerRadius),
     orientation: multiply(fromAxisAngle(UP, heading), flat),
   };
 }
@@ -108,7 +109,7 @@ function numberFaces(
     ];
   });
   labels.sort((a, b) => a.label - b.label);
-  return { polyhedron, labels, rotations: rotationsOf(polyhedron) };
+  return { polyhedron, shape: shapeOf(polyhedron), labels, rotations: rotationsOf(polyhedron) };
 }
 
 /** A numeral points at its face's first corner, but stands square to the sides of a d6. */
@@ -125,5 +126,5 @@ function numberVertices(polyhedron: Polyhedron): DieModel {
     const behind = all[(index + 1) % all.length]!;
     return { label: index + 1, direction, index, upright: normalize(reject(behind, direction)) };
   });
-  return { polyhedron, labels, rotations: rotationsOf(polyhedron) };
+  return { polyhedron, shape: shapeOf(polyhedron), labels, rotations: rotationsOf(polyhedron) };
 }

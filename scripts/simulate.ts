@@ -1,0 +1,47 @@
+import { randomFillSync } from 'node:crypto';
+import { pipeline } from 'node:stream/promises';
+import { parseArgs } from 'node:util';
+import type { DieType } from '../src/dice/dieType';
+import { parseNotation } from '../src/dice/notation';
+import { type RandomSource, seededRandom } from '../src/roll/random';
+import { rollDice } from '../src/roll/rollDice';
+
+const USAGE = 'Usage: npm run -s simulate -- 2d6+1d20 [--rolls 200] [--seed 7]';
+
+function wholeNumber(option: string, text: string, least: number): number {
+  const value = Number(text);
+  if (/^\s*\d+\s*$/.test(text) && Number.isSafeInteger(value) && value >= least) return value;
+  throw new Error(
+    `--${option} takes a whole number from ${least} to ${Number.MAX_SAFE_INTEGER}, not “${text}”`,
+  );
+}
+
+function* rollLines(types: DieType[], rolls: number, random: RandomSource) {
+  for (let roll = 0; roll < rolls; roll++) yield `${JSON.stringify(rollDice(types, random))}\n`;
+}
+
+async function simulate(): Promise<void> {
+  const { values, positionals } = parseArgs({
+    allowPositionals: true,
+    options: {
+      rolls: { type: 'string', default: '1' },
+      seed: { type: 'string' },
+      help: { type: 'boolean', short: 'h' },
+    },
+  });
+  if (values.help) return console.log(USAGE);
+  if (positionals.length === 0) throw new Error(USAGE);
+  const notation = parseNotation(positionals.join(' '));
+  if (!notation.ok) throw new Error(notation.error);
+  const rolls = wholeNumber('rolls', values.rolls, 1);
+  const random: RandomSource =
+    values.seed === undefined ? randomFillSync : seededRandom(wholeNumber('seed', values.seed, 0));
+  await pipeline(rollLines(notation.types, rolls, random), process.stdout);
+}
+
+simulate().catch((error: NodeJS.ErrnoException) => {
+  // A reader such as `head` has seen enough.
+  if (error.code === 'EPIPE') return;
+  console.error(error.message.replace(/\s+/g, ' '));
+  process.exitCode = 1;
+});

@@ -1,0 +1,187 @@
+import type { Quat } from './quaternion';
+import type { Shape } from './shape';
+import { MOTION, REST } from './tuning';
+import type { Vec3 } from './vector';
+
+const { dt, gravity, maxSpin, feltDrag } = MOTION;
+const { quietSpeed, quietSpin, flatLift, stepsToSleep } = REST;
+const { sqrt } = Math;
+
+/** A vertex of the shape, and in x, y and z its offset from the centre along the world's axes. */
+export interface Corner extends Vec3 {
+  localX: number;
+  localY: number;
+  localZ: number;
+}
+
+export interface BodyState {
+  position: Vec3;
+  orientation: Quat;
+  velocity: Vec3;
+  /** Angular velocity about the world's axes. */
+  spin: Vec3;
+}
+
+/** Fields are flat scalars because an interpreter pays for every property it looks up. */
+export interface Body extends Omit<Shape, 'vertices'> {
+  index: number;
+  corners: Corner[];
+  x: number;
+  y: number;
+  z: number;
+  qx: number;
+  qy: number;
+  qz: number;
+  qw: number;
+  vx: number;
+  vy: number;
+  vz: number;
+  wx: number;
+  wy: number;
+  wz: number;
+  asleep: boolean;
+  /** Whether the felt pushed on it in the last step. */
+  onFelt: boolean;
+  /** For how many steps on end it has been quiet. */
+  quietSteps: number;
+  /** The solver visits its contacts up to and including this sweep. */
+  unsolvedUntil: number;
+}
+
+export function createBody(index: number, shape: Shape, state: BodyState): Body {
+  const { position, orientation, velocity, spin } = state;
+  const body: Body = {
+    index,
+    corners: shape.vertices.map(({ x, y, z }) => ({ x, y, z, localX: x, localY: y, localZ: z })),
+    mirrored: shape.mirrored,
+    radius: shape.radius,
+    innerRadius: shape.innerRadius,
+    inverseInertia: shape.inverseInertia,
+    x: position.x,
+    y: position.y,
+    z: position.z,
+    qx: orientation.x,
+    qy: orientation.y,
+    qz: orientation.z,
+    qw: orientation.w,
+    vx: velocity.x,
+    vy: velocity.y,
+    vz: velocity.z,
+    wx: spin.x,
+    wy: spin.y,
+    wz: spin.z,
+    asleep: false,
+    onFelt: false,
+    quietSteps: 0,
+    unsolvedUntil: 0,
+  };
+  turnCorners(body);
+  return body;
+}
+
+export function accelerate(body: Body): void {
+  body.vz -= gravity * dt;
+  if (!body.onFelt) return;
+  const kept = 1 - feltDrag * dt;
+  body.wx *= kept;
+  body.wy *= kept;
+  body.wz *= kept;
+  body.onFelt = false;
+}
+
+/** Moves the body on by one step. Its orientation follows dq/dt = ½ ω q, which needs no sines. */
+export function move(body: Body): void {
+  body.x += body.vx * dt;
+  body.y += body.vy * dt;
+  body.z += body.vz * dt;
+
+  let { wx, wy, wz } = body;
+  const spinSquared = wx * wx + wy * wy + wz * wz;
+  if (spinSquared > maxSpin * maxSpin) {
+    const kept = maxSpin / sqrt(spinSquared);
+    body.wx = wx *= kept;
+    body.wy = wy *= kept;
+    body.wz = wz *= kept;
+  }
+
+  const { qx, qy, qz, qw } = body;
+  const half = dt / 2;
+  const x = qx + half * (wx * qw + wy * qz - wz * qy);
+  const y = qy + half * (wy * qw + wz * qx - wx * qz);
+  const z = qz + half * (wz * qw + wx * qy - wy * qx);
+  const w = qw - half * (wx * qx + wy * qy + wz * qz);
+  const size = sqrt(x * x + y * y + z * z + w * w);
+  body.qx = x / size;
+  body.qy = y / size;
+  body.qz = z / size;
+  body.qw = w / size;
+  turnCorners(body);
+}
+
+/** Brings the corners in line with the orientation, through its rotation matrix. */
+export function turnCorners({ qx, qy, qz, qw, corners }: Body): void {
+  const x2 = 2 * qx;
+  const y2 = 2 * qy;
+  const z2 = 2 * qz;
+  const xx = 1 - y2 * qy - z2 * qz;
+  const xy = x2 * qy - z2 * qw;
+  const xz = x2 * qz + y2 * qw;
+  const yx = x2 * qy + z2 * qw;
+  const yy = 1 - x2 * qx - z2 * qz;
+  const yz = y2 * qz - x2 * qw;
+  const zx = x2 * qz - y2 * qw;
+  const zy = y2 * qz + x2 * qw;
+  const zz = 1 - x2 * qx - y2 * qy;
+  for (let index = corners.length - 1; index >= 0; index--) {
+    const corner = corners[index]!;
+    const { localX, localY, localZ } = corner;
+    corner.x = xx * localX + xy * localY + xz * localZ;
+    corner.y = yx * localX + yy * localY + yz * localZ;
+    corner.z = zx * localX + zy * localY + zz * localZ;
+  }
+}
+
+/**
+ * How far the body reaches from its centre along n, in lengths of n. Writes the offset of the
+ * corner that reaches farthest to `tip`.
+ */
+export function reach(body: Body, nx: number, ny: number, nz: number, tip: Vec3): number {
+  const { corners, mirrored } = body;
+  let farthest = 0;
+  let best = tip;
+  let sign = 1;
+  for (let index = corners.length - 1; index >= 0; index--) {
+    const corner = corners[index]!;
+    const along = corner.x * nx + corner.y * ny + corner.z * nz;
+    if (along > farthest) {
+      farthest = along;
+      best = corner;
+      sign = 1;
+    } else if (-along > farthest && mirrored) {
+      farthest = -along;
+      best = corner;
+      sign = -1;
+    }
+  }
+  tip.x = sign * best.x;
+  tip.y = sign * best.y;
+  tip.z = sign * best.z;
+  return farthest;
+}
+
+/**
+ * Counts quiet steps, and puts a quiet body to sleep if it lies flat. Such a body leans on
+ * nothing, so it can sleep alone, whatever its neighbours go on to do.
+ */
+export function watchForRest(body: Body): void {
+  const { vx, vy, vz, wx, wy, wz } = body;
+  if (
+    vx * vx + vy * vy + vz * vz > quietSpeed * quietSpeed ||
+    wx * wx + wy * wy + wz * wz > quietSpin * quietSpin
+  ) {
+    body.quietSteps = 0;
+  } else if (++body.quietSteps >= stepsToSleep && body.z - body.innerRadius < flatLift) {
+    body.asleep = true;
+    body.vx = body.vy = body.vz = body.wx = body.wy = body.wz = 0;
+  }
+}

@@ -1,0 +1,94 @@
+import { type Body, reach } from './body';
+import { type ContactPool, prepareContact } from './contact';
+import { COLLISION, MOTION, SURFACES, type Surface } from './tuning';
+import { vec3 } from './vector';
+
+const { dt, gravity } = MOTION;
+const { margin } = COLLISION;
+const { felt, wall } = SURFACES;
+
+/** A closed box with its floor at z = 0, centred on the z axis. */
+export interface Tray {
+  halfWidth: number;
+  halfDepth: number;
+  height: number;
+}
+
+const tip = vec3();
+
+/** Puts the body back inside the tray, and adds a contact for each corner that nears a side. */
+export function collideWithTray(body: Body, tray: Tray, contacts: ContactPool): void {
+  const { x, y, z, vx, vy, vz } = body;
+  const { halfWidth, halfDepth, height } = tray;
+  const near = body.radius + margin;
+  const nextX = x + vx * dt;
+  const nextY = y + vy * dt;
+  const nextZ = z + (vz - gravity * dt) * dt;
+  if (z < near || nextZ < near) collideWithPlane(body, 0, 0, 1, z, felt, contacts);
+  if (z > height - near || nextZ > height - near) {
+    collideWithPlane(body, 0, 0, -1, height - z, wall, contacts);
+  }
+  const side = halfWidth - near;
+  if (x > side || nextX > side) collideWithPlane(body, -1, 0, 0, halfWidth - x, wall, contacts);
+  if (x < -side || nextX < -side) collideWithPlane(body, 1, 0, 0, halfWidth + x, wall, contacts);
+  const end = halfDepth - near;
+  if (y > end || nextY > end) collideWithPlane(body, 0, -1, 0, halfDepth - y, wall, contacts);
+  if (y < -end || nextY < -end) collideWithPlane(body, 0, 1, 0, halfDepth + y, wall, contacts);
+}
+
+/** n is the plane's inward normal, and `distance` is from the plane to the body's centre. */
+function collideWithPlane(
+  body: Body,
+  nx: number,
+  ny: number,
+  nz: number,
+  distance: number,
+  surface: Surface,
+  contacts: ContactPool,
+): void {
+  const depth = reach(body, -nx, -ny, -nz, tip) - distance;
+  if (depth > 0) {
+    body.x += depth * nx;
+    body.y += depth * ny;
+    body.z += depth * nz;
+    distance += depth;
+  }
+
+  // A corner at r leaves the plane at n·(v + ω × r) = n·v + r·(n × ω).
+  const { corners, mirrored, wx, wy, wz } = body;
+  const leaving = nx * body.vx + ny * body.vy + nz * body.vz;
+  const sx = ny * wz - nz * wy;
+  const sy = nz * wx - nx * wz;
+  const sz = nx * wy - ny * wx;
+  // So after one more step its height is that of the centre plus r·m.
+  const mx = nx + sx * dt;
+  const my = ny + sy * dt;
+  const mz = nz + sz * dt;
+  const limit = margin - distance - (leaving - nz * gravity * dt) * dt;
+
+  for (let index = corners.length - 1; index >= 0; index--) {
+    let { x, y, z } = corners[index]!;
+    const ahead = x * mx + y * my + z * mz;
+    if (ahead > 0 && mirrored) {
+      if (-ahead > limit) continue;
+      x = -x;
+      y = -y;
+      z = -z;
+    } else if (ahead > limit) continue;
+
+    const contact = contacts.items[contacts.count];
+    if (contact === undefined) return;
+    contacts.count++;
+    contact.a = body;
+    contact.b = null;
+    contact.surface = surface;
+    contact.nx = nx;
+    contact.ny = ny;
+    contact.nz = nz;
+    contact.ax = x;
+    contact.ay = y;
+    contact.az = z;
+    const gap = distance + x * nx + y * ny + z * nz;
+    prepareContact(contact, gap, -(leaving + x * sx + y * sy + z * sz));
+  }
+}

@@ -1,0 +1,67 @@
+import { type Body, type BodyState, accelerate, createBody, move, watchForRest } from './body';
+import { type ContactPool, createContactPool } from './contact';
+import { collidePairs } from './pairCollision';
+import { type Separation, createSeparation } from './separation';
+import type { Shape } from './shape';
+import { bounce, solveContacts } from './solver';
+import { type Tray, collideWithTray } from './trayCollision';
+import { COLLISION } from './tuning';
+
+export interface World {
+  tray: Tray;
+  bodies: Body[];
+  contacts: ContactPool;
+  separation: Separation;
+}
+
+/** Told of each contact that pushed in a step, with the impulse that it took. */
+export type ContactListener = (contacts: ContactPool) => void;
+
+export function createWorld(tray: Tray, parts: { shape: Shape; state: BodyState }[]): World {
+  const bodies = parts.map(({ shape, state }, index) => createBody(index, shape, state));
+  const capacity = COLLISION.spareContacts + COLLISION.contactsPerBody * bodies.length;
+  const world = {
+    tray,
+    bodies,
+    contacts: bodies[0] ? createContactPool(capacity, bodies[0]) : { items: [], count: 0 },
+    separation: createSeparation(),
+  };
+  collide(world);
+  return world;
+}
+
+/** Advances by one fixed step, and allocates nothing. */
+export function step(world: World, onSolved?: ContactListener): void {
+  const { bodies, contacts } = world;
+  const count = bodies.length;
+  for (let index = 0; index < count; index++) {
+    const body = bodies[index]!;
+    if (!body.asleep) accelerate(body);
+  }
+  solveContacts(contacts);
+  for (let index = 0; index < count; index++) {
+    const body = bodies[index]!;
+    body.unsolvedUntil = -1;
+    if (body.asleep) body.quietSteps++;
+    else {
+      move(body);
+      watchForRest(body);
+    }
+  }
+  bounce(contacts);
+  onSolved?.(contacts);
+  collide(world);
+}
+
+/**
+ * Parts whatever overlaps and finds the next step's contacts. It comes last in a step, so the
+ * poses that get drawn are the parted ones, and the tray comes last in it, so nothing escapes.
+ */
+export function collide({ tray, bodies, contacts, separation }: World): void {
+  contacts.count = 0;
+  collidePairs(bodies, separation, contacts);
+  for (let index = 0; index < bodies.length; index++) {
+    const body = bodies[index]!;
+    if (!body.asleep) collideWithTray(body, tray, contacts);
+  }
+}

@@ -1,0 +1,85 @@
+import { multiply, quat } from '../physics/quaternion';
+import { STEPS_PER_SECOND } from '../physics/tuning';
+import { vec3 } from '../physics/vector';
+import { type ContactListener, type World, createWorld, step } from '../physics/world';
+import { modelOf, readLabel } from './dieModel';
+import { CEILING } from './floor';
+import { type Watch, createWatch, nudgeStuckDice } from './nudge';
+import type { Pose } from './pose';
+import type { Throw } from './throw';
+import { CAP_SECONDS, NUDGE, PICK_UP_SECONDS, QUIET_SECONDS } from './tuning';
+
+const PICK_UP_STEPS = Math.round(PICK_UP_SECONDS * STEPS_PER_SECOND);
+const QUIET_STEPS = Math.round(QUIET_SECONDS * STEPS_PER_SECOND);
+const LAST_NUDGE_STEP = Math.round(NUDGE.deadline * STEPS_PER_SECOND);
+const CAP_STEPS = CAP_SECONDS * STEPS_PER_SECOND;
+
+/** A throw from its release onward. It moves unnumbered solids, and knows nothing of a display. */
+export interface Simulation {
+  world: World;
+  watches: Watch[];
+  /** Since the tap. */
+  steps: number;
+  state: 'rolling' | 'settled' | 'capped';
+}
+
+export interface Outcome {
+  /** One for each body, read from its pose. */
+  labels: number[];
+  poses: Pose[];
+  /** Degrees off level. */
+  tilts: number[];
+  /** Simulated time from the tap to the total. */
+  seconds: number;
+  capped: boolean;
+}
+
+export function worldAtRelease({ floor, bodies }: Throw): World {
+  return createWorld(
+    { halfWidth: floor.halfWidth, halfDepth: floor.halfDepth, height: CEILING },
+    bodies.map(({ kind, release }) => ({ shape: modelOf(kind).shape, state: release })),
+  );
+}
+
+export function startSimulation(thrown: Throw): Simulation {
+  return {
+    world: worldAtRelease(thrown),
+    watches: thrown.bodies.map(createWatch),
+    steps: PICK_UP_STEPS,
+    state: 'rolling',
+  };
+}
+
+export function stepSimulation(simulation: Simulation, onSolved?: ContactListener): void {
+  const { world } = simulation;
+  if (simulation.steps <= LAST_NUDGE_STEP) nudgeStuckDice(world, simulation.watches);
+  step(world, onSolved);
+  simulation.steps++;
+  if (isSettled(world)) simulation.state = 'settled';
+  else if (simulation.steps === CAP_STEPS) simulation.state = 'capped';
+}
+
+/** Runs what is left of the simulation, puts the numbers on the solids, and reads them. */
+export function finishSimulation(simulation: Simulation, { bodies }: Throw): Outcome {
+  while (simulation.state === 'rolling') stepSimulation(simulation);
+  const poses = bodies.map(({ kind, numbering }, index): Pose => {
+    const { x, y, z, qx, qy, qz, qw } = simulation.world.bodies[index]!;
+    const orientation = multiply(quat(qx, qy, qz, qw), modelOf(kind).rotations[numbering]!);
+    return { position: vec3(x, y, z), orientation };
+  });
+  const readings = bodies.map(({ kind }, index) => readLabel(kind, poses[index]!.orientation));
+  return {
+    labels: readings.map(({ label }) => label),
+    poses,
+    tilts: readings.map(({ tilt }) => tilt),
+    seconds: simulation.steps / STEPS_PER_SECOND,
+    capped: simulation.state === 'capped',
+  };
+}
+
+function isSettled({ bodies }: World): boolean {
+  for (let index = 0; index < bodies.length; index++) {
+    if (bodies[index]!.quietSteps < QUIET_STEPS) return false;
+  }
+  return true;
+}
