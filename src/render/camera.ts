@@ -4,13 +4,13 @@ import type { Bounds } from './scene';
 export const RIM_WIDTH = 13;
 
 /** The height of the tray's walls in world units: about that of a resting die. */
-export const WALL_HEIGHT = 0.9;
+export const WALL_HEIGHT = 0.8;
 
 /** The eye's height, in lengths of the floor's longer side. */
-const EYE_HEIGHT = 3.4;
+const EYE_HEIGHT = 3.8;
 
 /** How far the eye sits towards the player per unit of height, so that dice show their fronts. */
-const EYE_LEAN = 0.19;
+const EYE_LEAN = 0.14;
 
 /** What the walls' inner sides take of the view's width or height at usual zooms, in points. */
 const USUAL_WALLS = 14;

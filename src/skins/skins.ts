@@ -1,26 +1,146 @@
-export type Material = 'resin';
+/** Each is a few lines of shader in `render/shaders/materials`. */
+export type Material =
+  | 'resin'
+  | 'matte'
+  | 'bone'
+  | 'nebula'
+  | 'hammered'
+  | 'gem'
+  | 'lava'
+  | 'ice'
+  | 'marble'
+  | 'brushed'
+  | 'wood'
+  | 'pearl';
 
 export interface Skin {
   id: string;
   name: string;
+  /** What the dice are made of, in a few words. */
+  description: string;
   /** Whether it can be used without the unlock. */
   free: boolean;
   builtIn: boolean;
-  /** `pip` inks the numerals and pips, and `edge` tints the rounded edges. */
-  palette: { body: string; pip: string; edge: string };
+  /** `pip` inks the numerals, `edge` tints the rounded edges and `vein` colours the pattern. */
+  palette: { body: string; pip: string; edge: string; vein: string };
   material: Material;
+  /** Whether the d6 has pips in place of numerals. */
+  pips?: boolean;
 }
 
 export const CLASSIC: Skin = {
   id: 'classic',
   name: 'Classic',
+  description: 'Swirled red resin',
   free: true,
   builtIn: true,
-  palette: { body: '#A3121F', pip: '#FFF1D0', edge: '#C92A30' },
+  palette: { body: '#8E0C1A', pip: '#FFF3D6', edge: '#D8362F', vein: '#BC1C24' },
   material: 'resin',
 };
 
-export const SKINS: readonly Skin[] = [CLASSIC];
+export const SKINS: readonly Skin[] = [
+  CLASSIC,
+  {
+    id: 'contrast',
+    name: 'High contrast',
+    description: 'Matt white and black',
+    free: true,
+    builtIn: true,
+    palette: { body: '#FFFFFF', pip: '#000000', edge: '#303030', vein: '#FFFFFF' },
+    material: 'matte',
+  },
+  {
+    id: 'tavern',
+    name: 'Tavern',
+    description: 'Old bone, with pips on the d6',
+    free: true,
+    builtIn: true,
+    palette: { body: '#F0E2C0', pip: '#2A1408', edge: '#F6ECD2', vein: '#B98F52' },
+    material: 'bone',
+    pips: true,
+  },
+  {
+    id: 'nebula',
+    name: 'Nebula',
+    description: 'Stars in deep resin',
+    free: false,
+    builtIn: true,
+    palette: { body: '#100C2E', pip: '#FFFFFF', edge: '#1E8FD8', vein: '#D6349E' },
+    material: 'nebula',
+  },
+  {
+    id: 'hoard',
+    name: 'Dragon hoard',
+    description: 'Hammered gold',
+    free: false,
+    builtIn: true,
+    palette: { body: '#F2BE52', pip: '#1E0E02', edge: '#FFDF8E', vein: '#D08A26' },
+    material: 'hammered',
+  },
+  {
+    id: 'amethyst',
+    name: 'Amethyst',
+    description: 'Cut gemstone',
+    free: false,
+    builtIn: true,
+    palette: { body: '#54189A', pip: '#FFEFB8', edge: '#B784F0', vein: '#E58CFF' },
+    material: 'gem',
+  },
+  {
+    id: 'ember',
+    name: 'Ember',
+    description: 'Lava under black rock',
+    free: false,
+    builtIn: true,
+    palette: { body: '#262020', pip: '#FFE6A6', edge: '#E8400C', vein: '#FFC83C' },
+    material: 'lava',
+  },
+  {
+    id: 'glacier',
+    name: 'Glacier',
+    description: 'Cracked ice',
+    free: false,
+    builtIn: true,
+    palette: { body: '#B4E6F6', pip: '#06203E', edge: '#F4FDFF', vein: '#3A96D8' },
+    material: 'ice',
+  },
+  {
+    id: 'portoro',
+    name: 'Black marble',
+    description: 'Polished stone, veined with gold',
+    free: false,
+    builtIn: true,
+    palette: { body: '#141418', pip: '#FFF6E0', edge: '#7C7C86', vein: '#E2B25A' },
+    material: 'marble',
+  },
+  {
+    id: 'gunmetal',
+    name: 'Gunmetal',
+    description: 'Turned steel',
+    free: false,
+    builtIn: true,
+    palette: { body: '#3A414C', pip: '#FFFFFF', edge: '#C9D2DE', vein: '#8793A4' },
+    material: 'brushed',
+  },
+  {
+    id: 'olive',
+    name: 'Olive wood',
+    description: 'Oiled, with burnt numerals',
+    free: false,
+    builtIn: true,
+    palette: { body: '#E0B070', pip: '#1F0E04', edge: '#E8C48C', vein: '#7E4820' },
+    material: 'wood',
+  },
+  {
+    id: 'pearl',
+    name: 'Pearl',
+    description: 'Iridescent shell',
+    free: false,
+    builtIn: true,
+    palette: { body: '#FBF1F0', pip: '#2A1840', edge: '#FFFFFF', vein: '#A8B4D0' },
+    material: 'pearl',
+  },
+];
 
 export function skinById(id: string): Skin | undefined {
   return SKINS.find((skin) => skin.id === id);

@@ -1,0 +1,41 @@
+import type { CanvasKitInitOptions, CanvasKit } from 'canvaskit-wasm';
+import { JsiSkApi } from '@shopify/react-native-skia/lib/module/skia/web/JsiSkia';
+import { JsiSkSurface } from '@shopify/react-native-skia/lib/module/skia/web/JsiSkSurface';
+import { createRenderer, drawScene } from '../../src/render/renderer';
+import type { Shot } from './studio';
+
+declare const CanvasKitInit: (options?: CanvasKitInitOptions) => Promise<CanvasKit>;
+
+declare global {
+  interface Window {
+    shoot(shot: Shot): Promise<string>;
+  }
+}
+
+const ready = CanvasKitInit().then((kit) => {
+  const element = document.createElement('canvas');
+  const context = kit.MakeWebGLContext(kit.GetWebGLContext(element))!;
+  return { kit, element, context, renderer: createRenderer(JsiSkApi(kit)) };
+});
+
+window.shoot = async ({ width, height, layers, background, type }) => {
+  const { kit, element, context, renderer } = await ready;
+  Object.assign(element, { width, height });
+  const surface = new JsiSkSurface(
+    kit,
+    kit.MakeOnScreenGLSurface(context, width, height, kit.ColorSpace.SRGB)!,
+  );
+  const canvas = surface.getCanvas();
+  canvas.clear(renderer.brush.skia.Color(background ?? 'transparent'));
+  for (const { scene, x, y, tray } of layers) {
+    canvas.save();
+    canvas.translate(x, y);
+    canvas.scale(scene.pixelRatio, scene.pixelRatio);
+    drawScene(renderer, canvas, scene, tray);
+    canvas.restore();
+  }
+  surface.flush();
+  const url = element.toDataURL(type, 0.86);
+  surface.dispose();
+  return url.slice(url.indexOf(',') + 1);
+};

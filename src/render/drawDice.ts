@@ -1,0 +1,81 @@
+import type { SkCanvas, SkRuntimeEffect } from '@shopify/react-native-skia';
+import type { BodyKind } from '../dice/dieType';
+import { modelOf } from '../roll/dieModel';
+import type { Skin } from '../skins/skins';
+import { type Brush, effectOf, fill } from './brush';
+import type { Camera } from './camera';
+import type { Placement } from './placement';
+import { LAMP } from './shaders/common';
+import { dieShader } from './shaders/die';
+import { SHADOW, SHADOW_FRINGE } from './shaders/shadow';
+import { POSE_UNIFORMS } from './shaders/slabs';
+import { printUniforms, slabUniforms } from './solid';
+
+/** What draws one kind of body in one skin. The start of each list is rewritten for each die. */
+export interface Look {
+  dieEffect: SkRuntimeEffect;
+  dieUniforms: number[];
+  shadowEffect: SkRuntimeEffect;
+  shadowUniforms: number[];
+  /** Half the side of the square that the shadow fits in, in units of the die. */
+  shadowReach: number;
+  shadowBox: { x: number; y: number; width: number; height: number };
+}
+
+export function createLook(brush: Brush, kind: BodyKind, skin: Skin): Look {
+  const shared = [...Array<number>(POSE_UNIFORMS).fill(0), ...slabUniforms(kind)];
+  const shadowReach = modelOf(kind).polyhedron.radius + SHADOW_FRINGE;
+  return {
+    dieEffect: effectOf(brush, dieShader(kind === 'd2' ? 'coin' : 'polyhedron', skin)),
+    dieUniforms: [...shared, ...printUniforms(kind, skin.pips ?? false)],
+    shadowEffect: effectOf(brush, SHADOW),
+    shadowUniforms: [...shared, shadowReach],
+    shadowReach,
+    shadowBox: { x: 0, y: 0, width: 0, height: 0 },
+  };
+}
+
+export function drawShadow(
+  brush: Brush,
+  canvas: SkCanvas,
+  look: Look,
+  placement: Placement,
+  camera: Camera,
+): void {
+  const { shadowUniforms: uniforms, shadowBox: box } = look;
+  const { z, scale, turn } = placement;
+  const x = camera.originX + (placement.x - camera.eyeX) * camera.zoom;
+  const y = camera.originY - (placement.y - camera.eyeY) * camera.zoom;
+  uniforms[0] = x;
+  uniforms[1] = y;
+  uniforms[2] = camera.zoom * scale;
+  uniforms[6] = z / scale;
+  for (let index = 0; index < 9; index++) uniforms[7 + index] = turn[index]!;
+  const reach = look.shadowReach * camera.zoom * scale;
+  const slant = (z * camera.zoom) / LAMP.z;
+  box.x = x - LAMP.x * slant - reach;
+  box.y = y + LAMP.y * slant - reach;
+  box.width = box.height = 2 * reach;
+  fill(brush, canvas, box, look.shadowEffect.makeShader(uniforms));
+}
+
+export function drawDie(
+  brush: Brush,
+  canvas: SkCanvas,
+  look: Look,
+  placement: Placement,
+  camera: Camera,
+  pixelRatio: number,
+): void {
+  const uniforms = look.dieUniforms;
+  const { zoom, scale, turn } = placement;
+  uniforms[0] = placement.viewX;
+  uniforms[1] = placement.viewY;
+  uniforms[2] = zoom;
+  uniforms[3] = 1 / (zoom * pixelRatio);
+  uniforms[4] = (camera.eyeX - placement.x) / scale;
+  uniforms[5] = (camera.eyeY - placement.y) / scale;
+  uniforms[6] = (camera.eyeZ - placement.z) / scale;
+  for (let index = 0; index < 9; index++) uniforms[7 + index] = turn[index]!;
+  fill(brush, canvas, placement.box, look.dieEffect.makeShaderWithChildren(uniforms, brush.atlas));
+}

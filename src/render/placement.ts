@@ -1,0 +1,135 @@
+import type { BodyKind } from '../dice/dieType';
+import type { Polyhedron } from '../physics/polyhedron';
+import { modelOf } from '../roll/dieModel';
+import { POSE_SIZE } from '../roll/pose';
+import type { Camera } from './camera';
+import type { Layout } from './scene';
+
+/** Room for a smoothed outline, and for the round coin where it bulges past its prism. In points. */
+const FRINGE = 2;
+
+/** A body as the camera sees it. Placements are reused from frame to frame. */
+export interface Placement {
+  body: number;
+  kind: BodyKind;
+  polyhedron: Polyhedron;
+  scale: number;
+  /** The centre, in the world. */
+  x: number;
+  y: number;
+  z: number;
+  /** The rotation from body to world, a column at a time. */
+  turn: number[];
+  /** The centre in the view, and the points per unit of the body there. */
+  viewX: number;
+  viewY: number;
+  zoom: number;
+  /** The part of the view that the body covers. */
+  box: { x: number; y: number; width: number; height: number };
+}
+
+/** Writes a placement for each body that can be seen into `placements`, and returns how many. */
+export function placeBodies(layout: Layout, camera: Camera, placements: Placement[]): number {
+  const { bodies, poses } = layout;
+  let count = 0;
+  for (let body = 0; body < bodies.length; body++) {
+    const { kind, scale } = bodies[body]!;
+    if (scale <= 0) continue;
+    const placement = (placements[count++] ??= createPlacement(kind));
+    if (placement.kind !== kind) {
+      placement.kind = kind;
+      placement.polyhedron = modelOf(kind).polyhedron;
+    }
+    placement.body = body;
+    placement.scale = scale;
+    takePose(placement, poses, body * POSE_SIZE);
+    frame(placement, camera, layout.width, layout.height);
+  }
+  return count;
+}
+
+function createPlacement(kind: BodyKind): Placement {
+  return {
+    body: 0,
+    kind,
+    polyhedron: modelOf(kind).polyhedron,
+    scale: 1,
+    x: 0,
+    y: 0,
+    z: 0,
+    turn: [1, 0, 0, 0, 1, 0, 0, 0, 1],
+    viewX: 0,
+    viewY: 0,
+    zoom: 1,
+    box: { x: 0, y: 0, width: 0, height: 0 },
+  };
+}
+
+function takePose(placement: Placement, poses: ArrayLike<number>, at: number): void {
+  placement.x = poses[at]!;
+  placement.y = poses[at + 1]!;
+  placement.z = poses[at + 2]!;
+  const x = poses[at + 3]!;
+  const y = poses[at + 4]!;
+  const z = poses[at + 5]!;
+  const w = poses[at + 6]!;
+  const { turn } = placement;
+  turn[0] = 1 - 2 * (y * y + z * z);
+  turn[1] = 2 * (x * y + z * w);
+  turn[2] = 2 * (x * z - y * w);
+  turn[3] = 2 * (x * y - z * w);
+  turn[4] = 1 - 2 * (x * x + z * z);
+  turn[5] = 2 * (y * z + x * w);
+  turn[6] = 2 * (x * z + y * w);
+  turn[7] = 2 * (y * z - x * w);
+  turn[8] = 1 - 2 * (x * x + y * y);
+}
+
+/**
+ * Projects the corners to find the box. Perspective would carry a die that is high above a wall
+ * out of the view, and leaving room for that would shrink every die, so such a die is slid back in.
+ */
+function frame(placement: Placement, camera: Camera, width: number, height: number): void {
+  const { turn, scale, box } = placement;
+  const { vertices } = placement.polyhedron;
+  const offsetX = placement.x - camera.eyeX;
+  const offsetY = placement.y - camera.eyeY;
+  const depth = camera.eyeZ - placement.z;
+  // A corner c lands at (c.xy + slope × c.z) / (1 − c.z / depth) from the centre, so the rows of
+  // the rotation are sheared once here rather than for each corner.
+  const slopeX = offsetX / depth;
+  const slopeY = offsetY / depth;
+  const xx = turn[0]! + slopeX * turn[2]!;
+  const xy = turn[3]! + slopeX * turn[5]!;
+  const xz = turn[6]! + slopeX * turn[8]!;
+  const yx = turn[1]! + slopeY * turn[2]!;
+  const yy = turn[4]! + slopeY * turn[5]!;
+  const yz = turn[7]! + slopeY * turn[8]!;
+  let left = 0;
+  let right = 0;
+  let near = 0;
+  let far = 0;
+  for (let index = 0; index < vertices.length; index++) {
+    const { x, y, z } = vertices[index]!;
+    const across = xx * x + xy * y + xz * z;
+    const along = yx * x + yy * y + yz * z;
+    if (across < left) left = across;
+    else if (across > right) right = across;
+    if (along < near) near = along;
+    else if (along > far) far = along;
+  }
+  const centreZoom = (camera.zoom * camera.eyeZ) / depth;
+  const zoom = centreZoom * scale;
+  const nearestZoom = zoom / (1 - (placement.polyhedron.radius * scale) / depth);
+  box.width = (right - left) * nearestZoom + 2 * FRINGE;
+  box.height = (far - near) * nearestZoom + 2 * FRINGE;
+  const toLeft = FRINGE - left * nearestZoom;
+  const toTop = FRINGE + far * nearestZoom;
+  const x = camera.originX + offsetX * centreZoom - toLeft;
+  const y = camera.originY - offsetY * centreZoom - toTop;
+  box.x = x < 0 ? 0 : x > width - box.width ? width - box.width : x;
+  box.y = y < 0 ? 0 : y > height - box.height ? height - box.height : y;
+  placement.viewX = box.x + toLeft;
+  placement.viewY = box.y + toTop;
+  placement.zoom = zoom;
+}

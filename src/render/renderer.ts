@@ -1,0 +1,98 @@
+import type { SkCanvas } from '@shopify/react-native-skia';
+import type { BodyKind } from '../dice/dieType';
+import type { Skin } from '../skins/skins';
+import { type Brush, type SkiaApi, createBrush, disposeBrush, effectOf, fill } from './brush';
+import { RIM_WIDTH, fitCamera } from './camera';
+import { type Look, createLook, drawDie, drawShadow } from './drawDice';
+import { drawFlourish, drawTag } from './drawMarks';
+import { type DrawOrder, createDrawOrder, sortBackToFront } from './drawOrder';
+import { drawFloor, drawRim } from './drawTray';
+import { type Placement, placeBodies } from './placement';
+import type { Scene } from './scene';
+import { FLOURISH } from './shaders/flourish';
+import { SHELF } from './shaders/tray';
+
+/** Holds nothing that lives on the GPU, so it outlasts a lost graphics context. */
+export interface Renderer {
+  brush: Brush;
+  /** The skin that `looks` were made for. */
+  skinId: string | null;
+  looks: Partial<Record<BodyKind, Look>>;
+  placements: Placement[];
+  order: DrawOrder;
+}
+
+export function createRenderer(skia: SkiaApi): Renderer {
+  return {
+    brush: createBrush(skia),
+    skinId: null,
+    looks: {},
+    placements: [],
+    order: createDrawOrder(),
+  };
+}
+
+/** Draws in points, leaving the corners outside the rim clear. Without `tray`, draws only the dice. */
+export function drawScene(renderer: Renderer, canvas: SkCanvas, scene: Scene, tray = true): void {
+  const { brush, placements, order } = renderer;
+  const { width, height, pixelRatio, skin, bodies, flourishes } = scene;
+  if (!(width > 2 * RIM_WIDTH && height > 2 * RIM_WIDTH)) return;
+  const camera = fitCamera(width, height, scene.bounds);
+  const count = placeBodies(scene, camera, placements);
+  sortBackToFront(order, placements, count, camera);
+
+  if (tray) drawFloor(brush, canvas, scene, camera);
+  for (let index = 0; index < count; index++) {
+    const placement = placements[index]!;
+    drawShadow(brush, canvas, lookOf(renderer, placement.kind, skin), placement, camera);
+    for (let each = 0; each < flourishes.length; each++) {
+      const flourish = flourishes[each]!;
+      if (flourish.body === placement.body)
+        drawFlourish(brush, canvas, flourish, placement, pixelRatio);
+    }
+  }
+  if (tray) drawRim(brush, canvas, scene, camera);
+  for (let place = 0; place < count; place++) {
+    const placement = placements[order.sorted[place]!]!;
+    drawDie(brush, canvas, renderer.looks[placement.kind]!, placement, camera, pixelRatio);
+  }
+  for (let index = 0; index < count; index++) {
+    const placement = placements[index]!;
+    const { pair } = bodies[placement.body]!;
+    if (pair !== null) drawTag(brush, canvas, pair, placement, pixelRatio);
+  }
+}
+
+/**
+ * Makes the GPU compile what a roll in `skin` may need, so that no roll stalls on it. Each shader
+ * fills a speck under the rim, so call this before `drawScene` on the same canvas.
+ */
+export function warmUp(renderer: Renderer, canvas: SkCanvas, skin: Skin): void {
+  const { brush } = renderer;
+  const speck = { x: RIM_WIDTH, y: RIM_WIDTH, width: 1, height: 1 };
+  const d20 = lookOf(renderer, 'd20', skin);
+  const ones = (count: number) => Array<number>(count).fill(1);
+  for (const effect of [d20.dieEffect, lookOf(renderer, 'd2', skin).dieEffect]) {
+    fill(
+      brush,
+      canvas,
+      speck,
+      effect.makeShaderWithChildren(ones(effect.getUniformFloatCount()), brush.atlas),
+    );
+  }
+  for (const effect of [d20.shadowEffect, effectOf(brush, FLOURISH), effectOf(brush, SHELF)]) {
+    fill(brush, canvas, speck, effect.makeShader(ones(effect.getUniformFloatCount())));
+  }
+}
+
+export function disposeRenderer(renderer: Renderer): void {
+  disposeBrush(renderer.brush);
+}
+
+function lookOf(renderer: Renderer, kind: BodyKind, skin: Skin): Look {
+  if (renderer.skinId !== skin.id) {
+    renderer.skinId = skin.id;
+    renderer.looks = {};
+  }
+  return (renderer.looks[kind] ??= createLook(renderer.brush, kind, skin));
+}

@@ -1,0 +1,43 @@
+import { normalize, vec3 } from '../../physics/vector';
+import { ATLAS } from '../glyphs';
+
+/** Towards the lamp, which hangs high and to the left. */
+export const LAMP = normalize(vec3(-0.42, 0.3, 0.86));
+
+export const LAMP_SKSL = `const float3 LAMP = float3(${LAMP.x}, ${LAMP.y}, ${LAMP.z});`;
+
+/** A `#RRGGBB` colour in linear light. Shaders take gamma to be 2, so they end in a square root. */
+export function linearColor(hex: string): string {
+  const channels = [1, 3, 5].map((at) => (parseInt(hex.slice(at, at + 2), 16) / 255) ** 2);
+  return `float3(${channels.map((channel) => channel.toFixed(5)).join(', ')})`;
+}
+
+/** Value noise in 0..1. The hash stays within a float's exact integers, so every GPU agrees on it. */
+export const NOISE = `
+float4 scramble(float4 x) {
+  x = (x * 34.0 + 10.0) * x;
+  return x - 289.0 * floor((x + 0.5) / 289.0);
+}
+
+float noise(float3 p) {
+  float3 cell = floor(p);
+  float3 f = p - cell;
+  f = f * f * (3.0 - 2.0 * f);
+  cell -= 289.0 * floor((cell + 0.5) / 289.0);
+  float4 column = scramble(scramble(cell.x + float4(0, 1, 0, 1)) + cell.y + float4(0, 0, 1, 1)) + cell.z;
+  float4 v = mix(scramble(column), scramble(column + 1.0), f.z);
+  float2 row = mix(v.xy, v.zw, f.y);
+  return mix(row.x, row.y, f.x) / 288.0;
+}`;
+
+export const GLYPH = `
+uniform shader atlas;
+
+// How far inside a glyph's outline a point is. Both are in texels, from the cell's centre with y up.
+float glyph(float cell, float2 at) {
+  const float SIDE = ${ATLAS.cell};
+  float row = floor((cell + 0.5) / ${ATLAS.columns});
+  float2 centre = (float2(cell - row * ${ATLAS.columns}, row) + 0.5) * SIDE;
+  at = clamp(at, 1.0 - SIDE / 2.0, SIDE / 2.0 - 1.0);
+  return (atlas.eval(centre + float2(at.x, -at.y)).r - 0.5) * ${2 * ATLAS.spread};
+}`;

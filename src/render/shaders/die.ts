@@ -1,0 +1,120 @@
+import type { Skin } from '../../skins/skins';
+import { cellOf } from '../glyphs';
+import { GLYPH, LAMP_SKSL, NOISE, linearColor } from './common';
+import { FORMS, type Form } from './forms';
+import { MATERIALS } from './materials';
+import { SLABS } from './slabs';
+
+/** Ray-casts one die. Everything is worked out in the die's own frame, except reflections. */
+export function dieShader(form: Form, { palette, material }: Skin): string {
+  return `
+${LAMP_SKSL}
+${SLABS}
+// A column is the direction of a numeral's top and its atlas cell, for one side of a slab.
+uniform float4x4 frontMarks[3];
+uniform float4x4 backMarks[3];
+// Texels per unit, for numerals of one digit and of two.
+uniform float2 density;
+uniform float lift;
+uniform float bevel;
+uniform float readsAtApex;
+${GLYPH}
+${NOISE}
+
+const float3 BODY = ${linearColor(palette.body)};
+const float3 PIP = ${linearColor(palette.pip)};
+const float3 EDGE = ${linearColor(palette.edge)};
+const float3 VEIN = ${linearColor(palette.vein)};
+const float3 LAMPLIGHT = float3(1.0, 0.94, 0.84);
+const float3 FELT_BOUNCE = float3(0.03, 0.07, 0.05);
+const float APEX_CLAIM = 0.95;
+
+struct Hit {
+  float cover;
+  float3 point;
+  float3 normal;
+  // The normal of the nearest flat face, and how far into the rounding between faces this is.
+  float3 face;
+  float edge;
+  float4 mark;
+  // The cosine of the angle by which this numeral is off being the result.
+  float upness;
+};
+${FORMS[form]}
+
+struct Surface {
+  float3 color;
+  // Light that comes from inside.
+  float3 glow;
+  float gloss;
+  float metal;
+};
+
+// The view is the direction of the ray. Calm rises to 1 around a numeral, where patterns give way.
+Surface surfaceAt(Hit hit, float3 view, float calm) {
+  float3 p = hit.point;
+  Surface s = Surface(BODY, float3(0), 1.0, 0.0);
+  ${MATERIALS[material]}
+  return s;
+}
+
+// What a mirror would show: the lamp's shade, a cool window opposite, a dim ceiling and the felt.
+float3 room(float3 towards, float gloss) {
+  float blur = mix(0.3, 0.045, gloss);
+  float shade = smoothstep(0.95 - blur, 0.97 + 0.3 * blur, dot(towards, float3(-0.6, 0.42, 0.68)));
+  float window = smoothstep(0.84 - blur, 1.0, dot(towards, float3(0.72, -0.55, 0.42)));
+  float halo = max(dot(towards, LAMP), 0.0);
+  return LAMPLIGHT * (shade * mix(1.0, 9.0, gloss * gloss) + 0.8 * halo * halo * halo)
+    + float3(0.75, 0.85, 1.0) * window * mix(0.4, 1.5, gloss)
+    + mix(FELT_BOUNCE, float3(0.24, 0.22, 0.2), smoothstep(-0.5, 0.4, towards.z));
+}
+
+half4 main(float2 xy) {
+  float3 origin = fromView(xy);
+  float3 worldView = normalize(origin - offset);
+  float3 view = worldView * turn;
+  float3 lamp = LAMP * turn;
+  Hit hit = trace(origin * turn, view, float3(0, 0, 1) * turn);
+  if (hit.cover <= 0.0) return half4(0);
+
+  float result = smoothstep(0.8, 0.97, hit.upness);
+  float3 top = normalize(hit.mark.xyz - hit.face * dot(hit.mark.xyz, hit.face) + 1e-9);
+  float3 right = cross(top, hit.face);
+  float cell = hit.mark.w;
+  float2 texels = float2(cell > ${cellOf('9')}.5 && cell < ${cellOf('90')}.5 ? density.y : density.x);
+  // A d4's faces are seen almost edge on, so the numeral at its apex is drawn out to make up for it.
+  float apex = readsAtApex * smoothstep(0.8, 0.99, hit.upness);
+  texels /= mix(float2(1), float2(1.42, 2.15), apex);
+  float2 at = (float2(dot(hit.point, right), dot(hit.point, top)) - float2(0, lift - 0.19 * apex)) * texels;
+  float facing = max(-dot(hit.face, view), 0.25);
+  float pixel = min(spot.w * mix(texels.x, texels.y / facing, 0.6), 9.0);
+  float depth = glyph(cell, at);
+  float ink = saturate((depth + 0.35) / pixel + 0.5) * (1.0 - smoothstep(0.3, 0.9, hit.edge));
+  // The numeral is cut in: its wall on the lamp's side is in shade, and the far lip catches light.
+  float2 toLamp = float2(dot(lamp, right), dot(lamp, top));
+  float wall = (glyph(cell, at + 1.6 * toLamp) - depth) * (1.0 - smoothstep(0.0, 1.2 + 0.5 * pixel, abs(depth)));
+  wall /= 1.0 + 0.4 * pixel;
+
+  float calm = max(smoothstep(-6.0, -1.5, depth), 0.6 - 0.6 * smoothstep(24.0, 44.0, length(at)));
+  Surface s = surfaceAt(hit, view, calm * (1.0 - hit.edge));
+  ink *= mix(0.36, 1.0, result);
+
+  // Faces are lit as if slightly domed, as polished ones are, so that light slides across them.
+  float3 n = turn * normalize(hit.normal + 0.22 * (hit.point - hit.normal * dot(hit.point, hit.normal)));
+  float lit = max(dot(n, LAMP), 0.0);
+  float3 light = LAMPLIGHT * 0.86 * lit * (0.45 + 0.65 * lit) + mix(FELT_BOUNCE, float3(0.26, 0.27, 0.3), 0.55 + 0.45 * n.z);
+  light += 0.3 * apex * (1.0 - lit);
+  float grazing = 1.0 - saturate(-dot(n, worldView));
+  float fresnel = 0.035 + 0.5 * grazing * grazing * grazing * grazing;
+  float3 mirror = room(reflect(worldView, n), s.gloss);
+  float3 color = s.color * mix(light, 0.3 * light + 0.8 * mirror, s.metal) + s.glow;
+  color += mirror * fresnel * s.gloss * mix(0.45, 1.7, hit.edge);
+
+  // Ink is mixed after gamma, so that a dimmed numeral recedes as much on dark dice as on pale.
+  float3 paint = PIP * mix(light, float3(1), 0.75 * result);
+  color += 0.12 * max(most(color.rgbb) - 1.0, 0.0);
+  color = mix(sqrt(saturate(color)), sqrt(saturate(paint)), ink);
+  color = saturate(color * (1.0 + 0.5 * min(wall, 0.0)) + 0.2 * max(wall, 0.0));
+  return half4(color * hit.cover, hit.cover);
+}`;
+}
