@@ -13,14 +13,15 @@ const LONGEST_SPREAD = 0.3;
  * those that are leaving. A sprite that stays is reused, so that a move in progress goes on.
  */
 export function recast(cast: readonly Sprite[], bodies: readonly PlacedBody[]): Sprite[] {
-  const onStage = (key: string) => cast.find((sprite) => sprite.key === key && !sprite.leaving);
+  const onStage = (key: string) => cast.find((sprite) => sprite.key === key);
   const arrivals = bodies.filter(({ key }) => !onStage(key));
   const interval = Math.min(DROP_INTERVAL, LONGEST_SPREAD / arrivals.length);
   const staying = bodies.map((body, index) => {
     const sprite = onStage(body.key);
     if (!sprite) return arrive(body, index, arrivals.indexOf(body) * interval);
     sprite.pair = body.pair;
-    if (!isSamePose(sprite.target, body.pose)) {
+    if (sprite.leaving || !isSamePose(sprite.target, body.pose)) {
+      sprite.leaving = false;
       sprite.target = body.pose;
       startMove(sprite, glide(sprite.pose, body.pose));
     }
