@@ -1,6 +1,5 @@
 import type { DieType } from './dieType';
-import { totalOf } from './result';
-import type { Roll } from './roll';
+import { type DieResult, totalOf } from './result';
 
 /** A d20's highest or lowest face. */
 export function naturalOf(die: { type: DieType; value?: number }): 'max' | 'min' | undefined {
@@ -9,7 +8,8 @@ export function naturalOf(die: { type: DieType; value?: number }): 'max' | 'min'
 }
 
 /** What players read from a roll besides its sum, as one line. Empty when there is nothing. */
-export function formatReadings({ results, held }: Pick<Roll, 'results' | 'held'>): string {
+export function formatReadings(roll: { results: DieResult[]; held?: DieResult[] }): string {
+  const { results, held } = roll;
   const readings: string[] = [];
   const d20s = results.filter(({ type }) => type === 'd20').map(({ value }) => value);
   if (d20s.length === 2) readings.push(`High ${Math.max(...d20s)}`, `Low ${Math.min(...d20s)}`);

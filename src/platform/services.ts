@@ -31,3 +31,17 @@ export interface LinkOpener {
   /** Opens a page outside the app. In a browser this must be called during a tap. */
   open(url: string): Promise<void>;
 }
+
+/** Each method reports the present state, then each change. */
+export interface SystemState {
+  watchForeground(listener: (inFront: boolean) => void): void;
+  watchReduceMotion(listener: (reduced: boolean) => void): void;
+}
+
+export interface MotionSensor {
+  isPresent(): Promise<boolean>;
+  /** Whether the browser wants the user's leave first. Known once `isPresent` has answered. */
+  needsAccess(): boolean;
+  /** Must be called during a tap. Resolves to false when the user refuses. */
+  requestAccess(): Promise<boolean>;
+}

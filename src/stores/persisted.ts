@@ -42,12 +42,17 @@ export class Persisted<T> {
     makeObservable(this, { value: observableRef, refresh: action, update: action });
   }
 
-  /** Applies a change to the newest stored value, so that no other tab's work is overwritten. */
-  update(change: (value: T) => T): void {
+  /**
+   * Applies a change to the newest stored value, so that no other tab's work is overwritten.
+   * Returns whether it reached storage; it holds in memory either way.
+   */
+  update(change: (value: T) => T): boolean {
     this.refresh();
     this.value = change(this.value);
     const text = JSON.stringify({ version: this.format.version, data: this.value });
-    if (this.saver.write(this.format.key, text)) this.text = text;
+    const saved = this.saver.write(this.format.key, text);
+    if (saved) this.text = text;
+    return saved;
   }
 
   refresh(): void {

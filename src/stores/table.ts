@@ -1,10 +1,11 @@
-import { makeAutoObservable, observableRef } from 'mobx';
+import { makeAutoObservable, observableRef, reaction } from 'mobx';
 import { type DieType, MAX_BODIES, fitsOnTable } from '../dice/dieType';
 import { type DieResult, resultShowing, totalOf } from '../dice/result';
 import type { Roll, Trigger } from '../dice/roll';
 import type { TableDie } from '../dice/tableDie';
 import type { Toaster } from '../platform/services';
 import type { Flick, Stage } from '../stage/stage';
+import type { DeviceStore } from './device';
 import type { HistoryStore } from './history';
 import type { Persisted, Saver } from './persisted';
 import type { SetsStore } from './sets';
@@ -17,8 +18,7 @@ interface Collaborators {
   stage: Stage;
   toaster: Toaster;
   createId: () => string;
-  /** Whether the system asks for less motion. */
-  motion: { readonly reduced: boolean };
+  device: DeviceStore;
   history: HistoryStore;
   sets: SetsStore;
   settings: SettingsStore;
@@ -50,6 +50,10 @@ export class TableStore {
       stored: false,
       parts: false,
     });
+    reaction(
+      () => parts.device.inFront,
+      () => this.finishRoll(),
+    );
   }
 
   get dice(): readonly TableDie[] {
@@ -140,13 +144,16 @@ export class TableStore {
 
   roll(trigger: Trigger, flick?: Flick): void {
     if (!this.canRoll) return;
-    const { stage, sets, settings, motion } = this.parts;
+    const { stage, sets, settings, device } = this.parts;
     // A re-throw of what was not held is no new handful.
-    if (this.status === 'idle' || this.held.length === 0) sets.noteHandful(typesOf(this.loose));
+    const isHandful = this.status === 'idle' || this.held.length === 0;
     this.status = 'rolling';
     this.undoable = [];
-    const unseen = settings.values.quickRolls || motion.reduced;
-    stage.roll({ flick, unseen }, (results) => this.settle(trigger, results));
+    const unseen = settings.values.quickRolls || device.reduceMotion;
+    stage.roll({ flick, unseen }, (results) => {
+      this.settle(trigger, results);
+      if (isHandful) sets.noteHandful(typesOf(this.loose));
+    });
   }
 
   /** Completes a roll that nobody is watching any more. */

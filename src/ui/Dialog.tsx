@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { Text } from './Text';
 import { colors, radius, space } from './theme';
@@ -22,26 +22,23 @@ export function Dialog({ title, onDismiss, buttons, children }: Props) {
       onRequestClose={onDismiss}
     >
       <SafeAreaView style={styles.scrim}>
-        <View style={styles.panel} onAccessibilityEscape={onDismiss}>
-          <Text variant="heading" role="heading" aria-level={2} style={styles.title}>
-            {title}
-          </Text>
-          <ScrollView>{children}</ScrollView>
-          <View style={styles.buttons}>{buttons}</View>
-        </View>
+        <KeyboardAvoidingView behavior="padding" style={styles.centre}>
+          <View style={styles.panel} onAccessibilityEscape={onDismiss}>
+            <Text variant="heading" role="heading" aria-level={2} style={styles.title}>
+              {title}
+            </Text>
+            <ScrollView keyboardShouldPersistTaps="handled">{children}</ScrollView>
+            <View style={styles.buttons}>{buttons}</View>
+          </View>
+        </KeyboardAvoidingView>
       </SafeAreaView>
     </Modal>
   );
 }
 
 const styles = StyleSheet.create({
-  scrim: {
-    flex: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-    padding: space.l,
-    backgroundColor: colors.scrim,
-  },
+  scrim: { flex: 1, padding: space.l, backgroundColor: colors.scrim },
+  centre: { flex: 1, alignItems: 'center', justifyContent: 'center' },
   panel: {
     width: '100%',
     maxWidth: 400,

@@ -4,19 +4,23 @@ import { type Color, TOUCH_TARGET, colors } from './theme';
 export interface TouchableProps extends Omit<PressableProps, 'style'> {
   style?: ViewProps['style'];
   pressedColor?: Color;
+  /** Unavailable for a moment. Unlike `disabled`, it keeps the keyboard's focus. */
+  busy?: boolean;
 }
 
 /** The base of every control: large enough for a thumb, and visibly pressed or disabled. */
-export function Touchable({ style, pressedColor = 'pressed', ...props }: TouchableProps) {
+export function Touchable({ style, pressedColor = 'pressed', busy, ...props }: TouchableProps) {
   return (
     <Pressable
       role="button"
+      aria-disabled={busy}
       {...props}
+      onPress={busy ? undefined : props.onPress}
       style={({ pressed }) => [
         styles.target,
         style,
         pressed && { backgroundColor: colors[pressedColor] },
-        props.disabled && styles.disabled,
+        (props.disabled || busy) && styles.disabled,
       ]}
     />
   );

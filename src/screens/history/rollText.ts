@@ -1,0 +1,41 @@
+import { formatNotation } from '../../dice/notation';
+import { type Roll, describeRoll } from '../../dice/roll';
+
+/** The time in the user's locale and zone, with the date when it is not today. */
+export function formatTime(createdAt: string, now = new Date()): string {
+  const date = new Date(createdAt);
+  const isToday = date.toDateString() === now.toDateString();
+  const year = date.getFullYear() === now.getFullYear() ? undefined : 'numeric';
+  const day = isToday ? {} : ({ day: 'numeric', month: 'short', year } as const);
+  return formatterFor({ ...day, hour: 'numeric', minute: '2-digit' }, date).format(date);
+}
+
+const formatters = new Map<string, Intl.DateTimeFormat>();
+
+/** A formatter costs far more to build than to use, and keeps the time zone that it was built in. */
+function formatterFor(options: Intl.DateTimeFormatOptions, date: Date): Intl.DateTimeFormat {
+  const key = JSON.stringify([options, date.getTimezoneOffset()]);
+  const formatter = formatters.get(key) ?? new Intl.DateTimeFormat(undefined, options);
+  formatters.set(key, formatter);
+  return formatter;
+}
+
+export function notationOf(roll: Roll): string {
+  return formatNotation(roll.results.map(({ type }) => type));
+}
+
+/** `Fireball · 8d6`, or the notation alone. */
+export function titleOf(roll: Roll): string {
+  return roll.name === undefined ? notationOf(roll) : `${roll.name} · ${notationOf(roll)}`;
+}
+
+/** One line a roll. Shared text outlives the day, so it always carries the date. */
+export function shareText(rolls: readonly Roll[]): string {
+  const format = new Intl.DateTimeFormat(undefined, { dateStyle: 'medium', timeStyle: 'short' });
+  return rolls
+    .map(
+      (roll) =>
+        `${format.format(new Date(roll.createdAt))} · ${titleOf(roll)} · ${describeRoll(roll)}`,
+    )
+    .join('\n');
+}

@@ -1,0 +1,17 @@
+import { useWindowDimensions } from 'react-native';
+
+/** The width of the controls when they sit beside the tray. */
+export const SIDE_WIDTH = 340;
+
+const LEAST_TRAY_WIDTH = 200;
+
+/** Below this height the total and the controls shrink, to leave the tray most of the screen. */
+const COMPACT_HEIGHT = 680;
+
+export function useTableLayout() {
+  const { width, height } = useWindowDimensions();
+  return {
+    sideBySide: width > height && width >= SIDE_WIDTH + LEAST_TRAY_WIDTH,
+    compact: height < COMPACT_HEIGHT,
+  };
+}
