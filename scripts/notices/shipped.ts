@@ -1,0 +1,29 @@
+import { resolve } from 'node:path';
+import { bundledFiles, PLATFORMS } from '../bundle/release';
+
+/** These reach users by another road than the app's own JavaScript. */
+const OUTSIDE_THE_BUNDLES = ['expo', 'hermes-compiler', 'workbox-core'];
+
+/** The folder of the package that a file belongs to, if it belongs to one. */
+export const packageOf = (file: string): string | undefined =>
+  /node_modules\/(?:.*\/node_modules\/)?(?:@[^/]+\/)?[^/]+(?=\/)/.exec(file)?.[0];
+
+async function webFiles(): Promise<string[]> {
+  const { build } = await import('vite');
+  const result = await build({
+    configFile: resolve('web/vite.config.mts'),
+    logLevel: 'error',
+    build: { write: false, minify: false, outDir: resolve('.cache/notices') },
+  });
+  return [result]
+    .flat()
+    .flatMap((built) => ('output' in built ? built.output : []))
+    .flatMap((file) => (file.type === 'chunk' ? file.moduleIds : []));
+}
+
+/** The folders of all packages in the browser build or in a phone bundle, which must be built. */
+export async function shippedPackages(): Promise<string[]> {
+  const files = [...PLATFORMS.flatMap(bundledFiles), ...(await webFiles())];
+  const folders = files.flatMap((file) => packageOf(file.replaceAll('\\', '/')) ?? []);
+  return [...new Set([...folders, ...OUTSIDE_THE_BUNDLES.map((name) => `node_modules/${name}`)])];
+}
