@@ -37,7 +37,7 @@ export const RECIPES: Record<Voice, Recipe> = {
     contactMs: 0.3,
     scuff: mode(2400, 3, 0.6),
     modes: [
-      mode(520, 16, 0.45),
+      mode(520, 14, 0.45),
       mode(980, 13, 0.8),
       mode(1530, 10, 1),
       mode(2240, 7, 0.8),

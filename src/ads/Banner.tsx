@@ -14,19 +14,20 @@ import { HouseBanner } from './HouseBanner';
 /** Tapping a real ad in a development build can get the AdMob account closed. */
 const ownUnitId = __DEV__ ? '' : Platform.select(app.bannerAdUnitIds);
 
-type Phase = 'waiting' | 'consenting' | 'loading' | 'loaded' | 'empty';
+type Phase = 'waiting' | 'consenting' | 'starting' | 'loading' | 'loaded' | 'empty';
 
-/** Settles consent and only then starts the ad library. Says whether ads may be requested. */
-async function startAds(): Promise<boolean> {
+/** Says whether ads may be requested. */
+async function settleConsent(): Promise<boolean> {
   // When the consent service cannot be reached, the answer from an earlier launch still stands.
-  const { canRequestAds } = await AdsConsent.gatherConsent().catch(() =>
-    AdsConsent.getConsentInfo(),
-  );
-  if (canRequestAds) {
-    await mobileAds().setRequestConfiguration({ maxAdContentRating: MaxAdContentRating.PG });
-    await mobileAds().initialize();
-  }
-  return canRequestAds;
+  const info = await AdsConsent.gatherConsent().catch(() => AdsConsent.getConsentInfo());
+  return info.canRequestAds;
+}
+
+async function startLibrary(): Promise<void> {
+  // Otherwise an ad with video may change iOS's audio category, and stop the user's music.
+  mobileAds().setAudioSessionIsApplicationManaged(true);
+  await mobileAds().setRequestConfiguration({ maxAdContentRating: MaxAdContentRating.PG });
+  await mobileAds().initialize();
 }
 
 /** An AdMob banner. The house banner holds its place until the first request has an answer. */
@@ -35,12 +36,11 @@ export function Banner({ mayAskConsent, interactive, onFill, onOpenPurchase }: B
   if (phase === 'waiting' && mayAskConsent) setPhase('consenting');
 
   useEffect(() => {
+    const giveUp = () => setPhase('empty');
     if (phase === 'consenting') {
-      startAds().then(
-        (allowed) => setPhase(allowed ? 'loading' : 'empty'),
-        () => setPhase('empty'),
-      );
+      settleConsent().then((allowed) => setPhase(allowed ? 'starting' : 'empty'), giveUp);
     }
+    if (phase === 'starting') startLibrary().then(() => setPhase('loading'), giveUp);
     if (phase === 'loaded') onFill(true);
     if (phase === 'empty') {
       onFill(false);

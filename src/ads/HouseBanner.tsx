@@ -1,9 +1,10 @@
-import { Pressable, StyleSheet, Text, View } from 'react-native';
-import { colors, fonts, radius, space } from '../ui/theme';
+import { Pressable, StyleSheet, View } from 'react-native';
+import { Text } from '../ui/Text';
+import { colors, radius, space } from '../ui/theme';
 import type { BannerProps } from './bannerProps';
 
 /** The slot's height is fixed, so larger text than this would be cut off. */
-const LARGEST_TEXT = 1.2;
+const oneLine = { numberOfLines: 1, maxScale: 1.15 };
 
 /** The app's own advertisement, for the unlock. */
 export function HouseBanner({
@@ -18,14 +19,14 @@ export function HouseBanner({
       style={({ pressed }) => [styles.banner, pressed && styles.pressed]}
     >
       <View style={styles.words}>
-        <Text style={styles.title} numberOfLines={1} maxFontSizeMultiplier={LARGEST_TEXT}>
+        <Text variant="label" {...oneLine}>
           Every dice skin, no ads
         </Text>
-        <Text style={styles.detail} numberOfLines={1} maxFontSizeMultiplier={LARGEST_TEXT}>
+        <Text variant="caption" color="muted" {...oneLine}>
           One purchase, yours to keep
         </Text>
       </View>
-      <Text style={styles.action} maxFontSizeMultiplier={LARGEST_TEXT}>
+      <Text variant="label" color="accent" {...oneLine}>
         Unlock
       </Text>
     </Pressable>
@@ -42,10 +43,8 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderColor: colors.line,
     borderRadius: radius.control,
+    userSelect: 'none',
   },
   pressed: { backgroundColor: colors.pressed },
   words: { flex: 1 },
-  title: { color: colors.text, fontFamily: fonts.strong, fontSize: 14 },
-  detail: { color: colors.muted, fontFamily: fonts.body, fontSize: 12 },
-  action: { color: colors.accent, fontFamily: fonts.strong, fontSize: 15 },
 });

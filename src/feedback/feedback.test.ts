@@ -1,0 +1,95 @@
+import fc from 'fast-check';
+import { createFeedback } from './feedback';
+import { SOUND_NAMES } from './sounds';
+
+const hit = (strength, surface = 'felt', coin = false) => ({ strength, surface, coin });
+
+function setUp(settings = { sound: true, haptics: true }) {
+  const sounds = [];
+  const pulses = [];
+  let time = 0;
+  const { onImpacts } = createFeedback({
+    sound: { play: (name, volume) => sounds.push({ name, volume, time }) },
+    haptics: { pulse: (intensity, hard) => pulses.push({ intensity, hard }) },
+    settings,
+    now: () => time,
+  });
+  const after = (ms, ...impacts) => {
+    time += ms;
+    onImpacts(impacts);
+  };
+  return { sounds, pulses, after };
+}
+
+test('no rolling second holds more than 12, whatever the impacts', () => {
+  const frame = fc.tuple(fc.nat(60), fc.array(fc.double({ min: 0, max: 1, noNaN: true })));
+  fc.assert(
+    fc.property(fc.array(frame, { minLength: 200, maxLength: 300 }), (frames) => {
+      const { sounds, pulses, after } = setUp();
+      for (const [ms, strengths] of frames) after(ms, ...strengths.map((value) => hit(value)));
+      expect(pulses).toHaveLength(sounds.length);
+      sounds.slice(12).forEach(({ time }, index) => {
+        expect(time - sounds[index].time).toBeGreaterThan(1000);
+      });
+    }),
+    { seed: 1, numRuns: 40 },
+  );
+});
+
+test('every bounce of a lone die is played, each quieter than the last', () => {
+  const { sounds, pulses, after } = setUp();
+  [1, 0.6, 0.35, 0.2, 0].forEach((strength, bounce) => after(300 * 0.75 ** bounce, hit(strength)));
+  for (const levels of [sounds.map((s) => s.volume), pulses.map((p) => p.intensity)]) {
+    expect(levels).toHaveLength(5);
+    expect(levels[0]).toBe(1);
+    expect(levels[4]).toBeGreaterThan(0.1);
+    levels.slice(1).forEach((level, index) => expect(level).toBeLessThan(levels[index]));
+  }
+});
+
+test("of one frame's impacts, the strongest is played", () => {
+  const { sounds, after } = setUp();
+  after(0, hit(0.2), hit(0.9, 'wall'), hit(0.5, 'die'));
+  expect(sounds.map(({ name }) => name)).toEqual([expect.stringMatching(/^wall/)]);
+});
+
+test('a patter of faint hits does not crowd out the strong ones', () => {
+  const { sounds, after } = setUp();
+  for (let frame = 1; frame <= 240; frame++)
+    after(1000 / 60, frame % 20 ? hit(0.1) : hit(0.9, 'wall'));
+  expect(sounds.filter(({ name }) => name.startsWith('wall'))).toHaveLength(12);
+  expect(sounds.length).toBeGreaterThan(24);
+});
+
+test('a heavy clatter is spread over the second, with no long silence', () => {
+  const { sounds, after } = setUp();
+  for (let frame = 0; frame < 180; frame++) after(1000 / 60, hit(1));
+  expect(sounds.length).toBeGreaterThan(24);
+  const gaps = sounds.slice(1).map(({ time }, index) => time - sounds[index].time);
+  expect(Math.max(...gaps)).toBeLessThan(200);
+});
+
+test('each surface has its own sounds, and a coin rings on any', () => {
+  const { sounds, pulses, after } = setUp();
+  [hit(1), hit(1, 'wall'), hit(1, 'die'), hit(1, 'felt', true)].forEach((one) => after(500, one));
+  expect(sounds.map(({ name }) => name.split('-')[0])).toEqual(['felt', 'wall', 'die', 'coin']);
+  expect(pulses.map(({ hard }) => hard)).toEqual([false, true, true, false]);
+});
+
+test.each(['felt', 'wall', 'die', 'coin'])('%s uses all its takes, none twice running', (voice) => {
+  const { sounds, after } = setUp();
+  for (let count = 0; count < 60; count++) after(500, hit(1, voice, voice === 'coin'));
+  const names = sounds.map(({ name }) => name);
+  expect(new Set(names)).toEqual(new Set(SOUND_NAMES.filter((name) => name.startsWith(voice))));
+  expect(names.filter((name, index) => name === names[index - 1])).toEqual([]);
+});
+
+test('each switch takes effect at once, and alone', () => {
+  const settings = { sound: false, haptics: true };
+  const { sounds, pulses, after } = setUp(settings);
+  after(500, hit(1));
+  expect([sounds.length, pulses.length]).toEqual([0, 1]);
+  Object.assign(settings, { sound: true, haptics: false });
+  after(500, hit(1));
+  expect([sounds.length, pulses.length]).toEqual([1, 1]);
+});
