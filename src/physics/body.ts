@@ -39,6 +39,8 @@ export interface Body extends Omit<Shape, 'vertices'> {
   wx: number;
   wy: number;
   wz: number;
+  /** Quiet and flat. It sleeps from the end of this step, unless a moving body touches it. */
+  drowsy: boolean;
   asleep: boolean;
   /** Whether the felt pushed on it in the last step. */
   onFelt: boolean;
@@ -52,6 +54,7 @@ export function createBody(index: number, shape: Shape, state: BodyState): Body 
   const { position, orientation, velocity, spin } = state;
   const body: Body = {
     index,
+    bases: shape.bases,
     corners: shape.vertices.map(({ x, y, z }) => ({ x, y, z, localX: x, localY: y, localZ: z })),
     mirrored: shape.mirrored,
     radius: shape.radius,
@@ -70,6 +73,7 @@ export function createBody(index: number, shape: Shape, state: BodyState): Body 
     wx: spin.x,
     wy: spin.y,
     wz: spin.z,
+    drowsy: false,
     asleep: false,
     onFelt: false,
     quietSteps: 0,
@@ -170,8 +174,8 @@ export function reach(body: Body, nx: number, ny: number, nz: number, tip: Vec3)
 }
 
 /**
- * Counts quiet steps, and puts a quiet body to sleep if it lies flat. Such a body leans on
- * nothing, so it can sleep alone, whatever its neighbours go on to do.
+ * Counts quiet steps. A quiet body that lies flat leans on nothing, so it can sleep alone,
+ * whatever its neighbours go on to do.
  */
 export function watchForRest(body: Body): void {
   const { vx, vy, vz, wx, wy, wz } = body;
@@ -180,8 +184,12 @@ export function watchForRest(body: Body): void {
     wx * wx + wy * wy + wz * wz > quietSpin * quietSpin
   ) {
     body.quietSteps = 0;
-  } else if (++body.quietSteps >= stepsToSleep && body.z - body.innerRadius < flatLift) {
-    body.asleep = true;
-    body.vx = body.vy = body.vz = body.wx = body.wy = body.wz = 0;
+  } else {
+    body.drowsy = ++body.quietSteps >= stepsToSleep && body.z - body.innerRadius < flatLift;
   }
+}
+
+export function fallAsleep(body: Body): void {
+  body.asleep = true;
+  body.vx = body.vy = body.vz = body.wx = body.wy = body.wz = 0;
 }

@@ -28,6 +28,7 @@ export function collidePairs(bodies: Body[], separation: Separation, contacts: C
 function collidePair(a: Body, b: Body, separation: Separation, contacts: ContactPool): void {
   if (!findSeparation(a, b, margin, separation)) return;
   const { gap, normal, onA, onB } = separation;
+  if (a.drowsy && b.drowsy && gap > -restingOverlap) return;
   const { x: nx, y: ny, z: nz } = normal;
   const { x: ax, y: ay, z: az } = onA;
   const { x: bx, y: by, z: bz } = onB;
@@ -36,7 +37,7 @@ function collidePair(a: Body, b: Body, separation: Separation, contacts: Contact
     ny * (a.vy + a.wz * ax - a.wx * az - (b.vy + b.wz * bx - b.wx * bz)) +
     nz * (a.vz + a.wx * ay - a.wy * ax - (b.vz + b.wx * by - b.wy * bx));
   if (gap - approach * dt > margin) return;
-  a.asleep = b.asleep = false;
+  a.asleep = a.drowsy = b.asleep = b.drowsy = false;
 
   if (gap < -slop) {
     const each = (-gap - slop) / 2;

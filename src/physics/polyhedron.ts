@@ -25,7 +25,7 @@ export interface Polyhedron {
 }
 
 /** Lengths and angles this close are equal by construction, and differ only by rounding. */
-const ROUNDING = 1e-9;
+export const ROUNDING = 1e-9;
 
 /** The convex solid that has these corners, and one face toward each of `faceDirections`. */
 export function createPolyhedron(vertices: Vec3[], faceDirections: Vec3[]): Polyhedron {

@@ -1,4 +1,4 @@
-import type { Polyhedron } from './polyhedron';
+import { type Polyhedron, ROUNDING } from './polyhedron';
 import { type Vec3, add, cross, dot, length } from './vector';
 
 /** What the solver needs to know about a solid. Every die has a mass of 1. */
@@ -7,6 +7,8 @@ export interface Shape {
   vertices: Vec3[];
   /** Whether each vertex has another straight through the centre, as on every die but the d4. */
   mirrored: boolean;
+  /** The normals of the faces that it lies flat on: all of them, but for the coin's rim. */
+  bases: Vec3[];
   radius: number;
   /** Of the largest sphere that fits inside. It is also the centre's height when lying flat. */
   innerRadius: number;
@@ -16,14 +18,18 @@ export interface Shape {
 export function shapeOf(polyhedron: Polyhedron): Shape {
   const { vertices, faces, radius } = polyhedron;
   const half = vertices.filter((vertex, index) =>
-    vertices.slice(index + 1).some((other) => length(add(vertex, other)) < 1e-9),
+    vertices.slice(index + 1).some((other) => length(add(vertex, other)) < ROUNDING),
   );
   const mirrored = half.length * 2 === vertices.length;
+  const innerRadius = Math.min(...faces.map((face) => face.distance));
   return {
     vertices: mirrored ? half : vertices,
     mirrored,
+    bases: faces
+      .filter((face) => face.distance - innerRadius < ROUNDING)
+      .map((face) => face.normal),
     radius,
-    innerRadius: Math.min(...faces.map((face) => face.distance)),
+    innerRadius,
     inverseInertia: 1 / meanInertia(polyhedron),
   };
 }

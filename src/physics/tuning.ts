@@ -1,15 +1,15 @@
 // Every constant of the solver. Lengths are in die widths, times in seconds and angles in radians.
 // Modules unpack these groups once at load, since Metro turns each use of an import into a call.
 
-export const STEPS_PER_SECOND = 60;
+export const STEPS_PER_SECOND = 120;
 
 export const MOTION = {
   /** One step's duration. */
   dt: 1 / STEPS_PER_SECOND,
   /** Real gravity is 490 here, which is too fast to follow on a screen. */
-  gravity: 90,
+  gravity: 140,
   /** Half a radian a step. Any faster, a corner could swing deep into a neighbour unseen. */
-  maxSpin: 30,
+  maxSpin: 45,
   /** The share of its spin that a die on the felt loses each second, as the pile gives way. */
   feltDrag: 3,
 };
@@ -22,7 +22,7 @@ export interface Surface {
 
 /** Grippy felt turns sliding into tumbling. Slippery walls and dice give a leaning die no hold. */
 export const SURFACES = {
-  felt: { name: 'felt', friction: 0.6, restitution: 0.45 },
+  felt: { name: 'felt', friction: 0.6, restitution: 0.55 },
   wall: { name: 'wall', friction: 0.05, restitution: 0.7 },
   die: { name: 'die', friction: 0.05, restitution: 0.5 },
 } satisfies Record<string, Surface>;

@@ -1,4 +1,12 @@
-import { type Body, type BodyState, accelerate, createBody, move, watchForRest } from './body';
+import {
+  type Body,
+  type BodyState,
+  accelerate,
+  createBody,
+  fallAsleep,
+  move,
+  watchForRest,
+} from './body';
 import { type ContactPool, createContactPool } from './contact';
 import { collidePairs } from './pairCollision';
 import { type Separation, createSeparation } from './separation';
@@ -42,14 +50,15 @@ export function step(world: World, onSolved?: ContactListener): void {
   for (let index = 0; index < count; index++) {
     const body = bodies[index]!;
     body.unsolvedUntil = -1;
-    if (body.asleep) body.quietSteps++;
-    else {
-      move(body);
-      watchForRest(body);
-    }
+    if (!body.asleep) move(body);
   }
   bounce(contacts);
   onSolved?.(contacts);
+  for (let index = 0; index < count; index++) {
+    const body = bodies[index]!;
+    if (body.asleep) body.quietSteps++;
+    else watchForRest(body);
+  }
   collide(world);
 }
 
@@ -62,6 +71,12 @@ export function collide({ tray, bodies, contacts, separation }: World): void {
   collidePairs(bodies, separation, contacts);
   for (let index = 0; index < bodies.length; index++) {
     const body = bodies[index]!;
-    if (!body.asleep) collideWithTray(body, tray, contacts);
+    if (body.asleep) continue;
+    const countBefore = contacts.count;
+    collideWithTray(body, tray, contacts);
+    if (body.drowsy) {
+      fallAsleep(body);
+      contacts.count = countBefore;
+    }
   }
 }

@@ -1,11 +1,12 @@
 import type { Body } from '../physics/body';
-import { MOTION } from '../physics/tuning';
+import { MOTION, SURFACES } from '../physics/tuning';
 import type { World } from '../physics/world';
 import { NUDGE } from './tuning';
 
 const { dt, gravity } = MOTION;
-const { lift, stuckSpeed, stuckSpin, patience, ringSpacing, rings, room } = NUDGE;
-const { hopSeconds, hopSecondsPerWidth, flown, spin } = NUDGE;
+const { felt } = SURFACES;
+const { lift, stuckSpeed, stuckSpin, patience, firstRing, lastRing, ringGrowth, room } = NUDGE;
+const { patienceAlone, hopRise, hopRisePerWidth, maxRise, flown } = NUDGE;
 
 /** Twelve directions make a ring: each is the last one turned by 30°. */
 const DIRECTIONS = 12;
@@ -14,7 +15,8 @@ const SINE = 0.5;
 
 /** What is remembered about one body between steps. */
 export interface Watch {
-  stuckFor: number;
+  stuck: number;
+  touching: boolean;
   /** While it hops, where it is going, so that no other die is sent there. */
   hopLeft: number;
   toX: number;
@@ -23,7 +25,7 @@ export interface Watch {
 }
 
 export function createWatch(): Watch {
-  return { stuckFor: 0, hopLeft: 0, toX: 0, toY: 0, nudges: 0 };
+  return { stuck: 0, touching: false, hopLeft: 0, toX: 0, toY: 0, nudges: 0 };
 }
 
 /**
@@ -32,16 +34,26 @@ export function createWatch(): Watch {
  * another, and no label is ever looked at.
  */
 export function nudgeStuckDice(world: World, watches: Watch[]): void {
-  const { bodies } = world;
+  const { bodies, contacts } = world;
+  for (let index = 0; index < contacts.count; index++) {
+    const { a, b, surface } = contacts.items[index]!;
+    if (surface === felt) continue;
+    watches[a.index]!.touching = true;
+    if (b !== null) watches[b.index]!.touching = true;
+  }
   for (let index = 0; index < bodies.length; index++) {
     const body = bodies[index]!;
     const watch = watches[index]!;
     watch.hopLeft -= dt;
-    if (body.z - body.innerRadius < lift || !isSlow(body)) watch.stuckFor = 0;
-    else if ((watch.stuckFor += dt) >= patience) {
-      chooseClearing(world, watches, body, watch);
-      hop(body, watch);
+    if (body.z - body.innerRadius < lift) watch.stuck = 0;
+    else if (isSlow(body) && watch.hopLeft < 0) {
+      watch.stuck += dt / (watch.touching || body.quietSteps > 0 ? patience : patienceAlone);
+      if (watch.stuck >= 1) {
+        chooseClearing(world, watches, body, watch);
+        hop(body, watch);
+      }
     }
+    watch.touching = false;
   }
 }
 
@@ -57,8 +69,8 @@ function chooseClearing(world: World, watches: Watch[], body: Body, watch: Watch
   const maxX = world.tray.halfWidth - body.radius;
   const maxY = world.tray.halfDepth - body.radius;
   let best = -1;
-  for (let ring = 1; ring <= rings && best < room * room; ring++) {
-    let dx = ring * ringSpacing;
+  for (let radius = firstRing; radius < lastRing && best < room * room; radius *= ringGrowth) {
+    let dx = radius;
     let dy = 0;
     for (let direction = 0; direction < DIRECTIONS; direction++) {
       const x = body.x + dx;
@@ -105,19 +117,46 @@ function spaceAt(
   return least;
 }
 
-/** Launched upward at gT / 2, a body is back at the same height after T. */
+/** From a height h above where it will lie, a body launched at gT / 2 − h / T lands after T. */
 function hop(body: Body, watch: Watch): void {
   const dx = watch.toX - body.x;
   const dy = watch.toY - body.y;
-  const distance = Math.sqrt(dx * dx + dy * dy);
-  const seconds = hopSeconds + hopSecondsPerWidth * distance;
+  const height = body.z - body.innerRadius;
+  const rise = Math.min(maxRise, hopRise + hopRisePerWidth * Math.sqrt(dx * dx + dy * dy));
+  const upward = Math.sqrt(2 * gravity * rise);
+  const seconds = (upward + Math.sqrt(2 * gravity * (rise + height))) / gravity;
   body.vx = (flown * dx) / seconds;
   body.vy = (flown * dy) / seconds;
-  body.vz = (gravity * seconds) / 2;
-  body.wx = (-spin * dy) / distance;
-  body.wy = (spin * dx) / distance;
+  body.vz = upward;
+  level(body, seconds);
   body.quietSteps = 0;
-  watch.stuckFor = 0;
+  body.onFelt = false;
+  watch.stuck = 0;
   watch.hopLeft = seconds;
   watch.nudges++;
+}
+
+/** Gives the body the spin that turns its lowest face to the felt in `seconds`. */
+function level(body: Body, seconds: number): void {
+  const { qx, qy, qz, qw, bases } = body;
+  let cosine = -1;
+  let nx = 0;
+  let ny = 0;
+  for (let index = 0; index < bases.length; index++) {
+    const { x, y, z } = bases[index]!;
+    const tx = 2 * (qy * z - qz * y);
+    const ty = 2 * (qz * x - qx * z);
+    const tz = 2 * (qx * y - qy * x);
+    const down = -(z + qw * tz + qx * ty - qy * tx);
+    if (down > cosine) {
+      cosine = down;
+      nx = x + qw * tx + qy * tz - qz * ty;
+      ny = y + qw * ty + qz * tx - qx * tz;
+    }
+  }
+  // The axis n × down has length sin θ, and θ ≈ 3 sin θ / (2 + cos θ), within 5% at a right angle.
+  const rate = 3 / (2 + cosine) / seconds;
+  body.wx = -ny * rate;
+  body.wy = nx * rate;
+  body.wz = 0;
 }

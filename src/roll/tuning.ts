@@ -17,14 +17,14 @@ export const THROW = {
   lowest: 1.4,
   highest: 2.1,
   /** Speed at release, over the square root of the distance across the floor. */
-  speedPerRootSpan: 6,
+  speedPerRootSpan: 7,
   /** Each die's speed differs from that by up to this share ahead, and this share sideways. */
   speedSpread: 0.2,
   fan: 0.25,
   /** The most upward or downward speed at release. */
   toss: 3,
   /** The most forward spin, and the most that is added about each axis. */
-  topspin: 20,
+  topspin: 30,
   wobble: 12,
   /** The sine of the widest angle between an ordinary throw and the floor's length. */
   askew: 0.35,
@@ -41,23 +41,23 @@ export const NUDGE = {
   /** A centre this far above its flat height is propped up: by 7° on a d20, less on the rest. */
   lift: 0.02,
   /** A propped die that stays under both of these for `patience` will not come down by itself. */
-  stuckSpeed: 2,
-  stuckSpin: 4,
+  stuckSpeed: 3,
+  stuckSpin: 7,
   patience: 0.1,
   /** No nudge comes later than this after the tap, so every die is down again before the cap. */
   deadline: 3.2,
   /** A clearing is looked for on rings this far apart, out to this many rings. */
-  ringSpacing: 0.45,
-  rings: 8,
+  firstRing: 0.25,
+  lastRing: 6,
+  ringGrowth: 1.25,
+  maxRise: 1.7,
   /** The share of two dice's bounding radii that counts as room enough between them. */
   room: 0.95,
-  /** A hop lasts this long, plus this much for each die width that it covers. */
-  hopSeconds: 0.14,
-  hopSecondsPerWidth: 0.06,
+  hopRise: 0.15,
+  hopRisePerWidth: 0.3,
+  patienceAlone: 0.5,
   /** The share of the way that is flown. The die tumbles the rest. */
   flown: 0.8,
-  /** Forward spin, which tips a die off an edge or a rim. */
-  spin: 4,
 };
 
 export const IMPACT = {
