@@ -50,6 +50,9 @@ export function addCheckoutRoutes(
       .verifyReturn(order, request.query)
       .catch((error) => logProviderFailure(request, error));
     await shop.record(events ?? []);
-    return sendPage(reply, statusPage(await shop.saleOf(order)));
+    const { standing } = await shop.saleOf(order);
+    // With no word from the provider, the refusal on record may be of an earlier try.
+    const unsure = !events && standing === 'refused';
+    return sendPage(reply, statusPage({ order, standing: unsure ? 'open' : standing }));
   });
 }

@@ -213,6 +213,7 @@ export class PurchaseStore {
   private announce(status: SavedOrder['status']): void {
     if (this.visit) {
       if (status === 'declined') this.change({ problem: 'declined' });
+      if (status === 'processing') this.change({ problem: undefined });
     } else if (status === 'declined' || status === 'processing') {
       this.deps.toaster.show(NOTICES[status], status === 'declined' ? 'error' : undefined);
     }

@@ -2,6 +2,7 @@ import { Image, StyleSheet, View, useWindowDimensions } from 'react-native';
 import { previewOf } from '../../skins/previews';
 import { SKINS } from '../../skins/skins';
 import { Check } from '../../ui/icons';
+import { imageSource } from '../../ui/imageSource';
 import { Text } from '../../ui/Text';
 import { colors, radius, space } from '../../ui/theme';
 
@@ -32,7 +33,7 @@ export function Pitch() {
       <View role="list" aria-label="Skins included" style={styles.skins}>
         {PAID_SKINS.map(({ id, name }) => (
           <View key={id} role="listitem" style={[styles.skin, { width: `${100 / columns}%` }]}>
-            <Image source={previewOf(id)} aria-hidden style={styles.preview} />
+            <Image source={imageSource(previewOf(id))} aria-hidden style={styles.preview} />
             <Text variant="caption" color="muted" centered maxScale={1.4}>
               {name}
             </Text>
@@ -50,5 +51,5 @@ const styles = StyleSheet.create({
   lineText: { flex: 1 },
   skins: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', margin: -space.xs },
   skin: { gap: space.xs, padding: space.xs },
-  preview: { width: '100%', height: 'auto', aspectRatio: 1, borderRadius: radius.control },
+  preview: { width: '100%', height: 'auto', aspectRatio: 4 / 3, borderRadius: radius.control },
 });

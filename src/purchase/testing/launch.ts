@@ -1,0 +1,51 @@
+import { Saver } from '../../stores/persisted';
+import { EntitlementStore } from '../entitlement';
+import { PurchaseStore } from '../purchase';
+
+export const settle = () => new Promise(setImmediate);
+
+/** One run of the app on `disk`, with what it showed and opened kept for the test to read. */
+export function launch(disk, payments, { online = true } = {}) {
+  disk.closeTabs();
+  const saver = new Saver(disk.openTab(), () => {});
+  const toasts = [];
+  const watchers = new Set();
+  const entitlement = new EntitlementStore(saver);
+  const linkOpener = { open: jest.fn(async () => {}) };
+  const purchase = new PurchaseStore({
+    payments,
+    entitlement,
+    saver,
+    linkOpener,
+    toaster: { show: (message) => toasts.push(message) },
+    connectivity: {
+      watch(listener) {
+        watchers.add(listener);
+        listener(online);
+        return () => watchers.delete(listener);
+      },
+    },
+  });
+
+  const app = {
+    purchase,
+    entitlement,
+    toasts,
+    linkOpener,
+    async setOnline(value) {
+      watchers.forEach((listener) => listener(value));
+      await settle();
+    },
+    async open() {
+      app.close = purchase.open();
+      await settle();
+    },
+    /** Opens Purchase and taps Buy. */
+    async buy() {
+      await app.open();
+      await purchase.buy();
+      await settle();
+    },
+  };
+  return app;
+}
