@@ -29,7 +29,7 @@ export function parseNotation(text: string): ParsedNotation {
   const terms = clean.replace(/(d ?(?:\d+|%)) (?=[\dd])/g, '$1+').split(/[+,]/);
   for (const term of terms.map((each) => each.trim())) {
     if (term === '') return refuse(`A die is missing beside a plus or comma. ${EXAMPLE}`);
-    if (/^\d+$/.test(term)) {
+    if (/^\d+$/.test(term) && terms.length > 1) {
       return refuse(`+${term} is a modifier, and the total is the plain sum of the dice`);
     }
     const [, count = '', sides] = TERM.exec(term) ?? [];

@@ -53,10 +53,16 @@ export function verdictOf(counts: readonly number[]): Verdict {
   return logEvidenceOfBias(counts) >= alarm ? 'uneven' : 'fair';
 }
 
-/** Where a fair face's count is expected to be: the binomial mean and the range around it. */
+/**
+ * Where a fair face's count is expected to be. The range is taken around the mean's square root,
+ * whose deviation is √(1 − p)/2 whatever the mean, so it also holds for a handful of rolls.
+ */
 export function expectedBand(counts: readonly number[]) {
   const chance = 1 / counts.length;
-  const mean = countRolls(counts) * chance;
-  const reach = BAND_DEVIATIONS * Math.sqrt(mean * (1 - chance));
-  return { low: Math.max(0, Math.floor(mean - reach)), mean, high: Math.ceil(mean + reach) };
+  const rolls = countRolls(counts);
+  const mean = rolls * chance;
+  const reach = (BAND_DEVIATIONS * Math.sqrt(1 - chance)) / 2;
+  const low = Math.max(0, Math.floor(Math.max(0, Math.sqrt(mean) - reach) ** 2) - 1);
+  const high = Math.min(rolls, Math.ceil((Math.sqrt(mean) + reach) ** 2));
+  return { low, mean, high };
 }

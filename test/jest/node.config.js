@@ -2,6 +2,8 @@
 module.exports = {
   rootDir: '../..',
   testEnvironment: 'node',
+  // Looking up a global is slow in Jest's sandbox, and the physics calls Math millions of times.
+  sandboxInjectedGlobals: ['Math'],
   modulePathIgnorePatterns: ['<rootDir>/(dist|\\.cache|bench/peers)/'],
   transform: {
     '\\.[jt]s$': [
