@@ -37,6 +37,7 @@ html {
 
 * {
   scrollbar-width: thin;
+  text-rendering: geometricPrecision;
 }
 
 :focus-visible {

@@ -22,6 +22,7 @@ export const fonts = {
 
 /** `max` is the most that the system's text size may enlarge a variant. */
 export const textVariants = {
+  giant: { font: fonts.display, size: 128, line: 136, max: 1 },
   hero: { font: fonts.display, size: 60, line: 64, max: 1.2 },
   total: { font: fonts.display, size: 42, line: 46, max: 1.2 },
   title: { font: fonts.display, size: 24, line: 30, max: 1.5 },

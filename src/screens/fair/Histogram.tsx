@@ -36,6 +36,13 @@ export function Histogram({ counts }: { counts: readonly number[] }) {
         >
           <Rect y={y(high)} width={sides} height={y(low) - y(high)} fill={colors.felt} />
           <Path d={bars.join('')} fill={colors.accent} />
+          <Rect
+            y={y(high)}
+            width={sides}
+            height={y(low) - y(high)}
+            fill={colors.felt}
+            opacity={0.3}
+          />
           <Rect y={y(mean) - 0.5} width={sides} height={1} fill={colors.text} />
         </Svg>
         <View style={styles.labels}>

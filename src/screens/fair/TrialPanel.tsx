@@ -21,7 +21,7 @@ export const TrialPanel = observer(({ type }: { type: DieType }) => {
         Real throws with the same physics, unseen. They are kept out of History and your counts.
       </Text>
       <Button
-        label={running ? 'Cancel' : `Roll a ${type} ${TRIAL_ROLLS.toLocaleString()} times`}
+        label={running ? 'Cancel' : `Run ${TRIAL_ROLLS.toLocaleString()} rolls of a ${type}`}
         kind={running ? 'secondary' : 'primary'}
         onPress={() => (running ? trial.cancel() : trial.start())}
       />

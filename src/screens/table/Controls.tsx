@@ -12,12 +12,11 @@ const ROWS = [DIE_TYPES.slice(0, 4), DIE_TYPES.slice(4)];
 /** The die buttons, with Clear and Roll beside them or, where there is height to spare, below. */
 export const Controls = observer(() => {
   const { table } = useRoot();
-  const { compact, sideBySide } = useTableLayout();
-  const stacked = sideBySide && !compact;
-  const height = compact ? 48 : stacked ? 76 : 60;
+  const { compact, roomy } = useTableLayout();
+  const height = compact ? 48 : roomy ? 76 : 60;
   return (
-    <View style={[styles.controls, !stacked && styles.row]}>
-      <View style={[styles.column, !stacked && styles.wide]}>
+    <View style={[styles.controls, !roomy && styles.row]}>
+      <View style={[styles.column, !roomy && styles.wide]}>
         {ROWS.map((types) => (
           <View key={types[0]} style={styles.row}>
             {types.map((type) => (
@@ -26,7 +25,7 @@ export const Controls = observer(() => {
           </View>
         ))}
       </View>
-      <View style={stacked ? [styles.row, { height }] : [styles.column, styles.narrow]}>
+      <View style={roomy ? [styles.row, { height }] : [styles.column, styles.narrow]}>
         <Button
           testID="clear"
           label="Clear"
@@ -34,7 +33,7 @@ export const Controls = observer(() => {
           disabled={table.dice.length === 0}
           busy={table.rolling}
           onPress={() => table.clear()}
-          style={[styles.clear, stacked && styles.narrow]}
+          style={[styles.clear, roomy && styles.narrow]}
         />
         <Button
           testID="roll"

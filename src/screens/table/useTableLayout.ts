@@ -10,8 +10,7 @@ const COMPACT_HEIGHT = 680;
 
 export function useTableLayout() {
   const { width, height } = useWindowDimensions();
-  return {
-    sideBySide: width > height && width >= SIDE_WIDTH + LEAST_TRAY_WIDTH,
-    compact: height < COMPACT_HEIGHT,
-  };
+  const sideBySide = width > height && width >= SIDE_WIDTH + LEAST_TRAY_WIDTH;
+  const compact = height < COMPACT_HEIGHT;
+  return { sideBySide, compact, roomy: sideBySide && !compact };
 }
