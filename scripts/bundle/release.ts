@@ -55,10 +55,15 @@ export function buildRelease(platform: Platform): void {
 export const bytecodeSize = (platform: Platform): number =>
   statSync(releaseFiles(platform).bytecode).size;
 
-const sourceMapSchema = z.object({ sources: z.array(z.string()) });
+const sourceMapSchema = z.object({
+  sections: z.array(z.object({ map: z.object({ sources: z.array(z.string()) }) })),
+});
 
 /** The path of every file in a built bundle, with forward slashes. */
 export function bundledFiles(platform: Platform): string[] {
-  const map: unknown = JSON.parse(readFileSync(releaseFiles(platform).sourceMap, 'utf8'));
-  return sourceMapSchema.parse(map).sources.map((path) => path.replaceAll('\\', '/'));
+  const json: unknown = JSON.parse(readFileSync(releaseFiles(platform).sourceMap, 'utf8'));
+  return sourceMapSchema
+    .parse(json)
+    .sections.flatMap(({ map }) => map.sources)
+    .map((path) => path.replaceAll('\\', '/'));
 }

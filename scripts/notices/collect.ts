@@ -23,8 +23,8 @@ const read = (path: string) => readFileSync(path, 'utf8');
 
 /** Splits a licence file into its holders and its terms, so that equal terms are stored once. */
 function parseLicence(file: string): Pick<Work, 'copyright' | 'text'> {
-  // What follows this line in the Apache licence is advice to authors.
-  const [terms = ''] = file.split('END OF TERMS AND CONDITIONS');
+  // Some files are written as a source comment. The Apache licence ends in advice to authors.
+  const [terms = ''] = file.replace(/^\/\/ ?/gm, '').split('END OF TERMS AND CONDITIONS');
   return {
     copyright: paragraphsOf((terms.match(COPYRIGHT_LINE) ?? []).join('\n\n')).join('\n'),
     text: paragraphsOf(terms.replace(COPYRIGHT_LINE, ''))

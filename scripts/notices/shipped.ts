@@ -5,7 +5,7 @@ import { bundledFiles, PLATFORMS } from '../bundle/release';
 const OUTSIDE_THE_BUNDLES = ['expo', 'hermes-compiler', 'workbox-core'];
 
 /** The folder of the package that a file belongs to, if it belongs to one. */
-export const packageOf = (file: string): string | undefined =>
+const packageOf = (file: string): string | undefined =>
   /node_modules\/(?:.*\/node_modules\/)?(?:@[^/]+\/)?[^/]+(?=\/)/.exec(file)?.[0];
 
 async function webFiles(): Promise<string[]> {
@@ -13,7 +13,7 @@ async function webFiles(): Promise<string[]> {
   const result = await build({
     configFile: resolve('web/vite.config.mts'),
     logLevel: 'error',
-    build: { write: false, minify: false, outDir: resolve('.cache/notices') },
+    build: { minify: false, outDir: resolve('.cache/notices') },
   });
   return [result]
     .flat()

@@ -1,0 +1,120 @@
+const fs = require('node:fs');
+const path = require('node:path');
+const { parseStringPromise } = require('xml2js');
+const app = require('../../app.json');
+const { version } = require('../../package.json');
+const { colors, fonts } = require('../../src/ui/theme');
+const { autolinked, filesUnder, read } = require('./testing/project');
+
+const MAIN = 'android/app/src/main';
+const gradle = read('android/app/build.gradle');
+const activitySource = read(`${MAIN}/java/app/polyhedral/dice/MainActivity.kt`);
+
+const parse = (file) => parseStringPromise(read(file), { explicitRoot: false });
+
+async function permissionsIn(file) {
+  const entries = (await parse(file))['uses-permission'] ?? [];
+  return entries.map(({ $ }) => ({
+    name: $['android:name'].replace('android.permission.', ''),
+    removed: $['tools:node'] === 'remove',
+  }));
+}
+
+test('the app has its name, identifier and version', () => {
+  expect(read(`${MAIN}/res/values/strings.xml`)).toContain(`"app_name">${app.displayName}<`);
+  expect(gradle).toContain('applicationId "app.polyhedral.dice"');
+  expect(gradle).toContain(`versionName "${version}"`);
+  expect(activitySource).toContain(`getMainComponentName(): String = "${app.name}"`);
+});
+
+test("merged with the libraries' manifests, only the needed permissions are left", async () => {
+  const manifests = Object.values(autolinked())
+    .flatMap(({ platforms }) => platforms.android?.sourceDir ?? [])
+    .map((folder) => `${folder}/src/main/AndroidManifest.xml`)
+    .filter((file) => fs.existsSync(file));
+  const asked = (
+    await Promise.all([...manifests, `${MAIN}/AndroidManifest.xml`].map(permissionsIn))
+  ).flat();
+  const left = new Set(asked.map(({ name }) => name));
+  for (const { name, removed } of asked) if (removed) left.delete(name);
+  // WAKE_LOCK is the ads SDK's.
+  expect([...left].sort()).toEqual(['ACCESS_NETWORK_STATE', 'INTERNET', 'VIBRATE', 'WAKE_LOCK']);
+}, 30_000);
+
+test('all XML parses, and every resource that it names exists', async () => {
+  const files = filesUnder(MAIN);
+  const xml = files.filter((file) => file.endsWith('.xml'));
+  await Promise.all(xml.map(parse));
+  const text = xml
+    .map(read)
+    .join('')
+    .replace(/<!--.*?-->/gs, '');
+  const defined = [
+    ...files.map(
+      (file) => `${path.basename(path.dirname(file)).split('-')[0]}/${path.parse(file).name}`,
+    ),
+    ...[...text.matchAll(/<(color|string|style) name="(\w+)"/g)].map(
+      ([, kind, name]) => `${kind}/${name}`,
+    ),
+  ];
+  // Names that begin with abc_ are AppCompat's.
+  const named = text.match(/(?<=@)(color|drawable|mipmap|string|style|xml)\/(?!abc_)\w+/g);
+  expect(named).toContain('mipmap/ic_launcher_monochrome');
+  expect(named.filter((name) => !defined.includes(name))).toEqual([]);
+});
+
+test("its colours are the theme's", async () => {
+  const { color } = await parse(`${MAIN}/res/values/colors.xml`);
+  expect(colors).toMatchObject(Object.fromEntries(color.map(({ $, _ }) => [$.name, _])));
+});
+
+test('the link back from checkout reaches the running activity', async () => {
+  const [activity] = (await parse(`${MAIN}/AndroidManifest.xml`)).application[0].activity;
+  const link = activity['intent-filter'].find(({ data }) => data);
+  expect(activity.$['android:launchMode']).toBe('singleTask');
+  expect(link.data[0].$).toEqual({
+    'android:scheme': 'polyhedraldice',
+    'android:host': 'purchase',
+  });
+  expect(link.category.map(({ $ }) => $['android:name'])).toContain(
+    'android.intent.category.BROWSABLE',
+  );
+});
+
+test("the APK's assets are the fonts and sounds, and nothing that Metro bundles", () => {
+  expect(gradle).toContain('assets.srcDirs += ["../../assets"]');
+  const ignored = /ignoreAssetsPattern = "(.*)"/.exec(gradle)[1].split(':');
+  const packed = filesUnder('assets').filter(
+    (file) => !ignored.includes(`!*${path.extname(file)}`),
+  );
+  expect(new Set(packed.map((file) => path.basename(path.dirname(file))))).toEqual(
+    new Set(['fonts', 'sounds']),
+  );
+  for (const family of Object.values(fonts))
+    expect(packed).toContain(path.join('assets/fonts', `${family}.ttf`));
+});
+
+test('a release is shrunk, and never signed with the debug key', () => {
+  const release = /buildTypes \{.*?release \{(.*?)\}/s.exec(gradle)[1];
+  expect(release).toMatch(/minifyEnabled true\s+shrinkResources true/);
+  expect(release).toContain('signingConfigs.findByName("release")');
+  expect(release).not.toContain('debug');
+  expect(gradle).toContain('System.getenv("DICE_KEYSTORE")');
+});
+
+test("R8 keeps Skia's classes, the consent SDK and WorkManager's database", () => {
+  const rules = read('android/app/proguard-rules.pro');
+  const [skiaFile] = filesUnder('node_modules/@shopify/react-native-skia/android/src/main/java');
+  expect(rules).toContain(`-keep class ${/^package ([\w.]+)/m.exec(read(skiaFile))[1]}.**`);
+  expect(rules).toContain('consent_sdk.**');
+  expect(rules).toContain('RoomDatabase { <init>(); }');
+});
+
+test('it runs edge to edge on Hermes, and survives a recreated activity', () => {
+  expect(read('android/gradle.properties')).toMatch(
+    /^hermesEnabled=true\nedgeToEdgeEnabled=true$/m,
+  );
+  expect(activitySource).toMatch(
+    /fragmentFactory = RNScreensFragmentFactory\(\).*super\.onCreate/s,
+  );
+});

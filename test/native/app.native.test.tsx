@@ -1,0 +1,115 @@
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { AppRegistry, NativeModules } from 'react-native';
+import { App } from '../../src/App';
+import { storage } from '../../src/platform/storage';
+import { aboveAndNext, during, sample, shake } from '../../src/shake/testing/waveforms';
+
+const { Accelerometer } = NativeModules;
+const ROLL_MS = 5000;
+
+const wait = (ms) => act(() => jest.advanceTimersByTimeAsync(ms));
+
+/** Presses controls by test ID, or else by their text. */
+async function tap(...names) {
+  for (const name of names) {
+    await fireEvent.press(screen.queryByTestId(name) ?? screen.getByText(name));
+    await wait(100);
+  }
+}
+
+const savedRolls = () => JSON.parse(storage.get('history')).data.rolls;
+
+let complaints;
+
+beforeEach(async () => {
+  const saved = new Map();
+  jest.spyOn(storage, 'get').mockImplementation((key) => saved.get(key));
+  jest.spyOn(storage, 'set').mockImplementation((key, value) => void saved.set(key, value));
+  complaints = [];
+  for (const level of ['warn', 'error']) {
+    jest.spyOn(console, level).mockImplementation((message) => complaints.push(message));
+  }
+  await render(<App />);
+  await wait(100);
+});
+
+afterEach(() => expect(complaints).toEqual([]));
+
+async function restart() {
+  await screen.unmount();
+  await render(<App />);
+  await wait(100);
+}
+
+test('the entry point registers the app under the name that the native shells start', () => {
+  require('../../index');
+  expect(AppRegistry.getAppKeys()).toContain('DiceRoller');
+});
+
+test('it opens on an empty table, with the ad slot filled', () => {
+  expect(screen.getByText('Tap a die to add it')).toBeOnTheScreen();
+  expect(screen.getByTestId('roll')).toBeDisabled();
+  expect(screen.getByText('Placeholder ad')).toBeVisible();
+});
+
+test('a roll shows its total, and is in History after a restart', async () => {
+  await tap('add-d6', 'add-d6', 'add-d20', 'roll');
+  await wait(ROLL_MS);
+  const [{ results, total }] = savedRolls();
+  expect(results.map(({ type }) => type).sort()).toEqual(['d20', 'd6', 'd6']);
+  expect(screen.getByTestId('total')).toHaveTextContent(String(total));
+
+  await restart();
+  await tap('open-history');
+  expect(screen.getByTestId('history-row')).toHaveTextContent(/2d6\+1d20/);
+  await tap('history-row');
+  expect(screen.getAllByTestId('die-result')).toHaveLength(3);
+});
+
+test('a shake rolls, and the sensor stops when Table is left', async () => {
+  await tap('add-d8');
+  const readings = aboveAndNext(sample(during(0, 500, shake())), 2.2);
+  await act(() => readings.forEach(Accelerometer.emit));
+  await wait(ROLL_MS);
+  expect(savedRolls().map(({ trigger }) => trigger)).toEqual(['shake']);
+
+  Accelerometer.stop.mockClear();
+  await tap('open-settings');
+  expect(screen.getByText('Shake to roll')).toBeOnTheScreen();
+  expect(Accelerometer.stop).toHaveBeenCalledTimes(1);
+});
+
+test('with no sensor, Settings says nothing of shaking', async () => {
+  Accelerometer.isAvailable.mockReturnValueOnce(false);
+  await restart();
+  await tap('open-settings');
+  expect(screen.getByText('Haptics')).toBeOnTheScreen();
+  expect(screen.queryByText(/shake/i)).toBeNull();
+});
+
+test("a buyer's app has no ad slot and never touches the ad library", async () => {
+  const data = { unlocked: true, purchaseRef: 'REF1', verifiedAt: '2026-01-01T00:00:00.000Z' };
+  storage.set('entitlement', JSON.stringify({ version: 1, data }));
+  await restart();
+  await tap('add-d6', 'roll');
+  await wait(ROLL_MS);
+  expect(screen.queryByTestId('ad-slot')).toBeNull();
+  await tap('open-settings');
+  expect(screen.getByText('Unlocked')).toBeOnTheScreen();
+
+  const { RNGoogleMobileAdsModule: ads, RNGoogleMobileAdsConsentModule: consent } = NativeModules;
+  for (const call of [ads.initialize, ...Object.values(consent)])
+    expect(call).not.toHaveBeenCalled();
+});
+
+test.each([
+  [['Skins'], /Classic/],
+  [['Skins', 'skin-nebula'], /unavailable/i],
+  [['Sets'], /No saved sets/],
+  [['Are my dice fair?'], /Why they are fair/],
+  [['Privacy policy'], /no accounts and no analytics/],
+  [['Third-party notices'], /MIT/],
+])('Settings leads through %j', async (path, text) => {
+  await tap('open-settings', ...path);
+  expect(screen.getAllByText(text)[0]).toBeOnTheScreen();
+});

@@ -1,0 +1,123 @@
+const fs = require('node:fs');
+const plist = require('@expo/plist').default;
+const xcode = require('xcode');
+const app = require('../../app.json');
+const { version } = require('../../package.json');
+const { fonts } = require('../../src/ui/theme');
+const { filesUnder, read } = require('./testing/project');
+
+const info = plist.parse(read('ios/DiceRoller/Info.plist'));
+const { objects } = xcode.project('ios/DiceRoller.xcodeproj/project.pbxproj').parseSync()
+  .hash.project;
+
+const all = (kind) => Object.values(objects[kind]).filter((entry) => typeof entry === 'object');
+const settings = all('XCBuildConfiguration').map(({ buildSettings }) => buildSettings);
+const valuesOf = (name) => [...new Set(settings.flatMap((setting) => setting[name] ?? []))];
+const pathsIn = (phase) =>
+  all(phase)[0].files.map(
+    ({ value }) => objects.PBXFileReference[objects.PBXBuildFile[value].fileRef].path,
+  );
+
+test('the app has its name, identifier and version', () => {
+  expect(info.CFBundleDisplayName).toBe(app.displayName);
+  expect(valuesOf('PRODUCT_BUNDLE_IDENTIFIER')).toEqual(['"app.polyhedral.dice"']);
+  expect(valuesOf('MARKETING_VERSION')).toEqual([version]);
+  expect(read('ios/DiceRoller/AppDelegate.swift')).toContain(
+    `ModuleName: String { "${app.name}" }`,
+  );
+});
+
+test("the product's name has no space, which the sound library would choke on in a path", () => {
+  expect(valuesOf('PRODUCT_NAME')).toEqual([expect.stringMatching(/^\w+$/)]);
+});
+
+test('every source file is compiled, and Core Motion is linked', () => {
+  const sources = fs.readdirSync('ios/DiceRoller').filter((file) => /\.(swift|mm)$/.test(file));
+  expect(pathsIn('PBXSourcesBuildPhase').sort()).toEqual(
+    sources.map((file) => `DiceRoller/${file}`),
+  );
+  expect(pathsIn('PBXFrameworksBuildPhase')).toContainEqual(expect.stringContaining('CoreMotion'));
+});
+
+test('fonts, sounds, pictures and the privacy manifest are copied into the app', () => {
+  const resources = pathsIn('PBXResourcesBuildPhase');
+  expect(resources.sort()).toEqual([
+    '../assets/fonts',
+    '../assets/sounds',
+    'DiceRoller/Images.xcassets',
+    'DiceRoller/LaunchScreen.storyboard',
+    'DiceRoller/PrivacyInfo.xcprivacy',
+  ]);
+  expect(resources.filter((path) => !fs.existsSync(`ios/${path}`))).toEqual([]);
+});
+
+test("each of the theme's fonts is registered, and has that PostScript name", () => {
+  for (const family of Object.values(fonts)) {
+    expect(info.UIAppFonts).toContain(`fonts/${family}.ttf`);
+    const asInNameTable = Buffer.from(family, 'utf16le').swap16();
+    expect(fs.readFileSync(`assets/fonts/${family}.ttf`).includes(asInNameTable)).toBe(true);
+  }
+});
+
+test('the catalogue names pictures that exist, and the icon has no alpha channel', () => {
+  const catalogue = 'ios/DiceRoller/Images.xcassets';
+  const named = ['AppIcon.appiconset', 'LaunchDie.imageset'].flatMap((set) =>
+    JSON.parse(read(`${catalogue}/${set}/Contents.json`)).images.map(
+      ({ filename }) => `${catalogue}/${set}/${filename}`,
+    ),
+  );
+  expect(named.sort()).toEqual(
+    filesUnder(catalogue)
+      .filter((file) => file.endsWith('.png'))
+      .sort(),
+  );
+  expect(read('ios/DiceRoller/LaunchScreen.storyboard')).toContain('image="LaunchDie"');
+
+  const icon = fs.readFileSync(named[0]);
+  const [width, height, colourType] = [icon.readUInt32BE(16), icon.readUInt32BE(20), icon[25]];
+  expect({ width, height, colourType }).toEqual({ width: 1024, height: 1024, colourType: 2 });
+});
+
+test("Expo's layer is set up, at a deployment target that it accepts", () => {
+  const [, least] = /:ios => '([\d.]+)'/.exec(read('node_modules/expo/Expo.podspec'));
+  expect(valuesOf('IPHONEOS_DEPLOYMENT_TARGET').map(String)).toEqual([least]);
+  expect(read('ios/Podfile')).toContain(`platform :ios, '${least}'`);
+  expect(read('ios/Podfile')).toMatch(/^ +use_expo_modules!$/m);
+
+  const swift =
+    read('ios/DiceRoller/AppDelegate.swift') + read('ios/DiceRoller/SceneDelegate.swift');
+  const used = new Set(swift.match(/\bExpo[A-Z]\w+/g));
+  expect(used).toContain('ExpoReactNativeFactory');
+  for (const type of used)
+    expect(fs.existsSync(`node_modules/expo/ios/Expo/${type}.swift`)).toBe(true);
+});
+
+test('it is dark, runs at 120 Hz, refuses plain HTTP and takes the link back from checkout', () => {
+  expect(info).toMatchObject({
+    UIUserInterfaceStyle: 'Dark',
+    CADisableMinimumFrameDurationOnPhone: true,
+    NSAppTransportSecurity: { NSAllowsArbitraryLoads: false },
+    CFBundleURLTypes: [{ CFBundleURLSchemes: ['polyhedraldice'] }],
+  });
+});
+
+test('it describes the use of motion alone, and has no background mode', () => {
+  expect(Object.keys(info).filter((key) => /UsageDescription|BackgroundModes/.test(key))).toEqual([
+    'NSMotionUsageDescription',
+  ]);
+});
+
+test('the privacy manifest gives reasons, and declares what the merchant is sent', () => {
+  const manifest = plist.parse(read('ios/DiceRoller/PrivacyInfo.xcprivacy'));
+  expect(manifest.NSPrivacyTracking).toBe(false);
+  expect(
+    manifest.NSPrivacyAccessedAPITypes.flatMap((api) => api.NSPrivacyAccessedAPITypeReasons),
+  ).toEqual(['C617.1', 'CA92.1', '35F9.1']);
+  expect(
+    manifest.NSPrivacyCollectedDataTypes.map((data) => data.NSPrivacyCollectedDataType),
+  ).toEqual(['NSPrivacyCollectedDataTypeDeviceID', 'NSPrivacyCollectedDataTypePurchaseHistory']);
+});
+
+test('the signing team comes from the environment', () => {
+  expect(valuesOf('DEVELOPMENT_TEAM')).toEqual(['"$(DICE_APPLE_TEAM)"']);
+});
