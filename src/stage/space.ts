@@ -20,8 +20,8 @@ export function fitSpace(
   aspect: number,
 ): { space: Space; shelved: PlacedDie[] } {
   const held = dice.filter((die) => die.held);
-  // A held body needs about half the room of a thrown one, and the shelf adds the rest.
-  const ideal = floorFor(Math.ceil(bodyCount(dice) - bodyCount(held) / 2), aspect);
+  const loose = dice.filter((die) => !die.held);
+  const ideal = floorFor(countBodies(loose.map(({ type }) => type)), aspect);
   const least = union(ideal, footprintOf(lying));
   const ratio = ideal.halfWidth / ideal.halfDepth;
   const cells = held.map((die) => ({
@@ -48,10 +48,6 @@ export function fitSpace(
 
 function shelfDepthFor(rowCount: number): number {
   return rowCount === 0 ? 0 : DIVIDER + rowCount * SHELF_ROW;
-}
-
-function bodyCount(dice: readonly ShownDie[]): number {
-  return countBodies(dice.map(({ type }) => type));
 }
 
 function union(a: Floor, b: Floor): Floor {

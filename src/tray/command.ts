@@ -32,6 +32,6 @@ export interface FrameLoop {
 
 export interface TrayCanvasProps {
   onReport(report: Report): void;
-  /** Called with the loop that draws on the canvas once it runs, and with nothing when it ends. */
+  /** Called with the frame loop while the canvas can draw, and with nothing when it cannot. */
   onLoop(loop: FrameLoop | undefined): void;
 }
