@@ -1,0 +1,73 @@
+import { readFileSync } from 'node:fs';
+import { PLATFORMS, releaseFiles } from '../../scripts/bundle/release';
+import { DIE_TYPES } from '../../src/dice/dieType';
+import { seededRandom } from '../../src/roll/random';
+import { createStage } from '../../src/stage/createStage';
+import { tableOf } from '../../src/stage/testing/tables';
+import { countingSkia } from '../../src/tray/testing/countingSkia';
+import { PHONE } from '../../src/tray/testing/rig';
+import { startRuntimes } from './workletRuntimes';
+
+const VIEW_ID = 1001;
+const SEED = 11;
+
+/**
+ * Skia's objects cross runtimes in a box, which is a host object: one that claims every property.
+ * On the JS thread this one can do nothing else, so any drawing there would throw.
+ */
+function boxed(onUiThread) {
+  const box = new Proxy({ unbox: () => onUiThread }, { has: () => true });
+  return Object.create({ __box: () => box });
+}
+
+function launch(platform) {
+  const { Skia, counts } = countingSkia();
+  const setJsiProperty = jest.fn();
+  const skiaModule = {
+    install() {
+      Object.assign(runtimes.js, { SkiaApi: boxed(Skia), SkiaViewApi: boxed({ setJsiProperty }) });
+      return true;
+    },
+  };
+  const runtimes = startRuntimes(readFileSync(releaseFiles(platform).code, 'utf8'), {
+    Platform: { OS: platform },
+    PixelRatio: { get: () => PHONE.pixelRatio },
+    TurboModuleRegistry: { get: () => null, getEnforcing: () => skiaModule },
+  });
+  return { ...runtimes, counts, setJsiProperty };
+}
+
+test.each(PLATFORMS)("the %s bundle's worklet rolls dice in a runtime of its own", (platform) => {
+  const { js, imported, runToRest, counts, setJsiProperty } = launch(platform);
+  const onImpacts = jest.fn();
+  const onSettled = jest.fn();
+  const stage = imported('createStage')({ random: seededRandom(SEED), onImpacts });
+  const loop = imported('startLoopOnUi')(VIEW_ID, stage.report);
+  // Only objects made in the JS thread's own realm count there as plain.
+  const plain = (value) => js.JSON.parse(JSON.stringify(value));
+  loop.send(plain({ type: 'look', look: PHONE }));
+  stage.attach((cue) => loop.send(Object.assign(plain({ type: 'cue' }), { cue })));
+  stage.show(plain(tableOf(DIE_TYPES)));
+  runToRest();
+
+  onImpacts.mockClear();
+  setJsiProperty.mockClear();
+  stage.roll({ unseen: false }, onSettled);
+  expect(onSettled).not.toHaveBeenCalled();
+  const frames = runToRest();
+
+  const source = createStage({ random: seededRandom(SEED), onImpacts() {} });
+  source.show(tableOf(DIE_TYPES));
+  source.roll({ unseen: true }, (results) => expect(onSettled.mock.calls).toEqual([[results]]));
+  expect(JSON.stringify(stage.arrangement())).toBe(JSON.stringify(source.arrangement()));
+  expect(onImpacts.mock.calls.flat(2).length).toBeGreaterThan(10);
+  expect(frames).toBeGreaterThan(30);
+  expect(setJsiProperty).toHaveBeenCalledTimes(frames);
+  expect(setJsiProperty).toHaveBeenLastCalledWith(VIEW_ID, 'picture', expect.anything());
+
+  loop.send(plain({ type: 'highlight', highlights: [{ dieId: 'die6', kind: 'max' }] }));
+  expect(runToRest()).toBeGreaterThan(30);
+  loop.stop();
+  runToRest();
+  expect(counts.live).toBe(0);
+});
