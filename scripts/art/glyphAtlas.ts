@@ -1,7 +1,8 @@
-import { readFileSync, writeFileSync } from 'node:fs';
-import initCanvasKit, { type Canvas, type CanvasKit, type Font } from 'canvaskit-wasm';
+import { writeFileSync } from 'node:fs';
+import type { Canvas, CanvasKit, Font } from 'canvaskit-wasm';
 import { PNG } from 'pngjs';
 import { ATLAS, GLYPHS } from '../../src/render/glyphs';
+import { inkOf, numeralFont } from './lettering';
 
 /** Glyphs are drawn this many times larger than the atlas, to find their outlines precisely. */
 const OVERSAMPLE = 4;
@@ -16,14 +17,8 @@ const PAIR_GAP = 0.075 * DIGIT;
 const PIPS = [[4], [2, 6], [2, 4, 6], [0, 2, 6, 8], [0, 2, 4, 6, 8], [0, 2, 3, 5, 6, 8]];
 
 /** Writes every glyph's signed distance field into one grey PNG, wrapped in JSON for bundling. */
-export async function writeGlyphAtlas(): Promise<void> {
-  const kit = await initCanvasKit();
-  const file = new Uint8Array(readFileSync('assets/fonts/BreeSerif-Regular.ttf'));
-  const font = new kit.Font(kit.Typeface.MakeTypefaceFromData(file.buffer), DIGIT);
-  font.setHinting(kit.FontHinting.None);
-  font.setSubpixel(true);
-  font.setSize((DIGIT * DIGIT) / -inkOf(font, '1').top);
-
+export function writeGlyphAtlas(kit: CanvasKit): void {
+  const font = numeralFont(kit, DIGIT);
   const { columns, cell } = ATLAS;
   const atlas = new PNG({
     width: columns * cell,
@@ -54,16 +49,11 @@ export async function writeGlyphAtlas(): Promise<void> {
   writeFileSync('assets/glyphs.json', `{\n  "png": "${png.toString('base64')}"\n}\n`);
 }
 
-function inkOf(font: Font, character: string) {
-  const [left = 0, top = 0, right = 0] = font.getGlyphBounds(font.getGlyphIDs(character));
-  return { character, left, top, width: right - left };
-}
-
 function drawGlyph(kit: CanvasKit, canvas: Canvas, font: Font, glyph: string): void {
   const paint = new kit.Paint();
   paint.setAntiAlias(true);
   const middle = SIDE / 2;
-  const text = glyph.replace(/[_*]/, '');
+  const text = glyph.replace('*', '');
   if (glyph.endsWith('*')) {
     const [step, radius] = [0.53 * DIGIT, (text === '1' ? 0.3 : 0.195) * DIGIT];
     for (const place of PIPS[Number(text) - 1]!) {
@@ -74,8 +64,9 @@ function drawGlyph(kit: CanvasKit, canvas: Canvas, font: Font, glyph: string): v
   }
   font.setScaleX(text.length > 1 ? PAIR_SQUEEZE : 1);
   const inks = [...text].map((character) => inkOf(font, character));
-  const underlined = glyph.endsWith('_');
-  const baseline = middle + DIGIT * (underlined ? 0.44 : 0.5);
+  // Even a d6's 6 is marked, since it may lie upside down beside a die that has a 9.
+  const underlined = text === '6' || text === '9';
+  const baseline = middle + DIGIT * (underlined ? 0.37 : 0.5);
   let x = middle - inks.reduce((sum, ink) => sum + ink.width + PAIR_GAP, -PAIR_GAP) / 2;
   for (const { character, left, width } of inks) {
     canvas.drawText(character, x - left, baseline, paint, font);
@@ -84,9 +75,9 @@ function drawGlyph(kit: CanvasKit, canvas: Canvas, font: Font, glyph: string): v
   if (underlined) {
     const bar = kit.XYWHRect(
       middle - 0.32 * DIGIT,
-      baseline + 0.11 * DIGIT,
+      baseline + 0.1 * DIGIT,
       0.64 * DIGIT,
-      0.13 * DIGIT,
+      0.12 * DIGIT,
     );
     canvas.drawRRect(kit.RRectXY(bar, 0.04 * DIGIT, 0.04 * DIGIT), paint);
   }

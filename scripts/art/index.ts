@@ -1,7 +1,9 @@
 import { mkdirSync, writeFileSync } from 'node:fs';
 import { dirname } from 'node:path';
+import initCanvasKit from 'canvaskit-wasm';
 import { SKINS } from '../../src/skins/skins';
 import { writeGlyphAtlas } from './glyphAtlas';
+import { drawIcons } from './icons';
 import { previewShot } from './skinPreview';
 import { inStudio } from './studio';
 
@@ -12,10 +14,12 @@ function save(path: string, picture: Buffer): void {
 }
 
 async function main(): Promise<void> {
-  await writeGlyphAtlas();
+  const kit = await initCanvasKit();
+  // The renderer reads the atlas, so it comes first.
+  writeGlyphAtlas(kit);
   await inStudio(async (shoot) => {
-    for (const skin of SKINS)
-      save(`assets/skins/${skin.id}.webp`, await shoot(previewShot(skin, 2)));
+    for (const skin of SKINS) save(`assets/skins/${skin.id}.webp`, await shoot(previewShot(skin)));
+    for await (const [path, picture] of drawIcons(shoot, kit)) save(path, picture);
   });
 }
 

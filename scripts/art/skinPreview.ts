@@ -1,19 +1,20 @@
 import type { Skin } from '../../src/skins/skins';
-import { type RestingDie, stillLife } from './stillLife';
+import { type RestingDie, stillLife } from '../../src/render/stillLife';
 import type { Shot } from './studio';
 
 const DICE: RestingDie[] = [
-  { kind: 'd20', label: 20, x: -0.6, y: 0.2, heading: 0.14 },
-  { kind: 'd6', label: 5, x: 0.74, y: 0.42, heading: -0.36 },
-  { kind: 'd10', label: 7, x: 0.36, y: -0.62, heading: 1 },
+  { kind: 'd20', label: 20, x: -0.66, y: 0.08, heading: 0.14 },
+  { kind: 'd6', label: 5, x: 0.68, y: 0.48, heading: -0.36 },
+  { kind: 'd10', label: 7, x: 0.4, y: -0.6, heading: 0.75 },
 ];
 
 /** In points, cut from the middle of a tray. */
 const [WIDTH, HEIGHT, TRAY] = [240, 180, 420];
 
-export function previewShot(skin: Skin, pixelRatio: number): Shot {
-  const scene = { ...stillLife(DICE, TRAY, 2.5, skin), pixelRatio };
-  const [x, y] = [(WIDTH - TRAY) / 2, (HEIGHT - TRAY) / 2 - 2];
+export function previewShot(skin: Skin): Shot {
+  const pixelRatio = 2;
+  const scene = { ...stillLife(DICE, TRAY, 2.65, skin), pixelRatio };
+  const [x, y] = [(WIDTH - TRAY) / 2, (HEIGHT - TRAY) / 2 - 4];
   return {
     width: WIDTH * pixelRatio,
     height: HEIGHT * pixelRatio,

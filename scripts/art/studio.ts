@@ -1,6 +1,7 @@
 import { chromium } from '@playwright/test';
 import { build } from 'esbuild';
 import type { Scene } from '../../src/render/scene';
+import { launchOptions } from '../chromium';
 
 /** A picture to take. Sizes and places are in pixels. */
 export interface Shot {
@@ -23,7 +24,7 @@ export async function inStudio(work: (shoot: Shoot) => Promise<void>): Promise<v
     bundle: true,
     write: false,
   });
-  const browser = await chromium.launch({ executablePath: '/usr/bin/chromium' });
+  const browser = await chromium.launch(launchOptions());
   try {
     const page = await browser.newPage();
     page.on('console', (message) => message.type() !== 'warning' && console.error(message.text()));

@@ -1,6 +1,7 @@
 import type { CanvasKitInitOptions, CanvasKit } from 'canvaskit-wasm';
 import { JsiSkApi } from '@shopify/react-native-skia/lib/module/skia/web/JsiSkia';
 import { JsiSkSurface } from '@shopify/react-native-skia/lib/module/skia/web/JsiSkSurface';
+import type { SkiaApi } from '../../src/render/brush';
 import { createRenderer, drawScene } from '../../src/render/renderer';
 import type { Shot } from './studio';
 
@@ -15,7 +16,9 @@ declare global {
 const ready = CanvasKitInit().then((kit) => {
   const element = document.createElement('canvas');
   const context = kit.MakeWebGLContext(kit.GetWebGLContext(element))!;
-  return { kit, element, context, renderer: createRenderer(JsiSkApi(kit)) };
+  // The package declares its API twice, and the two copies' enums do not mix.
+  const renderer = createRenderer(JsiSkApi(kit) as unknown as SkiaApi);
+  return { kit, element, context, renderer };
 });
 
 window.shoot = async ({ width, height, layers, background, type }) => {

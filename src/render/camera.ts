@@ -1,10 +1,10 @@
 import type { Bounds } from './scene';
 
 /** The width of the rim's top, in points. */
-export const RIM_WIDTH = 13;
+export const RIM_WIDTH = 11;
 
-/** The height of the tray's walls in world units: about that of a resting die. */
-export const WALL_HEIGHT = 0.8;
+/** The height of the tray's walls in world units: a little under that of a resting die. */
+export const WALL_HEIGHT = 0.6;
 
 /** The eye's height, in lengths of the floor's longer side. */
 const EYE_HEIGHT = 3.8;
@@ -13,7 +13,7 @@ const EYE_HEIGHT = 3.8;
 const EYE_LEAN = 0.14;
 
 /** What the walls' inner sides take of the view's width or height at usual zooms, in points. */
-const USUAL_WALLS = 14;
+const USUAL_WALLS = 9;
 
 /**
  * A shift lens: the eye is off centre but the picture plane is parallel to the floor. So the tray

@@ -5,14 +5,17 @@ import type { Placement } from './placement';
 export interface DrawOrder {
   /** Indices of placements, back to front. */
   sorted: number[];
-  /** Bit j of entry i is set when placement j must be drawn before i. Thirty dice fit in 32 bits. */
-  behind: number[];
+  /** For each placement, the sum of its overlaps with those that must still be drawn before it. */
+  waits: number[];
+  /** For each placement, those in front of it: index, overlap, index, overlap… up to its length. */
+  covers: number[][];
+  coverLengths: number[];
   /** Whether the eye was on the outer side of the plane that `widestGap` last chose. */
   eyeOutside: boolean;
 }
 
 export function createDrawOrder(): DrawOrder {
-  return { sorted: [], behind: [], eyeOutside: false };
+  return { sorted: [], waits: [], covers: [], coverLengths: [], eyeOutside: false };
 }
 
 /**
@@ -26,32 +29,59 @@ export function sortBackToFront(
   count: number,
   camera: Camera,
 ): void {
-  const { sorted, behind } = order;
+  const { sorted, waits, covers, coverLengths } = order;
   for (let i = 0; i < count; i++) {
     const a = placements[i]!;
     const { x, y, width, height } = a.box;
     const right = x + width;
     const bottom = y + height;
-    behind[i] = 0;
+    sorted[i] = i;
+    waits[i] = coverLengths[i] = 0;
+    covers[i] ??= [];
     for (let j = 0; j < i; j++) {
       const { box } = placements[j]!;
       if (box.x > right || box.y > bottom || box.x + box.width < x || box.y + box.height < y)
         continue;
-      if (isInFront(order, a, placements[j]!, camera)) behind[i]! |= 1 << (j & 31);
-      else behind[j]! |= 1 << (i & 31);
+      const overlap = overlapInView(a, placements[j]!);
+      if (overlap <= 0) continue;
+      const front = isInFront(order, a, placements[j]!, camera) ? i : j;
+      const back = i + j - front;
+      covers[back]![coverLengths[back]!++] = front;
+      covers[back]![coverLengths[back]!++] = overlap;
+      waits[front]! += overlap;
     }
-    sorted[i] = i;
   }
-  // Each place takes a die that waits for no other. In a cycle there is none, and any will do.
-  let drawn = 0;
+  // Each place takes a die that waits for no other. Where dice cover each other in a ring there is
+  // none, and the one with the least overlap gives way.
   for (let place = 0; place < count; place++) {
-    let next = place;
-    while (next < count - 1 && behind[sorted[next]!]! & ~drawn) next++;
-    const chosen = sorted[next]!;
-    sorted[next] = sorted[place]!;
+    let best = place;
+    for (let next = place + 1; next < count && waits[sorted[best]!]! > 0; next++) {
+      if (waits[sorted[next]!]! < waits[sorted[best]!]!) best = next;
+    }
+    const chosen = sorted[best]!;
+    sorted[best] = sorted[place]!;
     sorted[place] = chosen;
-    drawn |= 1 << (chosen & 31);
+    const cover = covers[chosen]!;
+    for (let at = 0; at < coverLengths[chosen]!; at += 2) waits[cover[at]!]! -= cover[at + 1]!;
   }
+}
+
+/** How far two outlines overlap along the line between their centres, in whole points. */
+function overlapInView(a: Placement, b: Placement): number {
+  const x = b.viewX - a.viewX;
+  const y = a.viewY - b.viewY;
+  const apart = Math.sqrt(x * x + y * y);
+  if (apart === 0) return 1;
+  return Math.ceil((reachAlong(a, x, y) + reachAlong(b, -x, -y)) / apart - apart);
+}
+
+function reachAlong({ corners, polyhedron, zoom }: Placement, x: number, y: number): number {
+  let reach = 0;
+  for (let at = 2 * polyhedron.vertices.length - 2; at >= 0; at -= 2) {
+    const along = corners[at]! * x + corners[at + 1]! * y;
+    if (along > reach) reach = along;
+  }
+  return reach * zoom;
 }
 
 function isInFront(order: DrawOrder, a: Placement, b: Placement, camera: Camera): boolean {

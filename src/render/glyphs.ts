@@ -12,10 +12,10 @@ export const ATLAS = {
 /** One for each d100 that fits on the table. I and O would read as numbers. */
 export const PAIR_LETTERS = [...'ABCDEFGHJKLMNPR'];
 
-/** `6_` is underlined, and `3*` is three pips. */
+/** `3*` is three pips. Numerals of one digit come first, then those of two. */
 export const GLYPHS = [
   ...Array.from({ length: 21 }, (_, number) => String(number)),
-  ...['00', '30', '40', '50', '60', '70', '80', '90', '6_', '9_'],
+  ...['00', '30', '40', '50', '60', '70', '80', '90'],
   ...['1*', '2*', '3*', '4*', '5*', '6*'],
   ...PAIR_LETTERS,
 ];

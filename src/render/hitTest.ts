@@ -28,7 +28,7 @@ function least(placements: Placement[], measure: (placement: Placement) => numbe
 }
 
 /** How far below the eye the ray through a point of the view meets a body. Infinity for a miss. */
-function depthOfHit(placement: Placement, camera: Camera, x: number, y: number): number {
+export function depthOfHit(placement: Placement, camera: Camera, x: number, y: number): number {
   const { turn, zoom, scale } = placement;
   const axes = [0, 3, 6].map((at) => vec3(turn[at], turn[at + 1], turn[at + 2]));
   const toBody = (...world: number[]) => vec3(...axes.map((axis) => dot(axis, vec3(...world))));

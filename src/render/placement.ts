@@ -24,6 +24,8 @@ export interface Placement {
   viewX: number;
   viewY: number;
   zoom: number;
+  /** Each corner's offset from the centre as it is seen, in units of the body: x, y, x, y… */
+  corners: number[];
   /** The part of the view that the body covers. */
   box: { x: number; y: number; width: number; height: number };
 }
@@ -61,6 +63,7 @@ function createPlacement(kind: BodyKind): Placement {
     viewX: 0,
     viewY: 0,
     zoom: 1,
+    corners: [],
     box: { x: 0, y: 0, width: 0, height: 0 },
   };
 }
@@ -90,7 +93,7 @@ function takePose(placement: Placement, poses: ArrayLike<number>, at: number): v
  * out of the view, and leaving room for that would shrink every die, so such a die is slid back in.
  */
 function frame(placement: Placement, camera: Camera, width: number, height: number): void {
-  const { turn, scale, box } = placement;
+  const { turn, scale, corners, box } = placement;
   const { vertices } = placement.polyhedron;
   const offsetX = placement.x - camera.eyeX;
   const offsetY = placement.y - camera.eyeY;
@@ -111,8 +114,8 @@ function frame(placement: Placement, camera: Camera, width: number, height: numb
   let far = 0;
   for (let index = 0; index < vertices.length; index++) {
     const { x, y, z } = vertices[index]!;
-    const across = xx * x + xy * y + xz * z;
-    const along = yx * x + yy * y + yz * z;
+    const across = (corners[2 * index] = xx * x + xy * y + xz * z);
+    const along = (corners[2 * index + 1] = yx * x + yy * y + yz * z);
     if (across < left) left = across;
     else if (across > right) right = across;
     if (along < near) near = along;

@@ -1,8 +1,8 @@
 import type { BodyKind } from '../dice/dieType';
 import type { Polyhedron } from '../physics/polyhedron';
 import { type Vec3, dot } from '../physics/vector';
-import { type DieModel, type Label, modelOf } from '../roll/dieModel';
-import { ATLAS, GLYPHS, cellOf } from './glyphs';
+import { type Label, modelOf } from '../roll/dieModel';
+import { ATLAS, cellOf } from './glyphs';
 
 /** The shaders see a die as the overlap of up to this many slabs, each between opposite faces. */
 const SLABS = 12;
@@ -28,7 +28,7 @@ const CUTS: Record<BodyKind, Cut> = {
   d8: { bevel: 0.036, digit: 0.33, lift: 0.01 },
   d10: D10,
   d12: { bevel: 0.03, digit: 0.33, digits: 0.29 },
-  d20: { bevel: 0.019, digit: 0.25, digits: 0.205, lift: 0 },
+  d20: { bevel: 0.019, digit: 0.24, digits: 0.21, lift: -0.004 },
   tens: D10,
   units: D10,
 };
@@ -61,15 +61,14 @@ export function slabUniforms(kind: BodyKind): number[] {
   ];
 }
 
-/** The `marks`, `digit`, `lift`, `bevel` and `readsAtApex` uniforms of `shaders/die`. */
+/** The uniforms that `shaders/die` adds to those, from `frontMarks` to `readsAtApex`. */
 export function printUniforms(kind: BodyKind, pips: boolean): number[] {
   const model = modelOf(kind);
   const { bevel, digit, digits = digit, lift = 0 } = CUTS[kind];
   const dotted = pips && kind === 'd6';
   const labelToward = (normal: Vec3, side: number) =>
     model.labels.find(({ direction }) => side * dot(direction, normal) > 0.999);
-  const cellFor = (label?: Label) =>
-    label ? cellOf(glyphOf(kind, model, label.label, dotted)) : 0;
+  const cellFor = (label?: Label) => (label ? cellOf(glyphOf(kind, label.label, dotted)) : 0);
   const marks = slabsOf(model.polyhedron).map(({ normal }) => {
     const [front, back] = [labelToward(normal, 1), labelToward(normal, -1)];
     // A d4 has no label on a face. The one behind it is on the opposite corner, and points there.
@@ -98,11 +97,9 @@ export function printUniforms(kind: BodyKind, pips: boolean): number[] {
   ];
 }
 
-function glyphOf(kind: BodyKind, { labels }: DieModel, label: number, pips: boolean): string {
+function glyphOf(kind: BodyKind, label: number, pips: boolean): string {
   if (pips) return `${label}*`;
-  if (kind === 'tens' && label === 0) return '00';
-  const ambiguous = GLYPHS.includes(`${label}_`) && labels.some((each) => each.label === 9);
-  return ambiguous ? `${label}_` : String(label);
+  return kind === 'tens' && label === 0 ? '00' : String(label);
 }
 
 function slabsOf({ faces, radius }: Polyhedron): Slab[] {

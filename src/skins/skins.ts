@@ -34,7 +34,7 @@ export const CLASSIC: Skin = {
   description: 'Swirled red resin',
   free: true,
   builtIn: true,
-  palette: { body: '#8E0C1A', pip: '#FFF3D6', edge: '#D8362F', vein: '#BC1C24' },
+  palette: { body: '#7E0A18', pip: '#FFF3D6', edge: '#D8362F', vein: '#C42028' },
   material: 'resin',
 };
 
@@ -74,7 +74,7 @@ export const SKINS: readonly Skin[] = [
     description: 'Hammered gold',
     free: false,
     builtIn: true,
-    palette: { body: '#F2BE52', pip: '#1E0E02', edge: '#FFDF8E', vein: '#D08A26' },
+    palette: { body: '#FFC95C', pip: '#1E0E02', edge: '#FFDF8E', vein: '#D9861E' },
     material: 'hammered',
   },
   {
@@ -101,7 +101,7 @@ export const SKINS: readonly Skin[] = [
     description: 'Cracked ice',
     free: false,
     builtIn: true,
-    palette: { body: '#B4E6F6', pip: '#06203E', edge: '#F4FDFF', vein: '#3A96D8' },
+    palette: { body: '#A6E4F8', pip: '#06203E', edge: '#F4FDFF', vein: '#1670C4' },
     material: 'ice',
   },
   {
@@ -110,7 +110,7 @@ export const SKINS: readonly Skin[] = [
     description: 'Polished stone, veined with gold',
     free: false,
     builtIn: true,
-    palette: { body: '#141418', pip: '#FFF6E0', edge: '#7C7C86', vein: '#E2B25A' },
+    palette: { body: '#0C0C10', pip: '#FFF6E0', edge: '#A8A8B0', vein: '#E2B25A' },
     material: 'marble',
   },
   {
@@ -119,7 +119,7 @@ export const SKINS: readonly Skin[] = [
     description: 'Turned steel',
     free: false,
     builtIn: true,
-    palette: { body: '#3A414C', pip: '#FFFFFF', edge: '#C9D2DE', vein: '#8793A4' },
+    palette: { body: '#343A45', pip: '#FFFFFF', edge: '#C9D2DE', vein: '#8793A4' },
     material: 'brushed',
   },
   {
@@ -137,7 +137,7 @@ export const SKINS: readonly Skin[] = [
     description: 'Iridescent shell',
     free: false,
     builtIn: true,
-    palette: { body: '#FBF1F0', pip: '#2A1840', edge: '#FFFFFF', vein: '#A8B4D0' },
+    palette: { body: '#FBF1F0', pip: '#2A1840', edge: '#FFFFFF', vein: '#9FA9CF' },
     material: 'pearl',
   },
 ];

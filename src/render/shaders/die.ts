@@ -26,7 +26,9 @@ const float3 PIP = ${linearColor(palette.pip)};
 const float3 EDGE = ${linearColor(palette.edge)};
 const float3 VEIN = ${linearColor(palette.vein)};
 const float3 LAMPLIGHT = float3(1.0, 0.94, 0.84);
-const float3 FELT_BOUNCE = float3(0.03, 0.07, 0.05);
+const float3 FELT_BOUNCE = float3(0.05, 0.06, 0.05);
+// Axes that line up with no die's faces, for patterns that have a direction.
+const float3x3 SKEW = float3x3(0.8, 0.36, -0.48, 0, 0.8, 0.6, 0.6, -0.48, 0.64);
 const float APEX_CLAIM = 0.95;
 
 struct Hit {
@@ -48,25 +50,28 @@ struct Surface {
   float3 glow;
   float gloss;
   float metal;
+  // Added to the normal.
+  float3 bump;
 };
 
 // The view is the direction of the ray. Calm rises to 1 around a numeral, where patterns give way.
 Surface surfaceAt(Hit hit, float3 view, float calm) {
   float3 p = hit.point;
-  Surface s = Surface(BODY, float3(0), 1.0, 0.0);
+  Surface s = Surface(BODY, float3(0), 1.0, 0.0, float3(0));
   ${MATERIALS[material]}
   return s;
 }
 
-// What a mirror would show: the lamp's shade, a cool window opposite, a dim ceiling and the felt.
+// What a mirror would show: the lamp's shade, a cool window opposite, dim walls and the felt.
 float3 room(float3 towards, float gloss) {
   float blur = mix(0.3, 0.045, gloss);
   float shade = smoothstep(0.95 - blur, 0.97 + 0.3 * blur, dot(towards, float3(-0.6, 0.42, 0.68)));
-  float window = smoothstep(0.84 - blur, 1.0, dot(towards, float3(0.72, -0.55, 0.42)));
+  float window = smoothstep(0.84 - blur, 1.0, dot(towards, float3(0.72, -0.6, 0.35)));
+  float walls = 1.0 + 0.95 * sin(5.0 * towards.x - 4.0 * towards.y + 6.0 * towards.z) * (1.0 - towards.z * towards.z);
   float halo = max(dot(towards, LAMP), 0.0);
   return LAMPLIGHT * (shade * mix(1.0, 9.0, gloss * gloss) + 0.8 * halo * halo * halo)
     + float3(0.75, 0.85, 1.0) * window * mix(0.4, 1.5, gloss)
-    + mix(FELT_BOUNCE, float3(0.24, 0.22, 0.2), smoothstep(-0.5, 0.4, towards.z));
+    + mix(FELT_BOUNCE, float3(0.26, 0.23, 0.2) * walls, smoothstep(-0.6, 0.2, towards.z));
 }
 
 half4 main(float2 xy) {
@@ -95,23 +100,27 @@ half4 main(float2 xy) {
   float wall = (glyph(cell, at + 1.6 * toLamp) - depth) * (1.0 - smoothstep(0.0, 1.2 + 0.5 * pixel, abs(depth)));
   wall /= 1.0 + 0.4 * pixel;
 
-  float calm = max(smoothstep(-6.0, -1.5, depth), 0.6 - 0.6 * smoothstep(24.0, 44.0, length(at)));
+  float calm = max(smoothstep(-6.0, -3.0, depth), 0.6 - 0.6 * smoothstep(24.0, 44.0, length(at)));
   Surface s = surfaceAt(hit, view, calm * (1.0 - hit.edge));
-  ink *= mix(0.36, 1.0, result);
+  ink *= mix(0.46, 1.0, result);
 
   // Faces are lit as if slightly domed, as polished ones are, so that light slides across them.
-  float3 n = turn * normalize(hit.normal + 0.22 * (hit.point - hit.normal * dot(hit.point, hit.normal)));
+  float3 lean = 0.26 * hit.point + s.bump;
+  float3 n = turn * normalize(hit.normal + lean - hit.normal * dot(lean, hit.normal));
   float lit = max(dot(n, LAMP), 0.0);
-  float3 light = LAMPLIGHT * 0.86 * lit * (0.45 + 0.65 * lit) + mix(FELT_BOUNCE, float3(0.26, 0.27, 0.3), 0.55 + 0.45 * n.z);
-  light += 0.3 * apex * (1.0 - lit);
+  float3 light = LAMPLIGHT * 0.86 * lit * (0.45 + 0.65 * lit) + mix(FELT_BOUNCE, float3(0.27, 0.26, 0.27), 0.55 + 0.45 * n.z);
+  light += 0.44 * apex * (1.0 - lit);
   float grazing = 1.0 - saturate(-dot(n, worldView));
   float fresnel = 0.035 + 0.5 * grazing * grazing * grazing * grazing;
   float3 mirror = room(reflect(worldView, n), s.gloss);
-  float3 color = s.color * mix(light, 0.3 * light + 0.8 * mirror, s.metal) + s.glow;
+  light = mix(light, 0.3 * light + 0.8 * mirror, s.metal);
+  // Light that reaches the shade has bounced about in the material, so the colour is deeper there.
+  float3 deepened = s.color * (0.25 + 0.85 * s.color / (most(s.color.rgbb) + 1e-4));
+  float3 color = mix(deepened, s.color, saturate(1.15 * light.r)) * light + s.glow;
   color += mirror * fresnel * s.gloss * mix(0.45, 1.7, hit.edge);
 
   // Ink is mixed after gamma, so that a dimmed numeral recedes as much on dark dice as on pale.
-  float3 paint = PIP * mix(light, float3(1), 0.75 * result);
+  float3 paint = PIP * mix((0.35 + 0.65 * lit) * (0.45 + 0.55 * EDGE / most(EDGE.rgbb)), float3(1), result);
   color += 0.12 * max(most(color.rgbb) - 1.0, 0.0);
   color = mix(sqrt(saturate(color)), sqrt(saturate(paint)), ink);
   color = saturate(color * (1.0 + 0.5 * min(wall, 0.0)) + 0.2 * max(wall, 0.0));

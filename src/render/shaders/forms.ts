@@ -49,11 +49,13 @@ Hit trace(float3 origin, float3 direction, float3 up) {
   ${perGroup('float4 side# = step(greatest, w#) * sign(at#);')}
 
   Hit hit;
-  hit.cover = saturate(1.0 - (outside - radius) / spot.w);
+  hit.cover = saturate(1.05 - (outside - radius) / spot.w);
   hit.point = origin + t * direction;
   hit.normal = normalize((${perGroup('planes[#] * (w# * sign(at#))', ' + ')}).xyz + 1e-9);
   hit.face = normalize((${perGroup('planes[#] * side#', ' + ')}).xyz + 1e-9);
   hit.edge = saturate(3.6 * (1.0 - greatest / max(outside, 1e-6)));
+  // Where the outline is, an edge is thinner than a pixel, and its colour would only flicker.
+  hit.edge *= smoothstep(0.0, 0.2 + 0.6 * spot.w / radius, -dot(hit.normal, direction));
   hit.mark = ${perGroup('frontMarks[#] * max(side#, 0.0) + backMarks[#] * max(-side#, 0.0)', ' + ')};
   hit.upness = dot(hit.face, up);
   if (readsAtApex > 0.0) {
@@ -100,7 +102,7 @@ Hit trace(float3 origin, float3 direction, float3 up) {
   float side = hit.point.z < 0.0 ? -1.0 : 1.0;
   float across = length(hit.point.xy) + 1e-6;
   float2 outward = hit.point.xy / across;
-  hit.cover = saturate(1.0 - (length(w) - bevel) / spot.w);
+  hit.cover = saturate(1.05 - (length(w) - bevel) / spot.w);
   hit.face = float3(0, 0, side);
   // A raised border, with beads just inside it that fade out before they are too fine to draw.
   float fromRim = halfWidths[0].y - across;

@@ -6,11 +6,13 @@ import type { Material } from '../../skins/skins';
  */
 export const MATERIALS: Record<Material, string> = {
   resin: `
-    float3 q = 3.0 * (p + 0.12 * view);
+    float3 q = 3.4 * (p + 0.1 * view);
     q += 0.9 * sin(1.3 * q.yzx + 1.0);
-    q += 0.45 * sin(2.6 * q.zxy + 2.0);
-    float swirl = 0.5 + 0.5 * sin(q.x + 1.4 * q.y + 0.8 * q.z);
-    s.color = mix(mix(BODY, VEIN, swirl * swirl * (1.0 - 0.5 * calm)), EDGE, 0.6 * hit.edge);
+    q += 0.5 * sin(2.3 * q.zxy + 2.0);
+    float flow = q.x + 1.4 * q.y + 0.8 * q.z;
+    // Mica lines up with the pour, so the swirls brighten and dim as the die turns.
+    float swirl = 0.5 + 0.4 * sin(flow + 2.0 * dot(view, hit.face)) + 0.1 * sin(5.0 * flow + q.z);
+    s.color = mix(mix(BODY, VEIN, swirl * swirl * (1.0 - 0.4 * calm)), EDGE, 0.55 * hit.edge);
     s.glow = 0.1 * s.color;`,
 
   matte: `
@@ -27,25 +29,27 @@ export const MATERIALS: Record<Material, string> = {
     s.gloss = 0.6;`,
 
   marble: `
-    float broad = noise(2.6 * p + 11.0);
-    float fine = noise(8.0 * p + 2.0 * broad);
-    float grit = noise(27.0 * p);
-    float fold = 1.5 * broad + 0.3 * fine + 0.07 * grit;
-    float seam = abs(fract(dot(p, float3(1.1, 0.7, -0.9)) + fold) - 0.5);
-    float hair = abs(fract(dot(p, float3(-1.3, 1.6, 0.8)) + 1.4 * fold) - 0.5);
-    float width = 0.008 + 0.05 * fine * fine;
-    float vein = saturate((width - seam) / (3.0 * spot.w) + 0.5) * (1.0 - calm);
-    s.color = mix(BODY, EDGE, (0.3 * fine * broad + 0.7 / (1.0 + 70.0 * hair) + 0.3 * hit.edge) * (1.0 - 0.8 * calm));
-    s.color = mix(s.color, VEIN, vein + 0.1 * (1.0 - calm) / (1.0 + 40.0 * seam));`,
+    float broad = noise(2.2 * p + 11.0);
+    float fine = noise(7.0 * p + 2.0 * broad);
+    float grit = noise(24.0 * p);
+    float fold = 0.75 * broad + 0.2 * fine + 0.06 * grit;
+    float seam = abs(fract(dot(p, float3(1.5, 1.0, -1.3)) + fold) - 0.5);
+    float hair = abs(fract(dot(p, float3(-1.7, 2.1, 1.1)) + 1.8 * fold) - 0.5);
+    float width = 0.004 + 0.085 * fine * fine * (0.5 + grit);
+    float vein = saturate((width - seam) / (3.5 * spot.w) + 0.5) * (1.0 - calm * calm);
+    s.color = mix(BODY, EDGE, (0.08 * fine * grit + broad / (1.0 + 3000.0 * hair * hair) + 0.25 * hit.edge) * (1.0 - 0.8 * calm));
+    s.color = mix(s.color, VEIN * (0.7 + 0.6 * grit), vein + 0.14 * (1.0 - calm) / (1.0 + 300.0 * seam * seam));
+    s.glow = 0.2 * vein * VEIN;`,
 
   wood: `
-    float3 q = float3(dot(p, float3(0.8, 0.36, -0.48)), dot(p, float3(0, 0.8, 0.6)), dot(p, float3(0.6, -0.48, 0.64)));
+    float3 q = p * SKEW;
     float wander = noise(q * float3(3.5, 3.5, 1.2) + 5.0);
     float ring = fract(9.0 * length(q.xy + float2(0.7, 0.35)) + 1.7 * wander);
     float late = smoothstep(0.25, 0.85, ring) * (1.0 - smoothstep(0.85, 1.0, ring));
     float pores = noise(q * float3(85, 85, 7));
-    s.color = mix(BODY, VEIN, saturate(0.7 * late + 0.5 * pores * pores) * (1.0 - 0.55 * calm));
+    s.color = mix(BODY, VEIN, saturate(0.7 * late + 0.5 * pores * pores) * (1.0 - 0.7 * calm));
     s.color = mix(s.color, EDGE, 0.5 * hit.edge);
+    s.glow = 0.1 * s.color;
     s.gloss = 0.55;`,
 
   brushed: `
@@ -55,29 +59,35 @@ export const MATERIALS: Record<Material, string> = {
     // Turned on a lathe, so the lamp spreads into two spokes across the grooves.
     float spoke = 1.0 - abs(dot(around, normalize(LAMP * turn - view + float3(-0.5, 0.5, 0) * turn))) * 1.5;
     spoke = max(spoke, 0.0);
-    s.color = mix(mix(BODY, VEIN, spoke * spoke * (1.0 - 0.5 * calm)) * (1.0 + 0.75 * lines), EDGE, hit.edge);
+    s.color = mix(mix(BODY, VEIN, spoke * spoke * (1.0 - 0.85 * calm)) * (1.0 + 0.75 * lines), EDGE, hit.edge);
     s.gloss = mix(0.35, 0.9, hit.edge);
     s.metal = 0.8;`,
 
   hammered: `
-    float dents = noise(13.0 * p + 3.0);
-    float slope = noise(13.0 * p + 3.0 + 0.35 * (LAMP * turn - hit.face * dot(LAMP * turn, hit.face))) - dents;
-    s.color = mix(BODY, VEIN, 0.5 * dents * (1.0 - calm)) * (1.0 - 2.6 * slope * (1.0 - 0.8 * calm));
-    s.color = mix(s.color, EDGE, hit.edge);
-    s.glow = 0.16 * calm * BODY;
-    s.gloss = 0.8;
+    // Each blow leaves a shallow bowl, whose slope is the offset from the nearest of two lattices.
+    float3 q = 6.0 * p + 0.3 * sin(9.0 * p.yzx + 1.0) + 0.2 * sin(14.0 * p.zxy);
+    float3 a = fract(q) - 0.5;
+    float3 b = fract(q + 0.5) - 0.5;
+    float3 bowl = mix(a, b, smoothstep(-1.0, 1.0, (dot(a, a) - dot(b, b)) / (0.03 + 9.0 * spot.w)));
+    s.bump = -0.3 * bowl * (1.0 - 0.75 * calm) * (1.0 - hit.edge);
+    s.color = mix(mix(BODY, VEIN, 1.3 * dot(bowl, bowl) * (1.0 - calm)), EDGE, hit.edge);
+    s.glow = 0.1 * VEIN + 0.26 * calm * BODY * smoothstep(0.8, 0.97, hit.upness);
+    s.gloss = 0.75;
     s.metal = 1.0;`,
 
   gem: `
-    float3 inward = refract(view, hit.normal, 0.66);
+    float3 inward = refract(view, hit.face, 0.66);
     float4 back = farSide(p, inward);
-    float3 bounced = reflect(inward, back.xyz);
-    float4 again = farSide(p + 0.999 * back.w * inward, bounced);
-    float3 last = turn * reflect(bounced, again.xyz);
-    float fire = 0.5 + 0.5 * sin(5.0 * dot(last, LAMP) + 3.0 * dot(turn * bounced, float3(0.6, 0.7, 0.2)) + 2.5 * again.w);
-    fire *= fire * exp(-0.5 * back.w) * (1.0 - 0.6 * calm);
-    s.color = mix(0.45 * BODY, EDGE, 0.5 * hit.edge);
-    s.glow = BODY * (0.15 + 2.2 * fire) + VEIN * fire * fire * 1.3;`,
+    float3 bounced = turn * reflect(inward, back.xyz);
+    // Flaws deep in the stone split the light into shards, which shift as the die turns.
+    float3 inner = p + 0.35 * inward;
+    float4 cuts = 2.4 * float4(inner * SKEW, dot(inner, float3(0.6))) + 0.3;
+    float4 shard = floor(cuts) + saturate(fract(cuts) / (3.0 * spot.w));
+    float phase = 4.0 * dot(bounced, float3(0.6, 0.7, 0.3)) + 3.0 * back.w + dot(shard, float4(1.3, -0.9, 1.7, 0.8));
+    float fire = 0.5 + 0.5 * sin(phase + 2.5 * dot(p, LAMP * turn));
+    fire *= fire * exp(-0.35 * back.w) * (1.0 - 0.7 * calm) * (1.0 - hit.edge);
+    s.color = mix(0.4 * BODY, EDGE, 0.6 * hit.edge);
+    s.glow = BODY * (0.14 + 1.9 * fire) + VEIN * fire * fire * 0.8;`,
 
   nebula: `
     float3 inward = refract(view, hit.normal, 0.8);
@@ -106,24 +116,28 @@ export const MATERIALS: Record<Material, string> = {
   ice: `
     float3 inward = refract(view, hit.normal, 0.76);
     float4 back = farSide(p, inward);
-    float3 inner = p + 0.14 * inward;
-    float frost = noise(34.0 * p);
-    float flaw = noise(4.0 * inner + 13.0) + 0.05 * frost - 0.5;
-    float sheet = flaw > 0.0 ? 1.0 / (1.0 + 22.0 * flaw) : saturate(1.0 + flaw / (3.0 * spot.w));
-    float depth = saturate(back.w * 0.75 + 0.35 * dot(turn * back.xyz, LAMP)) * (1.0 - 0.6 * calm);
-    s.color = mix(BODY, VEIN, depth);
-    s.color = mix(s.color, EDGE, saturate(0.5 * sheet * (1.0 - 0.6 * calm) + hit.edge * (0.4 + 0.7 * frost)));
-    s.glow = 0.3 * s.color * VEIN / most(VEIN.rgbb);
-    s.color *= 0.72;`,
+    float frost = noise(38.0 * p);
+    float cloud = noise(5.0 * (p + 0.2 * inward) + 13.0);
+    // Three fractures run through the die. Each is bright at the surface and fades with depth.
+    float3 off = p * SKEW - float3(0.2, -0.22, 0.17) + 0.13 * (cloud - 0.5) + 0.012 * frost;
+    float3 rate = inward * SKEW;
+    float3 ahead = -off * sign(rate);
+    float3 sheets = saturate(ahead / spot.w + 1.0) * exp(-abs(ahead) * 7.0 / (0.2 + abs(rate)));
+    float depth = saturate(back.w * 0.7 + 0.5 * dot(turn * back.xyz, LAMP) + 0.5 * cloud) * (1.0 - 0.75 * calm * calm);
+    float white = 0.85 * most(sheets.xyzz) * (0.6 + 0.5 * frost) + hit.edge * (0.3 + 0.8 * frost);
+    s.color = mix(mix(BODY, VEIN, depth), EDGE, saturate(white));
+    s.glow = 0.36 * s.color * sqrt(s.color);
+    s.color *= 0.66;`,
 
   pearl: `
-    float fold = noise(3.2 * p + 2.0);
-    float ripple = noise(9.0 * p + 5.0 * fold);
+    float fold = noise(2.8 * p + 2.0);
+    float ripple = noise(float3(7, 16, 7) * p + 5.0 * fold);
     // Thin-film colour: the phase of each wavelength turns with thickness and viewing angle.
-    float film = 9.0 * fold + 2.6 * ripple + 5.0 * dot(view, hit.normal);
-    float3 sheen = 0.5 + 0.5 * cos(film + float3(0, 2.1, 4.2));
-    s.color = mix(mix(VEIN, BODY, saturate(sheen + 0.2 * ripple + 0.3 * calm)), EDGE, 0.5 * hit.edge);
-    s.metal = 0.3;
+    float film = 8.0 * fold + 1.8 * ripple + 5.0 * dot(view, hit.normal);
+    float3 sheen = 0.55 + float3(0.45, 0.3, 0.35) * cos(film + float3(0, 1.7, 3.4));
+    s.color = mix(mix(VEIN, BODY, saturate(sheen + 0.3 * (ripple - 0.4) + 0.25 * calm)), EDGE, 0.5 * hit.edge);
+    s.bump = 0.14 * (ripple - 0.5) * float3(1, 1, -1);
+    s.metal = 0.35;
     s.gloss = 0.85;
-    s.glow = 0.06 * BODY;`,
+    s.glow = 0.13 * s.color;`,
 };

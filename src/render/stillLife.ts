@@ -1,8 +1,8 @@
-import type { BodyKind } from '../../src/dice/dieType';
-import type { Scene } from '../../src/render/scene';
-import { restingPose } from '../../src/roll/dieModel';
-import { createPoseBuffer, writePose } from '../../src/roll/pose';
-import { CLASSIC, type Skin } from '../../src/skins/skins';
+import type { BodyKind } from '../dice/dieType';
+import type { Scene } from './scene';
+import { restingPose } from '../roll/dieModel';
+import { createPoseBuffer, writePose } from '../roll/pose';
+import { CLASSIC, type Skin } from '../skins/skins';
 
 export interface RestingDie {
   kind: BodyKind;

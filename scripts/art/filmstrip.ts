@@ -1,0 +1,78 @@
+import { writeFileSync } from 'node:fs';
+import { parseArgs } from 'node:util';
+import { bodyKindsOf } from '../../src/dice/dieType';
+import { parseNotation } from '../../src/dice/notation';
+import { feltAspect } from '../../src/render/camera';
+import type { Scene } from '../../src/render/scene';
+import { floorFor } from '../../src/roll/floor';
+import { advance, runThrow, startPlayback } from '../../src/roll/playback';
+import { seededRandom } from '../../src/roll/random';
+import { planThrow } from '../../src/roll/throw';
+import { SKINS, skinById } from '../../src/skins/skins';
+import { colors } from '../../src/ui/theme';
+import { inStudio } from './studio';
+
+const USAGE =
+  'Usage: npm run -s filmstrip -- 2d6+1d20 [--seed 7] [--skin classic] [--out filmstrip.png]';
+
+const [WIDTH, HEIGHT, COLUMNS, ROWS] = [330, 400, 6, 3];
+
+/** Draws a seeded roll as evenly spaced frames, from the tap to the total, in one picture. */
+async function filmstrip(): Promise<void> {
+  const { values, positionals } = parseArgs({
+    allowPositionals: true,
+    options: {
+      seed: { type: 'string', default: '7' },
+      skin: { type: 'string', default: 'classic' },
+      out: { type: 'string', default: 'filmstrip.png' },
+    },
+  });
+  if (positionals.length === 0) throw new Error(USAGE);
+  const notation = parseNotation(positionals.join(' '));
+  if (!notation.ok) throw new Error(notation.error);
+  if (!/^\d{1,15}$/.test(values.seed)) throw new Error('--seed takes a whole number');
+  const skin = skinById(values.skin);
+  if (!skin) throw new Error(`--skin takes one of ${SKINS.map(({ id }) => id).join(', ')}`);
+
+  const bodies = notation.types
+    .flatMap(bodyKindsOf)
+    .map((kind) => ({ kind, pair: null, scale: 1 }));
+  const floor = floorFor(bodies.length, feltAspect(WIDTH, HEIGHT));
+  const { halfWidth, halfDepth } = floor;
+  const thrown = planThrow({ bodies, floor }, seededRandom(Number(values.seed)));
+  const { seconds, labels } = runThrow(thrown);
+  const interval = seconds / (COLUMNS * ROWS);
+  const playback = startPlayback(thrown);
+  const layers = Array.from({ length: COLUMNS * ROWS }, (_, frame) => {
+    advance(playback, interval);
+    const scene: Scene = {
+      width: WIDTH,
+      height: HEIGHT,
+      pixelRatio: 1,
+      bounds: { left: -halfWidth, right: halfWidth, near: -halfDepth, far: halfDepth },
+      shelfEdge: null,
+      skin,
+      bodies,
+      poses: [...playback.poses],
+      flourishes: [],
+    };
+    return {
+      scene,
+      x: (frame % COLUMNS) * WIDTH,
+      y: Math.floor(frame / COLUMNS) * HEIGHT,
+      tray: true,
+    };
+  });
+  await inStudio(async (shoot) => {
+    const size = { width: COLUMNS * WIDTH, height: ROWS * HEIGHT };
+    writeFileSync(values.out, await shoot({ ...size, layers, background: colors.table }));
+  });
+  console.log(
+    `${values.out}: a frame every ${Math.round(1000 * interval)} ms, ending on ${labels.join(', ')}`,
+  );
+}
+
+filmstrip().catch((error: Error) => {
+  console.error(error.message);
+  process.exitCode = 1;
+});

@@ -1,0 +1,178 @@
+import { CEILING } from '../roll/floor';
+import { writePose } from '../roll/pose';
+import { seededRandom, uniformOrientation, wordsFrom } from '../roll/random';
+import { SKINS } from '../skins/skins';
+import { plugShaderLeak } from './canvasKitLeak';
+import { PAIR_LETTERS } from './glyphs';
+import { hitTest } from './hitTest';
+import { createRenderer, disposeRenderer, drawScene, warmUp } from './renderer';
+import { stillLife } from './stillLife';
+import { KINDS } from './testing/kinds';
+import {
+  CHALK,
+  CanvasKit,
+  Skia,
+  closeUp,
+  placementsOf,
+  pointsWhere,
+  rasterise,
+  render,
+} from './testing/raster';
+import { scenesOfThrow } from './testing/tumbling';
+
+const isSolid = (pixel) => pixel[3] === 255;
+const keysOf = (points) => new Set(points.map(({ x, y }) => `${x} ${y}`));
+
+/** The share of the points in either set that are in both. */
+function likeness(a, b) {
+  const shared = [...a].filter((key) => b.has(key)).length;
+  return shared / (a.size + b.size - shared);
+}
+
+test.each(KINDS)(
+  'a tumbling %s is drawn whole, with no holes, where the hit test finds it',
+  (kind) => {
+    const next = wordsFrom(seededRandom(3));
+    for (let turn = 0; turn < 4; turn++) {
+      const scene = stillLife([{ kind, label: kind === 'tens' ? 10 : 1 }], 300, 2.3);
+      const position = { x: turn - 1.5, y: 1.5 - turn, z: CEILING - 0.7 };
+      writePose(scene.poses, 0, { position, orientation: uniformOrientation(next) });
+      const picture = render(scene, { tray: false });
+      const [{ viewX, viewY, box }] = placementsOf(scene);
+      const solid = pointsWhere(picture, isSolid);
+      const drawn = keysOf(solid);
+      const has = (x, y) => drawn.has(`${x} ${y}`);
+      expect(solid.filter(({ x, y }) => has(x + 2, y) && !has(x + 1, y))).toEqual([]);
+      // A die that its box cut short would be solid up to the box's side.
+      const margins = solid.map(({ x, y }) =>
+        Math.min(x - box.x, box.x + box.width - x - 1, y - box.y, box.y + box.height - y - 1),
+      );
+      expect(Math.min(...margins)).toBeGreaterThan(0.5);
+      // The round coin bulges past its prism by under a pixel, so points are drawn in a little.
+      const inward = ({ x, y }) => [
+        viewX + 0.94 * (x + 0.5 - viewX),
+        viewY + 0.94 * (y + 0.5 - viewY),
+      ];
+      expect(
+        solid.filter((point, at) => at % 7 === 0 && hitTest(scene, ...inward(point)) !== 0),
+      ).toEqual([]);
+      expect(solid.length).toBeGreaterThan(400);
+    }
+  },
+);
+
+test('the coin is round', () => {
+  const picture = closeUp(stillLife([{ kind: 'd2', label: 1, y: -2.2 }], 500, 2.3), 0.62);
+  const solid = pointsWhere(picture, isSolid);
+  const mean = (pick) => solid.reduce((sum, point) => sum + pick(point), 0) / solid.length;
+  const [x, y] = [mean((point) => point.x), mean((point) => point.y)];
+  const farthest = Math.max(...solid.map((point) => Math.hypot(point.x - x, point.y - y)));
+  // Its twelve-sided prism would fill 95.5% of the circle around it.
+  expect(solid.length / (Math.PI * farthest ** 2)).toBeGreaterThan(0.975);
+});
+
+test.each([
+  [304, 250],
+  [90, 400],
+  [700, 60],
+  [40, 40],
+])('the tray fills a %i × %i view, and leaves only its corners clear', (width, height) => {
+  const picture = render({ ...stillLife([], 0, 2.3), width, height, shelfEdge: 1 });
+  const offCorner = ({ x, y }) =>
+    Math.max(Math.min(x, width - 1 - x), Math.min(y, height - 1 - y)) >= 22;
+  expect(pointsWhere(picture, (pixel) => !isSolid(pixel)).filter(offCorner)).toEqual([]);
+  expect(picture.at(0, 0)[3]).toBe(0);
+});
+
+test('warming up leaves no mark on the picture', () => {
+  const scene = stillLife([], 80, 2.3);
+  const renderer = createRenderer(Skia);
+  const warmed = rasterise(80, 80, (canvas) => {
+    warmUp(renderer, canvas, scene.skin);
+    drawScene(renderer, canvas, scene);
+  });
+  const bytes = (picture) =>
+    pointsWhere(picture, () => true).flatMap(({ x, y }) => [...picture.at(x, y)]);
+  expect(bytes(warmed)).toEqual(bytes(render(scene)));
+});
+
+test('the two flourishes differ in shape, and show nothing at their start and end', () => {
+  const marked = (kind, progress) => {
+    const scene = {
+      ...stillLife([{ kind: 'd20', label: 20 }], 220, 2.3, CHALK),
+      flourishes: [{ body: 0, kind, progress }],
+    };
+    return keysOf(pointsWhere(closeUp(scene, 1.6), ([red, , , alpha]) => red > 100 && alpha > 200));
+  };
+  const [bare, burst, cracks] = [marked('max', 0), marked('max', 0.5), marked('min', 0.5)];
+  expect(Math.min(burst.size, cracks.size) - bare.size).toBeGreaterThan(200);
+  expect(likeness(burst, cracks)).toBeLessThan(0.25);
+  expect(marked('max', 1)).toEqual(bare);
+  expect(marked('min', 1)).toEqual(bare);
+});
+
+test('each pair of a d100 has a tag of its own shape, whatever its colour', () => {
+  const tags = PAIR_LETTERS.map((_, pair) => {
+    const scene = stillLife([{ kind: 'tens', label: 0 }], 460, 2.3, CHALK);
+    scene.bodies[0].pair = pair;
+    const [{ box }] = placementsOf(scene);
+    const [x, y] = [Math.round(box.x + box.width) - 27, Math.round(box.y + box.height) - 27];
+    const picture = render(scene, { x, y, width: 22, height: 22, tray: false });
+    return keysOf(pointsWhere(picture, ([red]) => red < 100));
+  });
+  const pairs = tags.flatMap((tag, at) => tags.slice(at + 1).map((other) => likeness(tag, other)));
+  expect(Math.max(...pairs)).toBeLessThan(0.9);
+});
+
+describe("CanvasKit's heap", () => {
+  beforeAll(() => plugShaderLeak(CanvasKit));
+
+  /** A block too large for any gap is placed at the top of the heap. */
+  function heapTop() {
+    const pointer = CanvasKit._malloc(2 ** 24);
+    CanvasKit._free(pointer);
+    return pointer;
+  }
+
+  const scenes = scenesOfThrow(Array(3).fill(KINDS).flat(), 1).map((scene) => ({
+    ...scene,
+    shelfEdge: 3,
+    bodies: scene.bodies.map((body, index) => ({ ...body, pair: index % 15 })),
+    flourishes: [{ body: 0, kind: 'max', progress: 0.5 }],
+  }));
+
+  function growthOver(rounds, round) {
+    for (let each = 0; each < SKINS.length; each++) round(each);
+    const before = heapTop();
+    for (let each = 0; each < rounds; each++) round(each);
+    return heapTop() - before;
+  }
+
+  function record(renderer, recorder, scene) {
+    drawScene(renderer, recorder.beginRecording(), scene);
+    recorder.finishRecordingAsPicture().dispose();
+  }
+
+  test('stays flat over 3,000 frames and changes of skin', () => {
+    const [renderer, recorder] = [createRenderer(Skia), Skia.PictureRecorder()];
+    const growth = growthOver(200, (round) => {
+      for (let frame = 0; frame < 15; frame++) {
+        record(renderer, recorder, {
+          ...scenes[frame % scenes.length],
+          skin: SKINS[round % SKINS.length],
+        });
+      }
+    });
+    expect(growth).toBeLessThan(65_536);
+  });
+
+  test('stays flat as renderers come and go', () => {
+    const recorder = Skia.PictureRecorder();
+    const growth = growthOver(30, () => {
+      const renderer = createRenderer(Skia);
+      record(renderer, recorder, scenes[0]);
+      disposeRenderer(renderer);
+    });
+    expect(growth).toBeLessThan(65_536);
+  });
+});

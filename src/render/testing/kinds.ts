@@ -1,0 +1,3 @@
+import { DIE_TYPES, bodyKindsOf } from '../../dice/dieType';
+
+export const KINDS = DIE_TYPES.flatMap(bodyKindsOf);

@@ -1,0 +1,22 @@
+import { floorFor } from '../../roll/floor';
+import { advance, startPlayback } from '../../roll/playback';
+import { seededRandom } from '../../roll/random';
+import { planThrow } from '../../roll/throw';
+import { CLASSIC } from '../../skins/skins';
+import { feltAspect } from '../camera';
+
+/** The scenes of a real seeded throw, `interval` seconds apart, ending with the dice at rest. */
+export function scenesOfThrow(kinds, seed, { width = 360, height = 440, interval = 0.1 } = {}) {
+  const bodies = kinds.map((kind) => ({ kind, pair: null, scale: 1 }));
+  const floor = floorFor(bodies.length, feltAspect(width, height));
+  const { halfWidth, halfDepth } = floor;
+  const bounds = { left: -halfWidth, right: halfWidth, near: -halfDepth, far: halfDepth };
+  const still = { width, height, bounds, bodies, pixelRatio: 1, shelfEdge: null, skin: CLASSIC };
+  const playback = startPlayback(planThrow({ bodies, floor }, seededRandom(seed)));
+  const scenes = [];
+  while (!playback.done) {
+    advance(playback, interval);
+    scenes.push({ ...still, flourishes: [], poses: [...playback.poses] });
+  }
+  return scenes;
+}
