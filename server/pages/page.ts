@@ -15,13 +15,13 @@ export interface Page {
 // The app's colours, from LOOK.md.
 const STYLE = `
   * { box-sizing: border-box; margin: 0 }
-  html { color-scheme: dark; background: #15110E; color: #F4EBDD; font: 1.0625rem/1.45 system-ui, sans-serif }
+  html { color-scheme: dark; background: #15110E; color: #F4EBDD; font: 1rem/1.45 system-ui, sans-serif }
   body { min-height: 100dvh; display: flex; flex-direction: column }
   header { background: #E8B257; color: #21160A; padding: 8px 16px; text-align: center; font-weight: 600; font-size: .9rem }
-  main { margin: auto; width: 100%; max-width: 420px; padding: 20px; display: grid; gap: 16px; text-align: center }
+  main { margin: auto; width: 100%; max-width: 420px; padding: 20px; display: grid; gap: clamp(10px, 2vh, 16px); text-align: center }
   svg { justify-self: center; width: clamp(48px, 11vh, 88px); fill: #17402F; stroke: #E8B257; stroke-width: 1.5; stroke-linejoin: round }
   h1 { font: 600 1.7rem/1.15 Georgia, serif }
-  p, small { color: #B3A592 }
+  p, small { color: #B3A592; text-wrap: balance }
   strong { color: #F4EBDD }
   a { color: #E8B257 }
   dl { display: flex; justify-content: space-between; align-items: center; gap: 16px; padding: 12px 0; border-block: 1px solid #3A3028; text-align: left }
@@ -56,7 +56,7 @@ ${page.forwardTo ? `<meta http-equiv="refresh" content="0; url=${page.forwardTo}
 <link rel="icon" href="data:,">
 <title>${page.title} · Polyhedral Dice</title>
 <style>${STYLE}</style>
-${page.test ? '<header>Sandbox: a test payment. No money moves.</header>' : ''}
+${page.test ? '<header>Sandbox. No money moves.</header>' : ''}
 <main>${D20}<h1>${page.title}</h1>${page.body}</main>
 </html>`);
 }

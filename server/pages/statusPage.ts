@@ -4,7 +4,10 @@ import type { Standing } from '../standing';
 import type { Page } from './page';
 
 const WORDING: Record<Standing, [title: string, detail: string]> = {
-  paid: ['Thank you', 'The ads are gone and every skin is yours.'],
+  paid: [
+    'Thank you',
+    'The ads are gone and every skin is yours. Save your recovery code from Settings.',
+  ],
   pending: ['Payment processing', 'The app unlocks by itself when the payment clears.'],
   open: ['No payment yet', 'If you have just paid, the app unlocks as soon as we hear of it.'],
   refused: ['Payment was declined', 'You have not been charged. You can try again in the app.'],

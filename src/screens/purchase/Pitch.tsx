@@ -1,4 +1,4 @@
-import { Image, StyleSheet, View, useWindowDimensions } from 'react-native';
+import { Image, StyleSheet, View } from 'react-native';
 import { previewOf } from '../../skins/previews';
 import { SKINS } from '../../skins/skins';
 import { Check } from '../../ui/icons';
@@ -10,13 +10,13 @@ const PAID_SKINS = SKINS.filter((skin) => !skin.free);
 
 const INCLUDED = [
   'No ads, ever',
-  `${PAID_SKINS.length} more skins, for every die and every roll`,
-  'Pay once, with no subscription or account',
+  `${PAID_SKINS.length} more skins, for every die`,
+  'Pay once, with no account',
+  'A code to move it to a new phone',
 ];
 
 /** What the unlock includes. */
 export function Pitch() {
-  const columns = useWindowDimensions().width < 480 ? 3 : 4;
   return (
     <View style={styles.pitch}>
       <Text variant="title" role="heading" aria-level={2}>
@@ -32,8 +32,10 @@ export function Pitch() {
       </View>
       <View role="list" aria-label="Skins included" style={styles.skins}>
         {PAID_SKINS.map(({ id, name }) => (
-          <View key={id} role="listitem" style={[styles.skin, { width: `${100 / columns}%` }]}>
-            <Image source={imageSource(previewOf(id))} aria-hidden style={styles.preview} />
+          <View key={id} role="listitem" style={styles.skin}>
+            <View style={styles.frame}>
+              <Image source={imageSource(previewOf(id))} alt="" style={styles.preview} />
+            </View>
             <Text variant="caption" color="muted" centered maxScale={1.4}>
               {name}
             </Text>
@@ -50,6 +52,12 @@ const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'center', gap: space.s },
   lineText: { flex: 1 },
   skins: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', margin: -space.xs },
-  skin: { gap: space.xs, padding: space.xs },
-  preview: { width: '100%', height: 'auto', aspectRatio: 4 / 3, borderRadius: radius.control },
+  skin: { width: '33.33%', gap: space.xs, padding: space.xs },
+  frame: {
+    aspectRatio: 4 / 3,
+    overflow: 'hidden',
+    borderRadius: radius.control,
+    backgroundColor: colors.felt,
+  },
+  preview: { width: '100%', height: '100%' },
 });

@@ -1,7 +1,7 @@
 import { useFocusEffect, useIsFocused, useNavigation } from '@react-navigation/native';
 import { observer } from 'mobx-react-lite';
 import { useCallback, useEffect } from 'react';
-import { AppState, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { formatPrice } from '../../../contract/price';
 import { useRoot } from '../../root/context';
 import { Button } from '../../ui/Button';
@@ -41,7 +41,7 @@ const Actions = observer(function Actions() {
 });
 
 export const PurchaseScreen = observer(function PurchaseScreen() {
-  const { purchase, entitlement } = useRoot();
+  const { purchase, entitlement, device } = useRoot();
   const { unlocked } = entitlement;
   const navigation = useNavigation();
   const isFocused = useIsFocused();
@@ -52,13 +52,13 @@ export const PurchaseScreen = observer(function PurchaseScreen() {
       const close = purchase.open();
       const poller = setInterval(() => {
         // Out of sight, the news is left for the buyer's return, so that its toast is seen.
-        if (AppState.currentState === 'active') void purchase.poll();
+        if (device.inFront) void purchase.poll();
       }, POLL_MS);
       return () => {
         clearInterval(poller);
         close();
       };
-    }, [purchase, unlocked]),
+    }, [purchase, device, unlocked]),
   );
 
   useEffect(() => {

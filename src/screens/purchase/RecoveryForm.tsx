@@ -4,7 +4,6 @@ import { useRoot } from '../../root/context';
 import { Button } from '../../ui/Button';
 import { Dialog } from '../../ui/Dialog';
 import { Field } from '../../ui/Field';
-import { Text } from '../../ui/Text';
 import { space } from '../../ui/theme';
 
 export function RecoveryForm({ onClose }: { onClose: () => void }) {
@@ -41,13 +40,10 @@ export function RecoveryForm({ onClose }: { onClose: () => void }) {
       }
     >
       <View style={styles.form}>
-        <Text color="muted">
-          If you bought the unlock on another device, or before reinstalling, enter the code from
-          its Settings.
-        </Text>
         <Field
           label="Recovery code"
           placeholder="XXXX-XXXX-XXXX-XXXX-XXXX"
+          hint="Bought it on another device, or before reinstalling? The code is shown in Settings after the purchase."
           value={typed}
           error={error}
           onChangeText={(text) => {
@@ -68,6 +64,6 @@ export function RecoveryForm({ onClose }: { onClose: () => void }) {
 }
 
 const styles = StyleSheet.create({
-  form: { gap: space.m, paddingHorizontal: space.l, paddingBottom: space.xs },
+  form: { paddingHorizontal: space.l, paddingBottom: space.xs },
   button: { flexGrow: 1 },
 });
