@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { AppState, StyleSheet } from 'react-native';
 import type { TrayCanvasProps } from './command';
 import { startLoopOnUi } from './loopOnUi';
 import { SkiaPictureView } from './nativeSkia';
@@ -11,11 +11,16 @@ export function TrayCanvas({ onReport, onLoop }: TrayCanvasProps) {
     if (!view) return;
     const loop = startLoopOnUi(view.nativeId, onReport);
     onLoop(loop);
+    // On iOS, Skia skips a picture that comes in the background, as a finished roll's last may.
+    const returning = AppState.addEventListener('change', (state) => {
+      if (state === 'active') view.redraw();
+    });
     return () => {
+      returning.remove();
       onLoop(undefined);
       loop.stop();
     };
   }, [view, onReport, onLoop]);
 
-  return <SkiaPictureView ref={setView} style={StyleSheet.absoluteFill} aria-hidden />;
+  return <SkiaPictureView ref={setView} style={StyleSheet.absoluteFill} />;
 }

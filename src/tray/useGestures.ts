@@ -25,6 +25,8 @@ export function useGestures(
       const dieId = dieAt(event.locationX, event.locationY);
       const gesture = startGesture(touchOf(event, event.timestamp), dieId, viewWidth, listener);
       active.current = { finger: event.identifier, gesture };
+      // Keeps a scroll view around the tray from taking the swipe.
+      return true;
     },
     onResponderMove: follow('move'),
     onResponderEnd: follow('lift'),
