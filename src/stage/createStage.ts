@@ -23,6 +23,7 @@ export type Report =
 export interface ViewableStage extends Stage {
   /** Where the dice rest, or rested before the roll in progress. */
   arrangement(): Arrangement;
+  isRolling(): boolean;
   /** Sends every cue to `view` until the returned function is called, which finishes any roll. */
   attach(view: (cue: Cue) => void): () => void;
   report(report: Report): void;
@@ -30,7 +31,7 @@ export interface ViewableStage extends Stage {
   reshape(aspect: number): void;
 }
 
-export interface StageServices {
+interface StageServices {
   random: RandomSource;
   onImpacts(impacts: readonly Impact[]): void;
 }
@@ -136,6 +137,7 @@ export function createStage({ random, onImpacts }: StageServices): ViewableStage
     roll,
     finish,
     arrangement: () => current,
+    isRolling: () => rolling !== undefined,
     attach(newView) {
       finish();
       view = newView;

@@ -1,7 +1,7 @@
 import { type PlacedDie, type ShownDie, place } from './arrangement';
 
 /** A die, and how much of a row it takes, the gap to its neighbours included. */
-export interface Cell {
+interface Cell {
   die: ShownDie;
   width: number;
 }

@@ -99,6 +99,14 @@ test('a tap and a long press find the die under the finger', async () => {
   expect(onHoldDie.mock.calls).toEqual([['die0']]);
 });
 
+test('a touch that began during a roll takes no die when the roll ends', async () => {
+  stage.roll({ unseen: false }, onSettled);
+  await touch('Grant', 200, 200);
+  stage.finish();
+  await touch('End', 200, 200);
+  expect(onTapDie).not.toHaveBeenCalled();
+});
+
 test('a flick follows its own finger and ignores a second one', async () => {
   await touch('Grant', 50, 350);
   await wait(100);

@@ -49,7 +49,8 @@ export function Tray({
 
   const gestures = useGestures(
     size.width,
-    (x, y) => loop && dieAt(stage.arrangement(), size, x, y),
+    // Only a die that can be seen at rest can be touched.
+    (x, y) => (loop && !stage.isRolling() ? dieAt(stage.arrangement(), size, x, y) : undefined),
     {
       onPress: (dieId) => loop?.send({ type: 'press', dieId }),
       onTap: onTapDie,

@@ -12,10 +12,10 @@ import { GLIDE_SECONDS, catchUp } from './moves';
 import { type Sprite, restingSprite, startMove } from './sprite';
 
 /** The part of a scene that moves. */
-export type Action = Pick<Scene, 'bounds' | 'shelfEdge' | 'bodies' | 'poses' | 'flourishes'>;
+type Action = Pick<Scene, 'bounds' | 'shelfEdge' | 'bodies' | 'poses' | 'flourishes'>;
 
 /** Turns the stage's cues into motion over time. It knows no clock and no canvas. */
-export interface Director {
+interface Director {
   cue(cue: Cue): void;
   highlight(highlights: readonly Highlight[]): void;
   press(dieId: string | undefined): void;
@@ -115,7 +115,7 @@ export function createDirector(report: (report: Report) => void): Director {
       flourishProgress = 0;
     },
     press(dieId) {
-      pressedDieId = roll ? undefined : dieId;
+      pressedDieId = dieId;
     },
     advance(seconds) {
       const impacts: Impact[] = [];

@@ -3,7 +3,7 @@ import type { Space } from '../stage/arrangement';
 import { ease } from './moves';
 
 /** What the camera shows, as it zooms from one space to another. */
-export interface Zoom {
+interface Zoom {
   from: Space;
   to: Space;
   seconds: number;

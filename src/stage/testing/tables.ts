@@ -47,7 +47,7 @@ export function cornersOf({ kind, pose }) {
 }
 
 /** Whether some upright plane passes between two bodies, trying one every 5°. */
-export function areApart(a, b) {
+function areApart(a, b) {
   const [cornersA, cornersB] = [cornersOf(a), cornersOf(b)];
   return Array.from({ length: 72 }, (_, step) => (step * Math.PI) / 36).some((angle) => {
     const along = ({ x, y }) => x * Math.cos(angle) + y * Math.sin(angle);

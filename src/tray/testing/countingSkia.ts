@@ -1,6 +1,6 @@
 import type { FrameHost } from '../frameLoop';
 
-export interface SkiaCounts {
+interface SkiaCounts {
   /** Every call that would cross into native code. */
   calls: number;
   /** Objects that have been made and not yet disposed of. */
