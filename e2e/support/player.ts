@@ -1,6 +1,8 @@
 import { expect } from '@playwright/test';
 import axe from 'axe-core';
 
+import { seedSecureRandom } from './seed';
+
 const LONG_PRESS_MS = 900;
 
 /** Uses the app as a person does, and counts the taps. */
@@ -14,8 +16,11 @@ export class Player {
 
   /** Opens the app. `stored` maps keys to the data that is in storage at the first launch. */
   async open({ stored = {}, url = this.url } = {}) {
+    const context = this.page.context();
+    await this.page.addInitScript(seedSecureRandom, context.browser().contexts().indexOf(context));
     await this.page.addInitScript((entries) => {
-      if (Object.keys(entries).length === 0 || localStorage.getItem('seeded')) return;
+      if (location.protocol !== 'http:' || Object.keys(entries).length === 0) return;
+      if (localStorage.getItem('seeded')) return;
       localStorage.setItem('seeded', 'yes');
       for (const [key, data] of Object.entries(entries)) {
         const text = typeof data === 'string' ? data : JSON.stringify({ version: 1, data });
@@ -81,6 +86,39 @@ export class Player {
     const [roll] = await this.rolls();
     await expect(this.id('total')).toHaveText(String(roll.total));
     return roll;
+  }
+
+  /** Presses a point until `until` holds, as a long-press is held until something happens. */
+  async pressAt({ x, y }, until) {
+    this.taps++;
+    await this.page.mouse.move(x, y);
+    await this.page.mouse.down();
+    await expect.poll(until).toBe(true);
+    await this.page.mouse.up();
+  }
+
+  /** What the tab does when the user switches away from it, or back. */
+  async setHidden(hidden) {
+    await this.page.evaluate((value) => {
+      Object.defineProperty(document, 'hidden', { value, configurable: true });
+      const state = value ? 'hidden' : 'visible';
+      Object.defineProperty(document, 'visibilityState', { value: state, configurable: true });
+      document.dispatchEvent(new Event('visibilitychange'));
+    }, hidden);
+  }
+
+  /** Withholds animation frames, so that a roll stays in the air until the returned function is called. */
+  async freezeFrames() {
+    await this.page.evaluate(() => {
+      const request = window.requestAnimationFrame;
+      const waiting = [];
+      window.requestAnimationFrame = (callback) => waiting.push(callback);
+      window.thawFrames = () => {
+        window.requestAnimationFrame = request;
+        waiting.forEach((callback) => request(callback));
+      };
+    });
+    return () => this.page.evaluate(() => window.thawFrames());
   }
 
   async expectNoAxeViolations() {

@@ -13,5 +13,5 @@ export async function startSite({ server = fastify(), merchantUrl = '' } = {}) {
     server.server.closeAllConnections();
     return server.close();
   };
-  return { url, close };
+  return { url, close, server: server.server };
 }

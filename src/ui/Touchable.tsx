@@ -15,6 +15,8 @@ export function Touchable({ style, pressedColor = 'pressed', busy, ...props }: T
       role="button"
       aria-disabled={busy}
       {...props}
+      // An explicit false would override `aria-disabled`.
+      disabled={props.disabled || undefined}
       onPress={busy ? undefined : props.onPress}
       style={({ pressed }) => [
         styles.target,

@@ -1,27 +1,21 @@
 import { StyleSheet, View } from 'react-native';
 import { formatBreakdown } from '../../dice/breakdown';
 import { formatReadings } from '../../dice/readings';
-import { type Roll, combinedTotal, describeRoll } from '../../dice/roll';
+import { type Roll, combinedTotal } from '../../dice/roll';
 import { Text } from '../../ui/Text';
 import { colors, space } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
 import { formatTime, titleOf } from './rollText';
 
 export function HistoryRow({ roll, onPress }: { roll: Roll; onPress: () => void }) {
-  const time = formatTime(roll.createdAt);
   const notes = [
-    time,
+    formatTime(roll.createdAt),
     roll.trigger === 'shake' && 'Shake',
     formatReadings(roll),
     roll.held && `${combinedTotal(roll)} with held`,
   ];
   return (
-    <Touchable
-      testID="history-row"
-      aria-label={`${titleOf(roll)}. ${describeRoll(roll)}. ${time}`}
-      onPress={onPress}
-      style={styles.row}
-    >
+    <Touchable testID="history-row" onPress={onPress} style={styles.row}>
       <View style={styles.text}>
         <Text variant="label">{titleOf(roll)}</Text>
         <Text>{formatBreakdown(roll.results)}</Text>

@@ -64,7 +64,7 @@ export const SetsScreen = observer(({ navigation }: ScreenProps<'Sets'>) => {
         <Row
           key={notation}
           title={notation}
-          aria-label={`Save ${notation} as a set`}
+          aria-label={`${notation}: save as a set`}
           trailing={
             <Text variant="label" color="accent">
               Save

@@ -1,0 +1,58 @@
+import { expect } from '@playwright/test';
+import { PNG } from 'pngjs';
+
+/** Patches of fewer pixels are the insides of numerals and glints. */
+const LEAST_PATCH = 150;
+
+const isClassicRed = (r, g, b) => r > 90 && r > 2.6 * g && r > 2.2 * b;
+
+/** The tray's pixels, once two screenshots in a row are the same. */
+export async function stillTray(player) {
+  const clip = await player.id('tray').boundingBox();
+  let shot;
+  await expect
+    .poll(async () => {
+      const previous = shot;
+      shot = await player.page.screenshot({ clip });
+      return previous?.equals(shot);
+    })
+    .toBe(true);
+  return { clip, image: PNG.sync.read(shot) };
+}
+
+/** Finds classic dice by eye: a point on each connected red patch, and its box, top one first. */
+export async function diceInSight(player) {
+  const { clip, image } = await stillTray(player);
+  const { width, data } = image;
+  const unseen = new Set();
+  for (let at = 0; at < data.length / 4; at++) {
+    if (isClassicRed(data[4 * at], data[4 * at + 1], data[4 * at + 2])) unseen.add(at);
+  }
+  const dice = [];
+  for (const start of unseen) {
+    const patch = [start];
+    unseen.delete(start);
+    for (const at of patch) {
+      patch.push(...[at - 1, at + 1, at - width, at + width].filter((next) => unseen.delete(next)));
+    }
+    if (patch.length < LEAST_PATCH) continue;
+    const points = patch.map((at) => ({
+      x: clip.x + (at % width),
+      y: clip.y + Math.floor(at / width),
+    }));
+    const edge = (pick, axis) => points.reduce((a, b) => pick(a, b[axis]), points[0][axis]);
+    dice.push({
+      // A flood from the top edge is well inside the patch's first die a third of the way through.
+      ...points[Math.min(1500, Math.floor(points.length / 3))],
+      left: edge(Math.min, 'x'),
+      right: edge(Math.max, 'x'),
+      top: edge(Math.min, 'y'),
+      bottom: edge(Math.max, 'y'),
+    });
+  }
+  return dice;
+}
+
+export async function expectDiceInSight(player, count) {
+  await expect.poll(async () => (await diceInSight(player)).length).toBe(count);
+}
