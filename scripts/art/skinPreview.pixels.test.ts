@@ -36,9 +36,7 @@ function driftOf(skin, id) {
 }
 
 test.each(SKINS)('$name looks like its preview (`npm run art` redraws it)', (skin) => {
-  const drift = driftOf(skin, skin.id);
-  console.log(skin.id, drift);
-  expect(drift).toBeLessThan(TOLERANCE);
+  expect(driftOf(skin, skin.id)).toBeLessThan(TOLERANCE);
 });
 
 test('the comparison notices a changed material', () => {

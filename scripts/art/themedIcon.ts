@@ -19,9 +19,9 @@ export function drawThemedIcon(kit: CanvasKit, side: number): Buffer {
   canvas.drawPath(kit.Path.MakeFromSVGString(silhouette)!, paint);
 
   paint.setBlendMode(kit.BlendMode.Clear);
-  const font = numeralFont(kit, 7.5);
+  const font = numeralFont(kit, 6.4);
   const width = font.getGlyphWidths(font.getGlyphIDs('20')).reduce((sum, each) => sum + each);
-  canvas.drawText('20', 24 - width / 2, 28, paint, font);
+  canvas.drawText('20', 24 - width / 2, 28.3, paint, font);
   paint.setStyle(kit.PaintStyle.Stroke);
   paint.setStrokeCap(kit.StrokeCap.Round);
   paint.setStrokeWidth(1.2);

@@ -33,7 +33,7 @@ export function createBrush(skia: SkiaApi): Brush {
   image.dispose();
   data.dispose();
   const paint = skia.Paint();
-  // The shaders smooth their own outlines, and smoothed rectangles would leave seams where they meet.
+  // Shaders smooth their own outlines. Smoothed rectangles would leave seams where they meet.
   paint.setAntiAlias(false);
   return { skia, paint, atlas: [atlas], effects: new Map() };
 }
@@ -47,7 +47,7 @@ export function effectOf(brush: Brush, source: string): SkRuntimeEffect {
   return effect;
 }
 
-/** Fills `rect` with `shader`, and disposes of the shader: the canvas keeps its own reference. */
+/** Fills `rect` with `shader`, and disposes of the shader: the paint keeps its own reference. */
 export function fill({ paint }: Brush, canvas: SkCanvas, rect: SkRect, shader: SkShader): void {
   paint.setShader(shader);
   canvas.drawRect(rect, paint);

@@ -7,7 +7,7 @@ export interface DrawOrder {
   sorted: number[];
   /** For each placement, the sum of its overlaps with those that must still be drawn before it. */
   waits: number[];
-  /** For each placement, those in front of it: index, overlap, index, overlap… up to its length. */
+  /** For each placement, those in front of it: index, overlap, index, overlap… */
   covers: number[][];
   coverLengths: number[];
   /** Whether the eye was on the outer side of the plane that `widestGap` last chose. */
@@ -102,7 +102,7 @@ function isInFront(order: DrawOrder, a: Placement, b: Placement, camera: Camera)
   return widestGap(order, b, a, camera) > gapFromA ? order.eyeOutside : aInFront;
 }
 
-/** How far `other` is clear of the face of `own` that it clears best. Negative if it clears none. */
+/** How far `other` clears the face of `own` that it clears best. Negative if it clears none. */
 function widestGap(order: DrawOrder, own: Placement, other: Placement, camera: Camera): number {
   const { faces } = own.polyhedron;
   const { vertices } = other.polyhedron;

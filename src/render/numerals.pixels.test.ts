@@ -1,5 +1,7 @@
+import { fromAxisAngle, multiply } from '../physics/quaternion';
+import { vec3 } from '../physics/vector';
 import { modelOf, readLabel } from '../roll/dieModel';
-import { readPose } from '../roll/pose';
+import { readPose, writePose } from '../roll/pose';
 import { stillLife } from './stillLife';
 import { KINDS } from './testing/kinds';
 import { CHALK, closeUp, pointsWhere } from './testing/raster';
@@ -49,6 +51,17 @@ test.each(labelsOf('d6'))('a d6 with pips that reports %i shows that many', (lab
   const { ink, reported } = look({ kind: 'd6', label }, { ...CHALK, id: 'dotted', pips: true });
   expect(blotsOf(ink)).toHaveLength(reported);
 });
+
+test.each([0, 2, 4])(
+  'a d20 that leans by 15° towards %i rad still has one bright numeral',
+  (toward) => {
+    const scene = stillLife([{ kind: 'd20', label: 20 }], 470, 2.3, CHALK);
+    const { position, orientation } = readPose(scene.poses, 0);
+    const lean = fromAxisAngle(vec3(Math.cos(toward), Math.sin(toward), 0), Math.PI / 12);
+    writePose(scene.poses, 0, { position, orientation: multiply(lean, orientation) });
+    expect(readInk(pointsWhere(closeUp(scene, 0.6), isInk))).toBe('20');
+  },
+);
 
 test('the reader is not fooled by a mirrored or upturned numeral', () => {
   const { ink } = look({ kind: 'd12', label: 7 });

@@ -5,7 +5,7 @@ import { POSE_SIZE } from '../roll/pose';
 import type { Camera } from './camera';
 import type { Layout } from './scene';
 
-/** Room for a smoothed outline, and for the round coin where it bulges past its prism. In points. */
+/** Points of room for a smoothed outline, and for the round coin's bulge past its prism. */
 const FRINGE = 2;
 
 /** A body as the camera sees it. Placements are reused from frame to frame. */

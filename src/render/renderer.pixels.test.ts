@@ -115,13 +115,27 @@ test('each pair of a d100 has a tag of its own shape, whatever its colour', () =
   const tags = PAIR_LETTERS.map((_, pair) => {
     const scene = stillLife([{ kind: 'tens', label: 0 }], 460, 2.3, CHALK);
     scene.bodies[0].pair = pair;
-    const [{ box }] = placementsOf(scene);
-    const [x, y] = [Math.round(box.x + box.width) - 27, Math.round(box.y + box.height) - 27];
-    const picture = render(scene, { x, y, width: 22, height: 22, tray: false });
+    const [{ viewX, viewY, zoom }] = placementsOf(scene);
+    const [x, y] = [viewX, viewY].map((centre) => Math.round(centre + 0.325 * zoom) - 9);
+    const picture = render(scene, { x, y, width: 18, height: 18, tray: false });
     return keysOf(pointsWhere(picture, ([red]) => red < 100));
   });
   const pairs = tags.flatMap((tag, at) => tags.slice(at + 1).map((other) => likeness(tag, other)));
   expect(Math.max(...pairs)).toBeLessThan(0.9);
+});
+
+test('both dice of a pair carry the same tag', () => {
+  const dice = [
+    { kind: 'tens', label: 0, x: -1 },
+    { kind: 'units', label: 0, x: 1 },
+  ];
+  const scene = stillLife(dice, 300, 2.3, CHALK);
+  for (const body of scene.bodies) body.pair = 1;
+  const isTint = ([red, green, blue]) => green - red > 40 && blue - red > 40;
+  const tint = pointsWhere(render(scene, { y: 120, height: 70, tray: false }), isTint);
+  const onLeft = tint.filter(({ x }) => x < 150).length;
+  expect(onLeft).toBeGreaterThan(60);
+  expect(onLeft / tint.length).toBeCloseTo(0.5, 1);
 });
 
 describe("CanvasKit's heap", () => {

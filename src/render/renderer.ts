@@ -4,7 +4,7 @@ import type { Skin } from '../skins/skins';
 import { type Brush, type SkiaApi, createBrush, disposeBrush, effectOf, fill } from './brush';
 import { RIM_WIDTH, fitCamera } from './camera';
 import { type Look, createLook, drawDie, drawShadow } from './drawDice';
-import { drawFlourish, drawTag } from './drawMarks';
+import { drawFlourish, drawTags } from './drawMarks';
 import { type DrawOrder, createDrawOrder, sortBackToFront } from './drawOrder';
 import { drawFloor, drawRim } from './drawTray';
 import { type Placement, placeBodies } from './placement';
@@ -32,10 +32,10 @@ export function createRenderer(skia: SkiaApi): Renderer {
   };
 }
 
-/** Draws in points, leaving the corners outside the rim clear. Without `tray`, draws only the dice. */
+/** Draws in points, and leaves the corners outside the rim clear. Icons go without the `tray`. */
 export function drawScene(renderer: Renderer, canvas: SkCanvas, scene: Scene, tray = true): void {
   const { brush, placements, order } = renderer;
-  const { width, height, pixelRatio, skin, bodies, flourishes } = scene;
+  const { width, height, pixelRatio, skin, flourishes } = scene;
   if (!(width > 2 * RIM_WIDTH && height > 2 * RIM_WIDTH)) return;
   const camera = fitCamera(width, height, scene.bounds);
   const count = placeBodies(scene, camera, placements);
@@ -56,11 +56,7 @@ export function drawScene(renderer: Renderer, canvas: SkCanvas, scene: Scene, tr
     const placement = placements[order.sorted[place]!]!;
     drawDie(brush, canvas, renderer.looks[placement.kind]!, placement, camera, pixelRatio);
   }
-  for (let index = 0; index < count; index++) {
-    const placement = placements[index]!;
-    const { pair } = bodies[placement.body]!;
-    if (pair !== null) drawTag(brush, canvas, pair, placement, pixelRatio);
-  }
+  drawTags(brush, canvas, scene, placements, count);
 }
 
 /**

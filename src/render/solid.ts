@@ -24,7 +24,7 @@ const D10: Cut = { bevel: 0.03, digit: 0.31, digits: 0.25, lift: -0.065 };
 const CUTS: Record<BodyKind, Cut> = {
   d2: { bevel: 0.035, digit: 0.52 },
   d4: { bevel: 0.05, digit: 0.25, lift: 0.24 },
-  d6: { bevel: 0.075, digit: 0.44 },
+  d6: { bevel: 0.075, digit: 0.42 },
   d8: { bevel: 0.036, digit: 0.33, lift: 0.01 },
   d10: D10,
   d12: { bevel: 0.03, digit: 0.33, digits: 0.29 },
@@ -34,7 +34,7 @@ const CUTS: Record<BodyKind, Cut> = {
 };
 
 /** Pips spread wider than the digit that they replace. */
-const PIP_SCALE = 0.87;
+const PIP_SCALE = 0.92;
 
 /** A d4's corners are drawn blunt, at this share of their distance from the centre. */
 const BLUNTING = 0.92;

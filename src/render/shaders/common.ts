@@ -12,7 +12,7 @@ export function linearColor(hex: string): string {
   return `float3(${channels.map((channel) => channel.toFixed(5)).join(', ')})`;
 }
 
-/** Value noise in 0..1. The hash stays within a float's exact integers, so every GPU agrees on it. */
+/** Value noise in 0..1. The hash stays within a float's exact integers, so GPUs agree on it. */
 export const NOISE = `
 float4 scramble(float4 x) {
   x = (x * 34.0 + 10.0) * x;
@@ -24,7 +24,8 @@ float noise(float3 p) {
   float3 f = p - cell;
   f = f * f * (3.0 - 2.0 * f);
   cell -= 289.0 * floor((cell + 0.5) / 289.0);
-  float4 column = scramble(scramble(cell.x + float4(0, 1, 0, 1)) + cell.y + float4(0, 0, 1, 1)) + cell.z;
+  float4 column = scramble(cell.x + float4(0, 1, 0, 1));
+  column = scramble(column + cell.y + float4(0, 0, 1, 1)) + cell.z;
   float4 v = mix(scramble(column), scramble(column + 1.0), f.z);
   float2 row = mix(v.xy, v.zw, f.y);
   return mix(row.x, row.y, f.x) / 288.0;
@@ -33,7 +34,7 @@ float noise(float3 p) {
 export const GLYPH = `
 uniform shader atlas;
 
-// How far inside a glyph's outline a point is. Both are in texels, from the cell's centre with y up.
+// How far inside a glyph's outline a point is. Both in texels, from the cell's centre, y up.
 float glyph(float cell, float2 at) {
   const float SIDE = ${ATLAS.cell};
   float row = floor((cell + 0.5) / ${ATLAS.columns});

@@ -29,7 +29,12 @@ const float3 LAMPLIGHT = float3(1.0, 0.94, 0.84);
 const float3 FELT_BOUNCE = float3(0.05, 0.06, 0.05);
 // Axes that line up with no die's faces, for patterns that have a direction.
 const float3x3 SKEW = float3x3(0.8, 0.36, -0.48, 0, 0.8, 0.6, 0.6, -0.48, 0.64);
+// How strongly the numerals that are not the result are inked.
+const float SIDE_INK = 0.46;
+// How the numeral at a d4's upward corner outbids the others for a face, grows and moves down.
 const float APEX_CLAIM = 0.95;
+const float2 APEX_STRETCH = float2(1.42, 2.15);
+const float APEX_DROP = 0.19;
 
 struct Hit {
   float cover;
@@ -39,8 +44,9 @@ struct Hit {
   float3 face;
   float edge;
   float4 mark;
-  // The cosine of the angle by which this numeral is off being the result.
+  // The cosine of the angle by which this label is off pointing up, and the best of any label.
   float upness;
+  float bestUpness;
 };
 ${FORMS[form]}
 
@@ -67,63 +73,88 @@ float3 room(float3 towards, float gloss) {
   float blur = mix(0.3, 0.045, gloss);
   float shade = smoothstep(0.95 - blur, 0.97 + 0.3 * blur, dot(towards, float3(-0.6, 0.42, 0.68)));
   float window = smoothstep(0.84 - blur, 1.0, dot(towards, float3(0.72, -0.6, 0.35)));
-  float walls = 1.0 + 0.95 * sin(5.0 * towards.x - 4.0 * towards.y + 6.0 * towards.z) * (1.0 - towards.z * towards.z);
+  float walls = 1.0 + 0.95 * sin(dot(towards, float3(5, -4, 6))) * (1.0 - towards.z * towards.z);
   float halo = max(dot(towards, LAMP), 0.0);
   return LAMPLIGHT * (shade * mix(1.0, 9.0, gloss * gloss) + 0.8 * halo * halo * halo)
     + float3(0.75, 0.85, 1.0) * window * mix(0.4, 1.5, gloss)
     + mix(FELT_BOUNCE, float3(0.26, 0.23, 0.2) * walls, smoothstep(-0.6, 0.2, towards.z));
 }
 
-half4 main(float2 xy) {
-  float3 origin = fromView(xy);
-  float3 worldView = normalize(origin - offset);
-  float3 view = worldView * turn;
-  float3 lamp = LAMP * turn;
-  Hit hit = trace(origin * turn, view, float3(0, 0, 1) * turn);
-  if (hit.cover <= 0.0) return half4(0);
+struct Numeral {
+  float ink;
+  // 1 for the numeral that would be read, even on a die that leans, and 0 for the rest.
+  float result;
+  // 1 at the upward corner of a d4.
+  float apex;
+  // The numeral is cut in: below 0 on its shaded wall, and above 0 on the lip that catches light.
+  float wall;
+  float calm;
+};
 
-  float result = smoothstep(0.8, 0.97, hit.upness);
+Numeral numeralAt(Hit hit, float3 view) {
+  Numeral numeral;
+  numeral.result = smoothstep(-0.07, 0.0, hit.upness - hit.bestUpness);
+  numeral.apex = readsAtApex * smoothstep(0.8, 0.99, hit.upness);
   float3 top = normalize(hit.mark.xyz - hit.face * dot(hit.mark.xyz, hit.face) + 1e-9);
   float3 right = cross(top, hit.face);
   float cell = hit.mark.w;
-  float2 texels = float2(cell > ${cellOf('9')}.5 && cell < ${cellOf('90')}.5 ? density.y : density.x);
-  // A d4's faces are seen almost edge on, so the numeral at its apex is drawn out to make up for it.
-  float apex = readsAtApex * smoothstep(0.8, 0.99, hit.upness);
-  texels /= mix(float2(1), float2(1.42, 2.15), apex);
-  float2 at = (float2(dot(hit.point, right), dot(hit.point, top)) - float2(0, lift - 0.19 * apex)) * texels;
+  bool twoDigits = cell > ${cellOf('9')}.5 && cell < ${cellOf('90')}.5;
+  // A d4's faces are seen almost edge on, so its result is drawn out down the face.
+  float2 texels = (twoDigits ? density.y : density.x) / mix(float2(1), APEX_STRETCH, numeral.apex);
+  float2 at = float2(dot(hit.point, right), dot(hit.point, top) - lift + APEX_DROP * numeral.apex);
+  at *= texels;
+
   float facing = max(-dot(hit.face, view), 0.25);
   float pixel = min(spot.w * mix(texels.x, texels.y / facing, 0.6), 9.0);
   float depth = glyph(cell, at);
-  float ink = saturate((depth + 0.35) / pixel + 0.5) * (1.0 - smoothstep(0.3, 0.9, hit.edge));
-  // The numeral is cut in: its wall on the lamp's side is in shade, and the far lip catches light.
-  float2 toLamp = float2(dot(lamp, right), dot(lamp, top));
-  float wall = (glyph(cell, at + 1.6 * toLamp) - depth) * (1.0 - smoothstep(0.0, 1.2 + 0.5 * pixel, abs(depth)));
-  wall /= 1.0 + 0.4 * pixel;
+  numeral.ink = saturate((depth + 0.35) / pixel + 0.5) * (1.0 - smoothstep(0.3, 0.9, hit.edge));
+  numeral.ink *= mix(SIDE_INK, 1.0, numeral.result);
 
-  float calm = max(smoothstep(-6.0, -3.0, depth), 0.6 - 0.6 * smoothstep(24.0, 44.0, length(at)));
-  Surface s = surfaceAt(hit, view, calm * (1.0 - hit.edge));
-  ink *= mix(0.46, 1.0, result);
+  float2 toLamp = float2(dot(LAMP * turn, right), dot(LAMP * turn, top));
+  float onOutline = 1.0 - smoothstep(0.0, 1.2 + 0.5 * pixel, abs(depth));
+  numeral.wall = (glyph(cell, at + 1.6 * toLamp) - depth) * onOutline / (1.0 + 0.4 * pixel);
+  float central = 1.0 - smoothstep(24.0, 44.0, length(at));
+  numeral.calm = max(smoothstep(-6.0, -3.0, depth), 0.6 * central) * (1.0 - hit.edge);
+  return numeral;
+}
 
-  // Faces are lit as if slightly domed, as polished ones are, so that light slides across them.
-  float3 lean = 0.26 * hit.point + s.bump;
-  float3 n = turn * normalize(hit.normal + lean - hit.normal * dot(lean, hit.normal));
-  float lit = max(dot(n, LAMP), 0.0);
-  float3 light = LAMPLIGHT * 0.86 * lit * (0.45 + 0.65 * lit) + mix(FELT_BOUNCE, float3(0.27, 0.26, 0.27), 0.55 + 0.45 * n.z);
-  light += 0.44 * apex * (1.0 - lit);
-  float grazing = 1.0 - saturate(-dot(n, worldView));
-  float fresnel = 0.035 + 0.5 * grazing * grazing * grazing * grazing;
-  float3 mirror = room(reflect(worldView, n), s.gloss);
+// The normal and the view are in the world. Fill is extra light for faces that the lamp misses.
+float3 illuminate(Surface s, float3 normal, float3 view, float edge, float fill) {
+  float lit = max(dot(normal, LAMP), 0.0);
+  float3 light = LAMPLIGHT * 0.86 * lit * (0.45 + 0.65 * lit) + fill * (1.0 - lit)
+    + mix(FELT_BOUNCE, float3(0.27, 0.26, 0.27), 0.55 + 0.45 * normal.z);
+  float3 mirror = room(reflect(view, normal), s.gloss);
   light = mix(light, 0.3 * light + 0.8 * mirror, s.metal);
   // Light that reaches the shade has bounced about in the material, so the colour is deeper there.
   float3 deepened = s.color * (0.25 + 0.85 * s.color / (most(s.color.rgbb) + 1e-4));
   float3 color = mix(deepened, s.color, saturate(1.15 * light.r)) * light + s.glow;
-  color += mirror * fresnel * s.gloss * mix(0.45, 1.7, hit.edge);
+  float grazing = 1.0 - saturate(-dot(normal, view));
+  float fresnel = 0.035 + 0.5 * grazing * grazing * grazing * grazing;
+  color += mirror * fresnel * s.gloss * mix(0.45, 1.7, edge);
+  // What is too bright to show spills into white.
+  return color + 0.12 * max(most(color.rgbb) - 1.0, 0.0);
+}
 
+half4 main(float2 xy) {
+  float3 origin = fromView(xy);
+  float3 worldView = normalize(origin - offset);
+  float3 view = worldView * turn;
+  Hit hit = trace(origin * turn, view, float3(0, 0, 1) * turn);
+  if (hit.cover <= 0.0) return half4(0);
+
+  Numeral numeral = numeralAt(hit, view);
+  Surface s = surfaceAt(hit, view, numeral.calm);
+  // Faces are lit as if slightly domed, as polished ones are, so that light slides across them.
+  float3 lean = 0.26 * hit.point + s.bump;
+  float3 normal = turn * normalize(hit.normal + lean - hit.normal * dot(lean, hit.normal));
+  float3 color = illuminate(s, normal, worldView, hit.edge, 0.44 * numeral.apex);
+
+  float3 sideTint = 0.45 + 0.55 * EDGE / most(EDGE.rgbb);
+  float3 sideLight = sideTint * (0.35 + 0.65 * max(dot(normal, LAMP), 0.0));
+  float3 paint = PIP * mix(sideLight, float3(1), numeral.result);
   // Ink is mixed after gamma, so that a dimmed numeral recedes as much on dark dice as on pale.
-  float3 paint = PIP * mix((0.35 + 0.65 * lit) * (0.45 + 0.55 * EDGE / most(EDGE.rgbb)), float3(1), result);
-  color += 0.12 * max(most(color.rgbb) - 1.0, 0.0);
-  color = mix(sqrt(saturate(color)), sqrt(saturate(paint)), ink);
-  color = saturate(color * (1.0 + 0.5 * min(wall, 0.0)) + 0.2 * max(wall, 0.0));
+  color = mix(sqrt(saturate(color)), sqrt(saturate(paint)), numeral.ink);
+  color = saturate(color * (1.0 + 0.5 * min(numeral.wall, 0.0)) + 0.2 * max(numeral.wall, 0.0));
   return half4(color * hit.cover, hit.cover);
 }`;
 }

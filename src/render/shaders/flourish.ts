@@ -29,7 +29,8 @@ float4 cracks(float radius, float turns, float grown) {
   float which = floor(turns * 5.0);
   float seed = fract(0.618 * which + 0.3);
   float tip = mix(0.4, REACH * (0.78 + 0.22 * seed), grown);
-  float path = 0.34 * zigzag(2.3 * radius + 3.0 * seed) + 0.1 * zigzag(6.1 * radius + seed) + 0.25 * (seed - 0.5) * radius;
+  float path = 0.34 * zigzag(2.3 * radius + 3.0 * seed) + 0.1 * zigzag(6.1 * radius + seed);
+  path += 0.25 * (seed - 0.5) * radius;
   float aside = (fract(turns * 5.0) - 0.5) * radius * TAU / 5.0 - path;
   float inside = 0.085 * (tip - radius) - abs(aside);
   float fork = 0.05 * (0.86 * tip - radius) - abs(aside - sign(0.5 - seed) * 0.7 * (radius - 0.82));
@@ -47,5 +48,6 @@ half4 main(float2 xy) {
   float left = 1.0 - saturate(progress * 3.0);
   float grown = 1.0 - left * left * left;
   float4 color = isMax > 0.0 ? burst(length(p), turns, grown) : cracks(length(p), turns, grown);
-  return half4(saturate(color) * smoothstep(0.0, 0.06, progress) * (1.0 - smoothstep(0.7, 1.0, progress)));
+  float presence = smoothstep(0.0, 0.06, progress) * (1.0 - smoothstep(0.7, 1.0, progress));
+  return half4(saturate(color) * presence);
 }`;

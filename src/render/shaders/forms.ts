@@ -35,7 +35,7 @@ Hit trace(float3 origin, float3 direction, float3 up) {
   // The outline is smoothed over the pixel outside it, so the die gives up half a pixel first.
   float thinning = radius + 0.5 * spot.w;
   Ray ray = rayFrom(origin, direction);
-  ${perGroup('float4 enter# = -(halfWidths[#] + ray.start# * sign(ray.rate#)) / max(abs(ray.rate#), 1e-5);')}
+  ${perGroup('float4 enter# = -exits(ray.start#, -ray.rate#, halfWidths[#]);')}
   float t = min(most(max(enter0, max(enter1, enter2))), 0.5);
   t = approach(ray, t, radius, thinning);
   t = approach(ray, t, radius, thinning);
@@ -56,22 +56,26 @@ Hit trace(float3 origin, float3 direction, float3 up) {
   hit.edge = saturate(3.6 * (1.0 - greatest / max(outside, 1e-6)));
   // Where the outline is, an edge is thinner than a pixel, and its colour would only flicker.
   hit.edge *= smoothstep(0.0, 0.2 + 0.6 * spot.w / radius, -dot(hit.normal, direction));
-  hit.mark = ${perGroup('frontMarks[#] * max(side#, 0.0) + backMarks[#] * max(-side#, 0.0)', ' + ')};
+  hit.mark = ${perGroup('frontMarks[#] * max(side#, 0.0)', ' + ')}
+    + ${perGroup('backMarks[#] * max(-side#, 0.0)', ' + ')};
+  ${perGroup('float4 rise# = float4(up, 0) * planes[#];')}
   hit.upness = dot(hit.face, up);
+  hit.bestUpness = most(max(abs(rise0), max(abs(rise1), abs(rise2))));
   if (readsAtApex > 0.0) {
     // Each corner has its own numeral, and the one that points up takes over the face.
-    float4 heights = -(float4(up, 0) * planes[0]);
+    float4 heights = -rise0;
     float4 claims = APEX_CLAIM * smoothstep(0.8, 0.99, heights) - at0;
     float4 corner = step(most(claims), claims);
     hit.mark = backMarks[0] * corner;
     hit.upness = dot(heights, corner);
+    hit.bestUpness = most(heights);
   }
   return hit;
 }
 
 float4 farSide(float3 origin, float3 direction) {
   Ray ray = rayFrom(origin, direction);
-  ${perGroup('float4 leave# = (halfWidths[#] - ray.start# * sign(ray.rate#)) / max(abs(ray.rate#), 1e-5);')}
+  ${perGroup('float4 leave# = exits(ray.start#, ray.rate#, halfWidths[#]);')}
   float t = -most(-min(leave0, min(leave1, leave2)));
   float4 normal = ${perGroup('planes[#] * (step(leave#, float4(t)) * sign(ray.rate#))', ' + ')};
   return float4(normalize(normal.xyz + 1e-9), t);
@@ -79,6 +83,8 @@ float4 farSide(float3 origin, float3 direction) {
 
 /** The first slab is the coin's thickness, and the second its width. */
 const COIN = `
+const float TAU = 6.2831853;
+
 float2 pastCore(float3 p, float thinning) {
   return max(float2(length(p.xy), abs(p.z)) - halfWidths[0].yx + thinning, 0.0);
 }
@@ -107,20 +113,24 @@ Hit trace(float3 origin, float3 direction, float3 up) {
   // A raised border, with beads just inside it that fade out before they are too fine to draw.
   float fromRim = halfWidths[0].y - across;
   float border = 1.0 - smoothstep(0.0, 0.016 + spot.w, abs(fromRim - 0.075));
-  float2 bead = float2(fromRim - 0.125, (fract(atan(outward.y, outward.x) * 5.72958) - 0.5) * 0.0727) / 0.02;
-  float onBead = saturate((1.0 - length(bead)) * 0.02 / spot.w + 0.3) * (1.0 - smoothstep(0.012, 0.03, spot.w));
-  float2 relief = (float2(-outward.y, outward.x) * bead.y - outward * bead.x) * onBead - outward * border;
+  float beads = atan(outward.y, outward.x) * 36.0 / TAU;
+  float2 bead = float2(fromRim - 0.125, (fract(beads) - 0.5) * across * TAU / 36.0) / 0.02;
+  float onBead = saturate((1.0 - length(bead)) * 0.02 / spot.w + 0.3);
+  onBead *= 1.0 - smoothstep(0.012, 0.03, spot.w);
+  float2 relief = (float2(-outward.y, outward.x) * bead.y - outward * bead.x) * onBead;
+  relief -= outward * border;
   hit.normal = normalize(float3(outward * w.x + 0.8 * relief * w.y, side * w.y) + 1e-9);
   hit.edge = max(1.0 - smoothstep(0.06, 0.085, fromRim), 0.7 * onBead);
   hit.mark = side > 0.0 ? frontMarks[0][0] : backMarks[0][0];
   hit.upness = side * up.z;
+  hit.bestUpness = abs(up.z);
   return hit;
 }
 
 float4 farSide(float3 origin, float3 direction) {
   // As if the back were cut in a rose of facets, since a flat one would leave a gem dull.
   float3 p = origin + 0.2 * direction;
-  float sector = (floor(atan(p.y, p.x) * 1.90986) + 0.5) / 1.90986;
+  float sector = (floor(atan(p.y, p.x) * 12.0 / TAU) + 0.5) * TAU / 12.0;
   return float4(normalize(float3(cos(sector), sin(sector), sign(direction.z))), 0.9 - length(p.xy));
 }`;
 

@@ -13,29 +13,29 @@ ${LAMP_SKSL}
 ${SLABS}
 uniform float reach;
 
-// The length of a ray inside the die grown by the given amount. Negative when it misses.
-float chord(Ray ray, float growth) {
+// Halfway between where a ray enters and leaves the die, grown by the given amount.
+float midway(Ray ray, float growth) {
   ${perGroup(`
-  float4 pace# = 1.0 / max(abs(ray.rate#), 1e-3);
-  float4 middle# = -ray.start# * (2.0 * step(0.0, ray.rate#) - 1.0) * pace#;
-  float4 span# = (halfWidths[#] + growth) * pace#;`)}
-  float enter = most(max(middle0 - span0, max(middle1 - span1, middle2 - span2)));
-  float leave = -most(max(-middle0 - span0, max(-middle1 - span1, -middle2 - span2)));
-  return leave - enter;
+  float4 enter# = -exits(ray.start#, -ray.rate#, halfWidths[#] + growth);
+  float4 leave# = exits(ray.start#, ray.rate#, halfWidths[#] + growth);`)}
+  return 0.5 * (most(max(enter0, max(enter1, enter2))) - most(-min(leave0, min(leave1, leave2))));
 }
 
 half4 main(float2 xy) {
   float3 onFelt = fromView(xy) - offset;
+  float2 offCentre = (onFelt.xy - LAMP.xy * (onFelt.z / LAMP.z)) / reach;
+  float fade = 1.0 - smoothstep(0.6, 1.0, dot(offCentre, offCentre));
+  if (fade <= 0.0) return half4(0);
+
   Ray ray = rayFrom(onFelt * turn, LAMP * turn);
   float along = max(-dot(onFelt, LAMP), 0.0);
   float penumbra = 0.045 + 0.11 * min(along, 1.4);
-  // The chord shrinks steadily with the die, so where it reaches zero says how near the ray passes.
-  float outer = chord(ray, penumbra);
-  float lamp = smoothstep(0.0, 1.0, outer / (outer - chord(ray, -penumbra)));
+  float t = midway(ray, penumbra);
+  ${perGroup('float4 past# = abs(ray.start# + t * ray.rate#) - halfWidths[#];')}
+  float lamp = 1.0 - smoothstep(-0.8 * penumbra, penumbra, most(max(past0, max(past1, past2))));
   ${perGroup('float4 w# = max(abs(ray.start#) - halfWidths[#], 0.0);')}
   float gap = sqrt(sum(${perGroup('w# * w#', ' + ')}));
   float room = 1.0 / (1.0 + gap * (6.0 + 55.0 * gap));
   float light = (1.0 - lamp * 0.5 / (1.0 + 0.2 * along * along)) * (1.0 - 0.68 * room);
-  float2 offCentre = (onFelt.xy - LAMP.xy * (onFelt.z / LAMP.z)) / reach;
-  return half4(0, 0, 0, (1.0 - light) * (1.0 - smoothstep(0.6, 1.0, dot(offCentre, offCentre))));
+  return half4(0, 0, 0, (1.0 - light) * fade);
 }`;

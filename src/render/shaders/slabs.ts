@@ -29,6 +29,11 @@ float3 fromView(float2 xy) {
 // A ray's offset from the middle of each slab is start + t * rate.
 struct Ray { ${perGroup('float4 start#; float4 rate#;', ' ')} };
 
+// Where a ray leaves four slabs. Reversing the rate gives minus where it enters them.
+float4 exits(float4 start, float4 rate, float4 halfWidth) {
+  return (halfWidth - start * (2.0 * step(0.0, rate) - 1.0)) / max(abs(rate), 1e-4);
+}
+
 Ray rayFrom(float3 origin, float3 direction) {
   return Ray(${perGroup('float4(origin, 1) * planes[#], float4(direction, 0) * planes[#]', ', ')});
 }`;

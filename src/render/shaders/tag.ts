@@ -1,9 +1,11 @@
 import { GLYPH } from './common';
 
-/** A lettered disc. The two dice of a d100 carry the same letter, on the same colour. */
+/** Two lettered discs: the dice of a d100 carry the same letter, on the same colour. */
 export const TAG = `
-// The centre, the radius and the size of a pixel, in points.
-uniform float4 spot;
+// Each disc's centre and radius, and the size of a pixel, in points.
+uniform float3 first;
+uniform float3 second;
+uniform float pixelSize;
 uniform float cell;
 uniform float pair;
 ${GLYPH}
@@ -11,8 +13,9 @@ ${GLYPH}
 const float TEXELS_PER_RADIUS = 42.0;
 
 half4 main(float2 xy) {
+  float3 spot = distance(xy, first.xy) < distance(xy, second.xy) ? first : second;
   float2 p = (xy - spot.xy) / spot.z;
-  float pixel = spot.w / spot.z;
+  float pixel = pixelSize / spot.z;
   // Steps of the golden angle keep each hue far from those before it.
   float3 tint = 0.8 + 0.2 * cos(0.7 + 2.39996 * pair - float3(0, 2.094, 4.189));
   float letter = glyph(cell, float2(p.x, -p.y) * TEXELS_PER_RADIUS) / TEXELS_PER_RADIUS;

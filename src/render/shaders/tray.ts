@@ -37,14 +37,16 @@ float3 walnut(float along, float across) {
   float wander = noise(float3(0.011 * along, 0.09 * across, 3));
   float grain = noise(float3(0.02 * along, 0.75 * across + 7.0 * wander, 9));
   float pores = speck(floor(float2(0.2 * along + 9.0 * grain, 2.0 * across)));
-  return mix(float3(0.235, 0.135, 0.075), float3(0.43, 0.27, 0.15), 0.6 * grain + 0.4 * wander + 0.13 * pores);
+  float pale = 0.6 * grain + 0.4 * wander + 0.13 * pores;
+  return mix(float3(0.235, 0.135, 0.075), float3(0.43, 0.27, 0.15), pale);
 }
 
 // A moulding whose section runs from -1 to 1, where the lamp is on the side given, also -1 to 1.
 float3 moulded(float3 wood, float section, float lampSide) {
   float tilt = section * section * section;
   float shine = max(1.0 - 3.2 * abs(section * sign(lampSide) - 0.62), 0.0) * abs(lampSide);
-  return wood * (1.0 + 0.42 * tilt * lampSide - 0.36 * tilt * tilt) + float3(0.2, 0.16, 0.11) * shine * shine;
+  float light = 1.0 + 0.42 * tilt * lampSide - 0.36 * tilt * tilt;
+  return wood * light + float3(0.2, 0.16, 0.11) * shine * shine;
 }`;
 
 /** Covers most of the view on every frame, so it has no more than two hashes and a gradient. */
@@ -107,12 +109,15 @@ half4 main(float2 xy) {
   float pebble = speck(floor(xy * 0.8 + 0.6 * sin(xy.yx * 1.3)));
   float3 leather = float3(0.2, 0.125, 0.09) * (lamplight(xy) + 0.1 * pebble);
   float fromRail = rail.x - xy.y;
-  float stitch = saturate((0.55 - abs(fromRail - 5.0)) / pixel + 0.5) * step(0.35, fract(xy.x / 7.0));
-  leather = mix(leather, float3(0.56, 0.42, 0.24), 0.75 * stitch) * (1.0 - 0.4 * saturate(1.0 - fromRail / 4.0));
+  float stitch = saturate((0.55 - abs(fromRail - 5.0)) / pixel + 0.5);
+  stitch *= step(0.35, fract(xy.x / 7.0));
+  leather = mix(leather, float3(0.56, 0.42, 0.24), 0.75 * stitch);
+  leather *= 1.0 - 0.4 * saturate(1.0 - fromRail / 4.0);
 
   float section = clamp(1.0 - 2.0 * (xy.y - rail.x) / (rail.y - rail.x), -1.0, 1.0);
   float3 wood = moulded(walnut(xy.x + 900.0, xy.y - rail.x), section, 0.7);
   float shade = saturate(1.0 - (xy.y - rail.y) / ${WALL_SHADOW / 2});
   float4 color = float4(mix(wood, leather, saturate(fromRail / pixel + 0.5)), 1);
-  return half4(mix(color, float4(0, 0, 0, 0.55 * shade * shade), saturate((xy.y - rail.y) / pixel + 0.5)));
+  float onFelt = saturate((xy.y - rail.y) / pixel + 0.5);
+  return half4(mix(color, float4(0, 0, 0, 0.55 * shade * shade), onFelt));
 }`;

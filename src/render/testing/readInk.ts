@@ -13,7 +13,7 @@ const font = Skia.Font(
   100,
 );
 
-/** The digits as the font draws them, with no atlas or shader, and their mirror images as decoys. */
+/** The digits as the font draws them, with no atlas or shader, and mirror images as decoys. */
 const TEMPLATES = [...'0123456789'].flatMap((digit) => {
   const picture = rasterise(100, 120, (canvas) =>
     canvas.drawText(digit, 10, 100, Skia.Paint(), font),
