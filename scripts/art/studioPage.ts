@@ -38,7 +38,7 @@ window.shoot = async ({ width, height, layers, background, type }) => {
     canvas.restore();
   }
   surface.flush();
-  const url = element.toDataURL(type, 0.86);
+  const url = element.toDataURL(type, 0.78);
   surface.dispose();
   return url.slice(url.indexOf(',') + 1);
 };
