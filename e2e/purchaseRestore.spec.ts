@@ -45,7 +45,9 @@ test('a copied recovery code unlocks a new install', async ({ player, buyer, pag
   await player.tap(player.button('Copy code'));
   await expect(player.text('Copied to the clipboard')).toBeVisible();
   const code = await page.evaluate(() => navigator.clipboard.readText());
-  await page.evaluate(() => localStorage.clear());
+  await page.evaluate(() => {
+    for (const key of ['entitlement', 'dice.installId']) localStorage.removeItem(key);
+  });
   await buyer.relaunch();
 
   await buyer.openPurchase();

@@ -69,7 +69,7 @@ export async function createMerchant(options: MerchantOptions): Promise<FastifyI
   const sweep = () =>
     shop.forgetUnpaid().catch((error) => app.log.error(error, 'Could not delete unpaid orders'));
   await sweep();
-  const sweeper = setInterval(sweep, SWEEP_INTERVAL_MS).unref();
+  const sweeper = setInterval(sweep, SWEEP_INTERVAL_MS);
   app.addHook('onClose', async () => {
     clearInterval(sweeper);
     await db.destroy();

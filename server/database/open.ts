@@ -20,7 +20,17 @@ function sqlite(path: string) {
   database.pragma('journal_mode = WAL');
   // The provider never repeats an acknowledged webhook, so each write must outlast a power cut.
   database.pragma('synchronous = FULL');
-  return new SqliteDialect({ database });
+  // Mapped pages are read with no system call, which keeps a large file as quick as a small one.
+  database.pragma(`mmap_size = ${2 ** 31}`);
+
+  // Kysely prepares a statement for every query, which costs more than running it.
+  const statements = new Map<string, Sqlite.Statement>();
+  function prepare(sql: string) {
+    const statement = statements.get(sql) ?? database.prepare(sql);
+    statements.set(sql, statement);
+    return statement;
+  }
+  return new SqliteDialect({ database: { prepare, close: () => database.close() } });
 }
 
 /** Opens a `postgres://` URL or an SQLite file's path, and brings its tables up to date. */
