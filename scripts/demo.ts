@@ -1,0 +1,82 @@
+// Records the README's pictures from the production build: a real roll, and a row of screens.
+import { execFileSync } from 'node:child_process';
+import fs from 'node:fs';
+import os from 'node:os';
+import path from 'node:path';
+import { type Page, chromium } from '@playwright/test';
+import fastify from 'fastify';
+import { launchOptions } from './chromium';
+import { serveWeb } from './serveWeb';
+
+const FPS = 25;
+const FRAMES = 70;
+
+/** Once `filming` is set, frames come only from `nextFrame`, a fixed time apart. */
+const FRAME_BY_FRAME = `
+  const request = requestAnimationFrame;
+  const waiting = [];
+  let now = 0;
+  requestAnimationFrame = (callback) =>
+    globalThis.filming ? waiting.push(callback) : request(callback);
+  globalThis.nextFrame = () => {
+    now += ${1000 / FPS};
+    waiting.splice(0).forEach((callback) => callback(now));
+  };`;
+
+const scratch = fs.mkdtempSync(path.join(os.tmpdir(), 'dice-demo-'));
+
+function ffmpeg(input: string, filter: string, output: string): void {
+  const source = ['-framerate', String(FPS), '-i', path.join(scratch, input)];
+  execFileSync('ffmpeg', ['-v', 'error', '-y', ...source, '-lavfi', filter, `docs/${output}`]);
+}
+
+async function record(page: Page): Promise<void> {
+  const tap = (testId: string) => page.getByTestId(testId).click();
+  const shoot = (name: string) => page.screenshot({ path: path.join(scratch, `${name}.png`) });
+  const still = async (index: number) => {
+    await page.waitForTimeout(1500);
+    await shoot(`screen${index}`);
+  };
+  await page.locator('canvas').waitFor();
+  for (const type of ['d6', 'd6', 'd20', 'd8', 'd12']) {
+    await tap(`add-${type}`);
+    await tap('roll');
+    await page.getByTestId('total').waitFor();
+  }
+  await still(0);
+  await tap('open-history');
+  await still(1);
+  await page.goBack();
+  await tap('open-settings');
+  await tap('open-skins');
+  await still(2);
+  await page.goBack();
+  await page.goBack();
+
+  await page.waitForTimeout(1500);
+  await page.evaluate('globalThis.filming = true');
+  await tap('roll');
+  for (let frame = 0; frame < FRAMES; frame++) {
+    await page.evaluate('nextFrame()');
+    await shoot(`frame${frame}`);
+  }
+}
+
+async function main(): Promise<void> {
+  const server = fastify({ forceCloseConnections: true });
+  await serveWeb(server, path.resolve(process.env.DIST ?? 'dist', 'web'), '');
+  const browser = await chromium.launch(launchOptions());
+  const page = await browser.newPage({ viewport: { width: 390, height: 780 } });
+  await page.addInitScript(FRAME_BY_FRAME);
+  await page.goto(await server.listen({ host: '127.0.0.1', port: 0 }));
+  await record(page);
+  await browser.close();
+  await server.close();
+
+  const palette = 'split[a][b];[a]palettegen[p];[b][p]paletteuse=dither=none';
+  ffmpeg('frame%d.png', `scale=300:-1:flags=lanczos,${palette}`, 'roll.gif');
+  ffmpeg('screen%d.png', 'tile=3x1:padding=16:color=0x3A3028', 'screens.png');
+  fs.rmSync(scratch, { recursive: true });
+}
+
+void main();
