@@ -3,7 +3,7 @@ import type { Shape } from './shape';
 import { MOTION, REST } from './tuning';
 import type { Vec3 } from './vector';
 
-const { dt, gravity, maxSpin, feltDrag } = MOTION;
+const { dt, gravity, maxSpin } = MOTION;
 const { quietSpeed, quietSpin, flatLift, stepsToSleep } = REST;
 const { sqrt } = Math;
 
@@ -55,6 +55,7 @@ export function createBody(index: number, shape: Shape, state: BodyState): Body 
   const body: Body = {
     index,
     bases: shape.bases,
+    felt: shape.felt,
     corners: shape.vertices.map(({ x, y, z }) => ({ x, y, z, localX: x, localY: y, localZ: z })),
     mirrored: shape.mirrored,
     radius: shape.radius,
@@ -86,7 +87,7 @@ export function createBody(index: number, shape: Shape, state: BodyState): Body 
 export function accelerate(body: Body): void {
   body.vz -= gravity * dt;
   if (!body.onFelt) return;
-  const kept = 1 - feltDrag * dt;
+  const kept = 1 - body.felt.drag * dt;
   body.wx *= kept;
   body.wy *= kept;
   body.wz *= kept;

@@ -1,4 +1,5 @@
 import { type Polyhedron, ROUNDING } from './polyhedron';
+import { type Felt, SURFACES } from './tuning';
 import { type Vec3, add, cross, dot, length } from './vector';
 
 /** What the solver needs to know about a solid. Every die has a mass of 1. */
@@ -13,6 +14,8 @@ export interface Shape {
   /** Of the largest sphere that fits inside. It is also the centre's height when lying flat. */
   innerRadius: number;
   inverseInertia: number;
+  /** How the felt behaves under it. */
+  felt: Felt;
 }
 
 export function shapeOf(polyhedron: Polyhedron): Shape {
@@ -22,15 +25,16 @@ export function shapeOf(polyhedron: Polyhedron): Shape {
   );
   const mirrored = half.length * 2 === vertices.length;
   const innerRadius = Math.min(...faces.map((face) => face.distance));
+  const bases = faces.filter((face) => face.distance - innerRadius < ROUNDING);
+  const hasRim = bases.length < faces.length;
   return {
     vertices: mirrored ? half : vertices,
     mirrored,
-    bases: faces
-      .filter((face) => face.distance - innerRadius < ROUNDING)
-      .map((face) => face.normal),
+    bases: bases.map((face) => face.normal),
     radius,
     innerRadius,
     inverseInertia: 1 / meanInertia(polyhedron),
+    felt: hasRim ? SURFACES.feltUnderCoin : SURFACES.felt,
   };
 }
 

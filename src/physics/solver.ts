@@ -1,8 +1,7 @@
 import type { Contact, ContactPool } from './contact';
-import { SOLVER, SURFACES } from './tuning';
+import { SOLVER } from './tuning';
 
 const { maxSweeps, maxBounceSweeps, impulseTolerance, bounceSpeed } = SOLVER;
-const { felt } = SURFACES;
 const { sqrt } = Math;
 
 /** Finds the impulses that keep every contact from closing by more than its gap in this step. */
@@ -19,7 +18,7 @@ export function bounce(contacts: ContactPool): void {
   for (let index = 0; index < count; index++) {
     const contact = items[index]!;
     if (contact.impulse === 0) continue;
-    if (contact.surface === felt) contact.a.onFelt = true;
+    if (contact.surface === contact.a.felt) contact.a.onFelt = true;
     if (contact.approach < bounceSpeed) continue;
     contact.target = contact.surface.restitution * contact.approach;
     contact.a.unsolvedUntil = 0;

@@ -5,7 +5,7 @@ import { vec3 } from './vector';
 
 const { dt, gravity } = MOTION;
 const { margin } = COLLISION;
-const { felt, wall } = SURFACES;
+const { wall } = SURFACES;
 
 /** A closed box with its floor at z = 0, centred on the z axis. */
 export interface Tray {
@@ -24,7 +24,7 @@ export function collideWithTray(body: Body, tray: Tray, contacts: ContactPool): 
   const nextX = x + vx * dt;
   const nextY = y + vy * dt;
   const nextZ = z + (vz - gravity * dt) * dt;
-  if (z < near || nextZ < near) collideWithPlane(body, 0, 0, 1, z, felt, contacts);
+  if (z < near || nextZ < near) collideWithPlane(body, 0, 0, 1, z, body.felt, contacts);
   if (z > height - near || nextZ > height - near) {
     collideWithPlane(body, 0, 0, -1, height - z, wall, contacts);
   }

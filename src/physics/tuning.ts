@@ -7,11 +7,9 @@ export const MOTION = {
   /** One step's duration. */
   dt: 1 / STEPS_PER_SECOND,
   /** Real gravity is 490 here, which is too fast to follow on a screen. */
-  gravity: 140,
+  gravity: 160,
   /** Half a radian a step. Any faster, a corner could swing deep into a neighbour unseen. */
   maxSpin: 45,
-  /** The share of its spin that a die on the felt loses each second, as the pile gives way. */
-  feltDrag: 3,
 };
 
 export interface Surface {
@@ -20,12 +18,18 @@ export interface Surface {
   restitution: number;
 }
 
+export interface Felt extends Surface {
+  /** The share of its spin that a touching body loses each second, as the pile gives way. */
+  drag: number;
+}
+
 /** Grippy felt turns sliding into tumbling. Slippery walls and dice give a leaning die no hold. */
 export const SURFACES = {
-  felt: { name: 'felt', friction: 0.6, restitution: 0.55 },
-  wall: { name: 'wall', friction: 0.05, restitution: 0.7 },
-  die: { name: 'die', friction: 0.05, restitution: 0.5 },
-} satisfies Record<string, Surface>;
+  felt: { name: 'felt', friction: 0.22, restitution: 0.764, drag: 2 },
+  feltUnderCoin: { name: 'felt', friction: 0.481, restitution: 0.672, drag: 10.2 },
+  wall: { name: 'wall', friction: 0.02, restitution: 0.9 },
+  die: { name: 'die', friction: 0.03, restitution: 0.88 },
+} satisfies Record<string, Surface | Felt>;
 
 export const COLLISION = {
   /** A point gets a contact when the next step would bring it this near to a surface. */
@@ -48,7 +52,7 @@ export const SOLVER = {
   /** A body's contacts are left alone once no impulse on it changes by more than this. */
   impulseTolerance: 0.03,
   /** Slower hits do not bounce, or a die would chatter for ever. */
-  bounceSpeed: 2.5,
+  bounceSpeed: 4.47,
 };
 
 export const REST = {

@@ -17,7 +17,7 @@ const MIN_SIDE = 4.6;
 /** Up to this many dice share the smallest floor, so the view stays still while they are added. */
 const HANDFUL = 5;
 const HANDFUL_AREA = 26;
-const AREA_PER_EXTRA_BODY = 3.6;
+const AREA_PER_EXTRA_BODY = 3.8;
 
 /** A few dice get a small floor, so that they are drawn large. Thirty get room to lie flat. */
 export function floorFor(bodyCount: number, aspect: number): Floor {

@@ -1,10 +1,9 @@
 import type { Body } from '../physics/body';
-import { MOTION, SURFACES } from '../physics/tuning';
+import { MOTION } from '../physics/tuning';
 import type { World } from '../physics/world';
 import { NUDGE } from './tuning';
 
 const { dt, gravity } = MOTION;
-const { felt } = SURFACES;
 const { lift, stuckSpeed, stuckSpin, patience, firstRing, lastRing, ringGrowth, room } = NUDGE;
 const { patienceAlone, hopRise, hopRisePerWidth, maxRise, flown } = NUDGE;
 
@@ -37,7 +36,7 @@ export function nudgeStuckDice(world: World, watches: Watch[]): void {
   const { bodies, contacts } = world;
   for (let index = 0; index < contacts.count; index++) {
     const { a, b, surface } = contacts.items[index]!;
-    if (surface === felt) continue;
+    if (surface === a.felt) continue;
     watches[a.index]!.touching = true;
     if (b !== null) watches[b.index]!.touching = true;
   }

@@ -48,12 +48,19 @@ export function planThrow({ bodies, floor, flick }: ThrowRequest, random: Random
     heading,
     bodies.map(({ from }) => from?.position),
   );
+  const along = ({ x, y }: Point) => x * heading.x + y * heading.y;
+  const middle = spots.reduce((sum, spot) => sum + along(spot), 0) / spots.length;
   return {
     floor: { halfWidth: floor.halfWidth, halfDepth: floor.halfDepth },
     bodies: bodies.map(({ kind, from }, index) => ({
       kind,
       ...(from && { from }),
-      release: release(spots[index]!, heading, speed, next),
+      release: release(
+        spots[index]!,
+        heading,
+        speed + THROW.lead * (along(spots[index]!) - middle),
+        next,
+      ),
       numbering: uniformIndex(next, modelOf(kind).rotations.length),
     })),
   };
@@ -81,7 +88,7 @@ function lengthwise({ halfWidth, halfDepth }: Floor, next: NextWord): Point {
 /** Friction stops a die in a distance that grows with the square of its speed. */
 function speedToCross({ halfWidth, halfDepth }: Floor, { x, y }: Point): number {
   const span = 2 * Math.min(halfWidth / Math.abs(x), halfDepth / Math.abs(y));
-  return THROW.speedPerRootSpan * Math.sqrt(span);
+  return THROW.baseSpeed + THROW.speedPerSpan * span;
 }
 
 function release(spot: Point, heading: Point, speed: number, next: NextWord): BodyState {

@@ -17,15 +17,17 @@ export const THROW = {
   lowest: 1.4,
   highest: 2.1,
   /** Speed at release, over the square root of the distance across the floor. */
-  speedPerRootSpan: 7,
+  baseSpeed: 24,
+  speedPerSpan: 0,
+  lead: 2.94,
   /** Each die's speed differs from that by up to this share ahead, and this share sideways. */
-  speedSpread: 0.2,
-  fan: 0.25,
+  speedSpread: 0.445,
+  fan: 0.287,
   /** The most upward or downward speed at release. */
-  toss: 3,
+  toss: 3.37,
   /** The most forward spin, and the most that is added about each axis. */
-  topspin: 30,
-  wobble: 12,
+  topspin: 41.7,
+  wobble: 27.2,
   /** The sine of the widest angle between an ordinary throw and the floor's length. */
   askew: 0.35,
   /** A floor wider than this, over its depth, is thrown across from the side. */
@@ -41,23 +43,23 @@ export const NUDGE = {
   /** A centre this far above its flat height is propped up: by 7° on a d20, less on the rest. */
   lift: 0.02,
   /** A propped die that stays under both of these for `patience` will not come down by itself. */
-  stuckSpeed: 3,
-  stuckSpin: 7,
-  patience: 0.1,
+  stuckSpeed: 3.07,
+  stuckSpin: 5.53,
+  patience: 0.052,
   /** No nudge comes later than this after the tap, so every die is down again before the cap. */
   deadline: 3.2,
   /** A clearing is looked for on rings this far apart, out to this many rings. */
-  firstRing: 0.25,
+  firstRing: 0.297,
   lastRing: 6,
   ringGrowth: 1.25,
   maxRise: 1.7,
   /** The share of two dice's bounding radii that counts as room enough between them. */
-  room: 0.95,
-  hopRise: 0.15,
-  hopRisePerWidth: 0.3,
-  patienceAlone: 0.5,
+  room: 0.999,
+  hopRise: 0.1,
+  hopRisePerWidth: 0.0318,
+  patienceAlone: 0.407,
   /** The share of the way that is flown. The die tumbles the rest. */
-  flown: 0.8,
+  flown: 0.897,
 };
 
 export const IMPACT = {

@@ -1,0 +1,63 @@
+import { spawnSync } from 'node:child_process';
+import path from 'node:path';
+
+const COMMAND = ['--import', 'tsx', path.join(__dirname, 'simulate.ts')];
+
+const simulate = (...words) =>
+  spawnSync(process.execPath, [...COMMAND, ...words], { encoding: 'utf8' });
+const rollsOf = ({ stdout }) =>
+  stdout
+    .trimEnd()
+    .split('\n')
+    .map((line) => JSON.parse(line));
+
+test('200 rolls of a d100 are each tens + units, from 1 to 100', () => {
+  const rolls = rollsOf(simulate('1d100', '--rolls', '200', '--seed', '7'));
+  expect(rolls).toHaveLength(200);
+  for (const roll of rolls) {
+    const { tens, units } = roll.results[0];
+    const value = tens + units || 100;
+    expect(roll).toEqual({
+      total: value,
+      results: [{ type: 'd100', value, tens, units }],
+      seconds: expect.any(Number),
+      capped: false,
+      tilts: [expect.any(Number), expect.any(Number)],
+    });
+    expect(value).toBeLessThanOrEqual(100);
+  }
+});
+
+test('a seed repeats its rolls, however the notation is split into words', () => {
+  const joined = simulate('2d6+1d20', '--rolls', '3', '--seed', '0');
+  expect(rollsOf(joined)).toHaveLength(3);
+  expect(simulate('--seed=0', '2', 'D6', '+', 'd20', '--rolls=3').stdout).toBe(joined.stdout);
+});
+
+test('without a seed, no two runs are alike', () => {
+  expect(rollsOf(simulate('30d20'))).not.toEqual(rollsOf(simulate('30d20')));
+});
+
+test.each([
+  [[], /^Usage/],
+  [['3d7'], /no d7/],
+  [['15d100+d4'], /holds 30/],
+  [['d6', '--rolls', '0'], /--rolls takes a whole number/],
+  [['d6', '--seed', '1.5'], /--seed takes a whole number/],
+  [['d6', '--rolls', '-3'], /--rolls/],
+  [['d6', '--loaded'], /--loaded/],
+])('%j is refused in one line', (words, message) => {
+  const { status, stdout, stderr } = simulate(...words);
+  expect([status, stdout]).toEqual([1, '']);
+  expect(stderr).toMatch(/^.+\n$/);
+  expect(stderr).toMatch(message);
+});
+
+test('stops quietly when its reader has seen enough', () => {
+  const script = 'set -o pipefail; "$@" d6 --rolls 1000000000 | head -1';
+  const run = spawnSync('bash', ['-c', script, 'bash', process.execPath, ...COMMAND], {
+    encoding: 'utf8',
+  });
+  expect([run.status, run.stderr]).toEqual([0, '']);
+  expect(rollsOf(run)).toHaveLength(1);
+});
