@@ -22,6 +22,8 @@ export interface Contact {
   bz: number;
   /** How fast the point was closing before any impulse. */
   approach: number;
+  /** For a hit that will bounce, twice its bodies' kinetic energy before any impulse. */
+  energy: number;
   /** The slowest that it may part. Negative across a gap, which it may close but not cross. */
   target: number;
   /** The impulse that changes the point's speed by 1, along the normal and across it. */
@@ -57,6 +59,7 @@ export function createContactPool(capacity: number, anyBody: Body): ContactPool 
       by: 0,
       bz: 0,
       approach: 0,
+      energy: 0,
       target: 0,
       normalMass: 0,
       slipMass: 0,

@@ -8,25 +8,51 @@ const { margin, slop } = COLLISION;
 const { restingOverlap } = REST;
 const { die } = SURFACES;
 
-/** Parts bodies that overlap, and adds a contact for each pair that touches or is about to. */
-export function collidePairs(bodies: Body[], separation: Separation, contacts: ContactPool): void {
+/**
+ * Parts bodies that overlap, and adds a contact for each pair that touches or is about to.
+ * Returns the deepest overlap that it parted.
+ */
+export function collidePairs(
+  bodies: Body[],
+  separation: Separation,
+  contacts: ContactPool,
+): number {
   const count = bodies.length;
+  let deepest = 0;
+  let widest = 0;
+  for (let index = 0; index < count; index++) {
+    const { radius } = bodies[index]!;
+    if (radius > widest) widest = radius;
+  }
   for (let first = 0; first < count; first++) {
     const a = bodies[first]!;
+    // Most pairs are far apart, and one coordinate is enough to pass over them.
+    const range = a.radius + widest;
+    const left = a.x - range;
+    const right = a.x + range;
+    const front = a.y - range;
+    const back = a.y + range;
     for (let second = first + 1; second < count; second++) {
       const b = bodies[second]!;
+      const { y } = b;
+      if (y < front || y > back) continue;
+      const { x } = b;
+      if (x < left || x > right) continue;
       if (a.asleep && b.asleep) continue;
-      const dx = b.x - a.x;
-      const dy = b.y - a.y;
+      const dx = x - a.x;
+      const dy = y - a.y;
       const dz = b.z - a.z;
       const near = a.radius + b.radius;
-      if (dx * dx + dy * dy + dz * dz < near * near) collidePair(a, b, separation, contacts);
+      if (dx * dx + dy * dy + dz * dz >= near * near) continue;
+      if (!findSeparation(a, b, margin, separation)) continue;
+      if (-separation.gap > deepest) deepest = -separation.gap;
+      collidePair(a, b, separation, contacts);
     }
   }
+  return deepest;
 }
 
 function collidePair(a: Body, b: Body, separation: Separation, contacts: ContactPool): void {
-  if (!findSeparation(a, b, margin, separation)) return;
   const { gap, normal, onA, onB } = separation;
   if (a.drowsy && b.drowsy && gap > -restingOverlap) return;
   const { x: nx, y: ny, z: nz } = normal;

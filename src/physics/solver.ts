@@ -1,3 +1,4 @@
+import type { Body } from './body';
 import type { Contact, ContactPool } from './contact';
 import { SOLVER } from './tuning';
 
@@ -7,7 +8,11 @@ const { sqrt } = Math;
 /** Finds the impulses that keep every contact from closing by more than its gap in this step. */
 export function solveContacts(contacts: ContactPool): void {
   const { items, count } = contacts;
-  for (let index = 0; index < count; index++) items[index]!.a.unsolvedUntil = 0;
+  for (let index = 0; index < count; index++) {
+    const contact = items[index]!;
+    contact.a.unsolvedUntil = 0;
+    if (contact.approach >= bounceSpeed) contact.energy = energyAt(contact);
+  }
   sweep(contacts, maxSweeps);
 }
 
@@ -24,7 +29,42 @@ export function bounce(contacts: ContactPool): void {
     contact.a.unsolvedUntil = 0;
     bounced = true;
   }
-  if (bounced) sweep(contacts, maxBounceSweeps);
+  if (!bounced) return;
+  sweep(contacts, maxBounceSweeps);
+  for (let index = 0; index < count; index++) {
+    const contact = items[index]!;
+    if (contact.target > 0) limitEnergy(contact);
+  }
+}
+
+/**
+ * Each point bounces back at a share of its own speed. When several strike at once, as in a
+ * corner, that can ask for more energy than came in, and the excess is taken away again.
+ */
+function limitEnergy(contact: Contact): void {
+  const energy = energyAt(contact);
+  if (energy <= contact.energy) return;
+  const kept = sqrt(contact.energy / energy);
+  slowDown(contact.a, kept);
+  if (contact.b !== null) slowDown(contact.b, kept);
+}
+
+function energyAt({ a, b }: Contact): number {
+  return b === null ? energyOf(a) : energyOf(a) + energyOf(b);
+}
+
+/** Twice the kinetic energy: v² + Iω², at unit mass. */
+function energyOf({ vx, vy, vz, wx, wy, wz, inverseInertia }: Body): number {
+  return vx * vx + vy * vy + vz * vz + (wx * wx + wy * wy + wz * wz) / inverseInertia;
+}
+
+function slowDown(body: Body, kept: number): void {
+  body.vx *= kept;
+  body.vy *= kept;
+  body.vz *= kept;
+  body.wx *= kept;
+  body.wy *= kept;
+  body.wz *= kept;
 }
 
 /** Sequential impulses. A die that is solved drops out, so one pile-up does not slow the rest. */

@@ -7,7 +7,7 @@ export const MOTION = {
   /** One step's duration. */
   dt: 1 / STEPS_PER_SECOND,
   /** Real gravity is 490 here, which is too fast to follow on a screen. */
-  gravity: 160,
+  gravity: 190,
   /** Half a radian a step. Any faster, a corner could swing deep into a neighbour unseen. */
   maxSpin: 45,
 };
@@ -36,6 +36,9 @@ export const COLLISION = {
   margin: 0.04,
   /** Dice may overlap this much, so that a touch does not come and go from step to step. */
   slop: 0.004,
+  /** Parting dice that overlap by more can push one into a third, so everything is parted again. */
+  deepOverlap: 0.1,
+  maxPasses: 4,
   /** The portal search ends when it is this near to the surface that it is looking for. */
   portalTolerance: 1e-4,
   /** Far more than any pair of dice needs. It only ends a search that rounding made circular. */

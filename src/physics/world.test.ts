@@ -43,13 +43,13 @@ test('a die falls by ½gt² and turns at its spin', () => {
 
 test('a die dropped on a corner comes back to e² of its height', () => {
   const shape = shapeOf(shapes.octahedron());
-  const world = createWorld(HALL, [part(shape, vec3(0, 0, 10 + shape.radius))]);
+  const world = createWorld(HALL, [part(shape, vec3(0, 0, 40 + shape.radius))]);
   const [die] = world.bodies;
   let peak = 0;
-  run(world, 0.8, () => {
+  run(world, 1.6, () => {
     if (die.vz > 0) peak = Math.max(peak, die.z - shape.radius);
   });
-  expect(peak / 10).toBeCloseTo(SURFACES.felt.restitution ** 2, 1);
+  expect(peak / 40).toBeCloseTo(SURFACES.felt.restitution ** 2, 1);
 });
 
 test('a coin slides v² / 2μg before friction stops it', () => {

@@ -15,6 +15,8 @@ import { bounce, solveContacts } from './solver';
 import { type Tray, collideWithTray } from './trayCollision';
 import { COLLISION } from './tuning';
 
+const { deepOverlap, maxPasses } = COLLISION;
+
 export interface World {
   tray: Tray;
   bodies: Body[];
@@ -66,9 +68,15 @@ export function step(world: World, onSolved?: ContactListener): void {
  * Parts whatever overlaps and finds the next step's contacts. It comes last in a step, so the
  * poses that get drawn are the parted ones, and the tray comes last in it, so nothing escapes.
  */
-export function collide({ tray, bodies, contacts, separation }: World): void {
+export function collide(world: World): void {
+  let passes = 1;
+  while (collideOnce(world) > deepOverlap && passes < maxPasses) passes++;
+}
+
+/** Returns the deepest overlap that it parted. */
+function collideOnce({ tray, bodies, contacts, separation }: World): number {
   contacts.count = 0;
-  collidePairs(bodies, separation, contacts);
+  const deepest = collidePairs(bodies, separation, contacts);
   for (let index = 0; index < bodies.length; index++) {
     const body = bodies[index]!;
     if (body.asleep) continue;
@@ -79,4 +87,5 @@ export function collide({ tray, bodies, contacts, separation }: World): void {
       contacts.count = countBefore;
     }
   }
+  return deepest;
 }

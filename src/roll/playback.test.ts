@@ -134,7 +134,7 @@ describe('impacts', () => {
   test('say when a coin took part', () => {
     expect(new Set(impactsOf(['d2']).heard.map(({ coin }) => coin))).toEqual(new Set([true]));
     expect(new Set(impactsOf(['d6']).heard.map(({ coin }) => coin))).toEqual(new Set([false]));
-    const between = impactsOf(['d6', 'd2', 'd2', 'd2']).heard.filter(
+    const between = impactsOf(['d6', ...Array(12).fill('d2')]).heard.filter(
       (hit) => hit.surface === 'die',
     );
     expect(new Set(between.map(({ coin }) => coin))).toEqual(new Set([true]));

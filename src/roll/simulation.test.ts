@@ -43,7 +43,7 @@ test('after release, no frame creates an object: not in the step, a nudge or an 
   let creations = 0;
   const { startPlayback, advance } = runInNewContext(script, { created: () => creations++ });
 
-  const [thrown] = throwsOf({ handful: mixed(30), aspect: 1, rolls: 1, seed: 1 });
+  const [thrown] = throwsOf({ handful: () => Array(30).fill('d2'), aspect: 1, rolls: 1, seed: 1 });
   const playback = startPlayback(thrown);
   expect(creations).toBeGreaterThan(0);
   creations = 0;

@@ -42,7 +42,7 @@ export interface Throw {
 export function planThrow({ bodies, floor, flick }: ThrowRequest, random: RandomSource): Throw {
   const next = wordsFrom(random);
   const { heading, strength } = aimOf(flick) ?? { heading: lengthwise(floor, next), strength: 1 };
-  const speed = strength * speedToCross(floor, heading);
+  const speed = strength * THROW.speed;
   const spots = releaseSpots(
     floor,
     heading,
@@ -83,12 +83,6 @@ function lengthwise({ halfWidth, halfDepth }: Floor, next: NextWord): Point {
   const ahead = Math.sqrt(1 - askew * askew);
   if (halfWidth <= halfDepth * THROW.wideAspect) return { x: askew, y: ahead };
   return { x: uniformIndex(next, 2) ? ahead : -ahead, y: askew };
-}
-
-/** Friction stops a die in a distance that grows with the square of its speed. */
-function speedToCross({ halfWidth, halfDepth }: Floor, { x, y }: Point): number {
-  const span = 2 * Math.min(halfWidth / Math.abs(x), halfDepth / Math.abs(y));
-  return THROW.baseSpeed + THROW.speedPerSpan * span;
 }
 
 function release(spot: Point, heading: Point, speed: number, next: NextWord): BodyState {

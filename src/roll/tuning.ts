@@ -16,10 +16,10 @@ export const THROW = {
   /** The range of heights at release. */
   lowest: 1.4,
   highest: 2.1,
-  /** Speed at release, over the square root of the distance across the floor. */
-  baseSpeed: 24,
-  speedPerSpan: 0,
-  lead: 2.94,
+  /** The mean speed at release. */
+  speed: 26,
+  /** A die goes this much faster for each width that it is ahead in the hand, so they spread out. */
+  lead: 4.6,
   /** Each die's speed differs from that by up to this share ahead, and this share sideways. */
   speedSpread: 0.445,
   fan: 0.287,
@@ -48,16 +48,17 @@ export const NUDGE = {
   patience: 0.052,
   /** No nudge comes later than this after the tap, so every die is down again before the cap. */
   deadline: 3.2,
-  /** A clearing is looked for on rings this far apart, out to this many rings. */
+  /** A die that touches nothing may still topple by itself, so it is given longer. */
+  patienceAlone: 0.407,
+  /** A clearing is looked for on rings of growing radius, from the first to the last. */
   firstRing: 0.297,
   lastRing: 6,
   ringGrowth: 1.25,
-  maxRise: 1.7,
   /** The share of two dice's bounding radii that counts as room enough between them. */
   room: 0.999,
+  /** A hop's height, and what is added for each width that it goes. */
   hopRise: 0.1,
   hopRisePerWidth: 0.0318,
-  patienceAlone: 0.407,
   /** The share of the way that is flown. The die tumbles the rest. */
   flown: 0.897,
 };
