@@ -1,20 +1,24 @@
 import { Toaster } from 'burnt/web';
-import { colors, fonts, radius, space } from '../ui/theme';
+import { colors, fonts, space, TOUCH_TARGET } from '../ui/theme';
 
-/** Under the header's buttons and far from Roll. */
-const offset = { top: 'calc(env(safe-area-inset-top) + 60px)' };
+/** Over the header's title, where it hides nothing that a page says, and far from Roll. */
+const offset = { top: 'calc(env(safe-area-inset-top) + 6px)' };
 
 const toastOptions = {
   style: {
+    width: 'fit-content',
+    maxWidth: `calc(100vw - ${2 * (TOUCH_TARGET + space.s)}px)`,
+    insetInline: 0,
+    marginInline: 'auto',
     background: colors.raised,
     borderColor: colors.outline,
-    borderRadius: radius.control,
+    borderRadius: TOUCH_TARGET / 2,
     color: colors.text,
     fontFamily: fonts.body,
-    fontSize: '1rem',
-    gap: space.m,
-    padding: `${space.m}px ${space.l}px`,
-    // A toast lies over the tray, and must not swallow a tap meant for a die.
+    fontSize: '0.9375rem',
+    gap: space.s,
+    padding: `${space.s}px ${space.l}px`,
+    // It may lie over the header's buttons, and must not swallow a tap meant for one.
     pointerEvents: 'none',
   },
 } as const;

@@ -4,8 +4,8 @@ import { useShakeDetector, type ShakeListenerProps } from './useShakeDetector';
 /** One g, in m/s². */
 const STANDARD_GRAVITY = 9.80665;
 
-/** A sensor reports within a few frames. Safari says nothing until allowed, nor Firefox without one. */
-const PROBE_MS = 500;
+/** Safari sends no event until it is allowed to. Silence for this long is taken to mean that. */
+const SILENCE_MS = 2000;
 
 const motionEvent: { requestPermission?: () => Promise<PermissionState> } | undefined =
   window.DeviceMotionEvent as object | undefined;
@@ -18,17 +18,19 @@ function readG({ accelerationIncludingGravity: total }: DeviceMotionEvent): numb
   return Math.hypot(total.x, total.y ?? 0, total.z ?? 0) / STANDARD_GRAVITY;
 }
 
+/**
+ * Answers at the first event, however late: a busy or hidden page gets none for a while. Where none
+ * ever comes, as in Firefox on a desktop, it never answers.
+ */
 export function hasMotionSensor(): Promise<boolean> {
   return new Promise((resolve) => {
+    const assumeWithheld = () => resolve((accessWithheld = true));
+    const mayWithhold = motionEvent?.requestPermission && navigator.maxTouchPoints > 0;
+    const timer = mayWithhold ? setTimeout(assumeWithheld, SILENCE_MS) : undefined;
     const onMotion = (event: DeviceMotionEvent) => {
       clearTimeout(timer);
       resolve(readG(event) !== undefined);
     };
-    const timer = setTimeout(() => {
-      window.removeEventListener('devicemotion', onMotion);
-      accessWithheld = !!motionEvent?.requestPermission && navigator.maxTouchPoints > 0;
-      resolve(accessWithheld);
-    }, PROBE_MS);
     window.addEventListener('devicemotion', onMotion, { once: true });
   });
 }

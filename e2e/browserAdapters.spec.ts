@@ -1,0 +1,90 @@
+import { expect, test } from './support/fixtures';
+
+test('sound loads on the first tap, and rolls play varied takes', async ({ player, page }) => {
+  const fetched = [];
+  page.on('request', (request) => request.url().endsWith('.wav') && fetched.push(request.url()));
+  await page.addInitScript(() => {
+    const { start } = AudioBufferSourceNode.prototype;
+    window.played = [];
+    AudioBufferSourceNode.prototype.start = function () {
+      window.played.push(this.buffer.getChannelData(0)[20]);
+      start.call(this);
+    };
+  });
+  await player.open();
+  await player.trayIsDrawn();
+  expect(fetched).toEqual([]);
+
+  await player.add('d6', 'd6', 'd20', 'd2');
+  await expect.poll(() => fetched.length).toBe(18);
+  const played = () => page.evaluate(() => window.played);
+  await expect(async () => {
+    await player.roll();
+    expect(new Set(await played()).size).toBeGreaterThan(3);
+  }).toPass();
+});
+
+test('a repeated toast is shown once, in a live region, clear of Roll', async ({
+  player,
+  page,
+}) => {
+  await player.open();
+  for (let count = 0; count < 15; count++) await player.add('d100');
+  await page.clock.install();
+  await page.clock.pauseAt(Date.now() + 60_000);
+  await player.add('d4', 'd4', 'd4');
+  await page.clock.runFor(500);
+  const toast = page.locator('[aria-live] [data-sonner-toast]');
+  await expect(toast).toHaveText(['Table is full (30 dice)'], { useInnerText: true });
+  const { y, height } = await toast.boundingBox();
+  expect(y + height).toBeLessThan((await player.id('tray').boundingBox()).y);
+});
+
+test('during a roll the banner keeps its space and cannot be reached', async ({ player, page }) => {
+  await player.open();
+  await player.trayIsDrawn();
+  await player.add('d20');
+  const banner = player.id('ad-slot').locator('button');
+  const boxes = () => Promise.all(['roll', 'ad-slot'].map((id) => player.id(id).boundingBox()));
+  const before = await boxes();
+
+  await page.clock.install();
+  await page.clock.pauseAt(Date.now() + 60_000);
+  await player.roll(async () => {
+    await player.tap('roll');
+    await expect(banner).toBeDisabled();
+    await expect(banner.locator('..')).toHaveCSS('opacity', '0');
+    await expect(banner.locator('..')).toHaveAttribute('aria-hidden', 'true');
+    expect(await boxes()).toEqual(before);
+    await page.clock.resume();
+  });
+  await expect(banner).toBeEnabled();
+});
+
+test.describe('in a browser that withholds motion, as Safari does', () => {
+  test.use({ hasTouch: true });
+
+  for (const answer of ['granted', 'denied']) {
+    test(`leave is asked for only when shake is turned on, and ${answer}`, async ({
+      player,
+      page,
+    }) => {
+      await page.addInitScript((answer) => {
+        window.asked = 0;
+        window.addEventListener('devicemotion', (event) => event.stopImmediatePropagation());
+        DeviceMotionEvent.requestPermission = async () => (window.asked++, answer);
+      }, answer);
+      await player.open();
+      await player.tap('open-settings');
+      const shake = page.getByRole('switch', { name: 'Shake to roll' });
+      await expect(shake).not.toBeChecked();
+      expect(await page.evaluate(() => window.asked)).toBe(0);
+
+      await player.tap(shake);
+      if (answer === 'denied')
+        await expect(player.text('Shake needs access to motion')).toBeVisible();
+      await expect(shake).toBeChecked({ checked: answer === 'granted' });
+      expect(await page.evaluate(() => window.asked)).toBe(1);
+    });
+  }
+});
