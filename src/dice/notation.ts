@@ -2,7 +2,7 @@ import { DIE_TYPES, type DieType, MAX_BODIES, bodyKindsOf } from './dieType';
 
 export type ParsedNotation = { ok: true; types: DieType[] } | { ok: false; error: string };
 
-export const MAX_NOTATION_LENGTH = 200;
+const MAX_NOTATION_LENGTH = 200;
 
 const TERM = /^(\d*)\s*d\s*(\d+|%)$/;
 const EXAMPLE = 'Write dice like 2d6+1d20';

@@ -11,8 +11,8 @@ import {
   soundEntries,
 } from './schemas';
 
-export const MAX_SETS = 50;
-export const MAX_RECENT = 5;
+const MAX_SETS = 50;
+const MAX_RECENT = 5;
 
 const setSchema = z.object({ id: idSchema, name: nameSchema, dice: handfulSchema });
 

@@ -1,7 +1,6 @@
 // Icons are imported one by one because Metro does not tree-shake.
 export type { LucideIcon as Icon } from 'lucide-react-native';
 export { default as ArrowDown } from 'lucide-react-native/icons/arrow-down';
-export { default as ArrowDownToLine } from 'lucide-react-native/icons/arrow-down-to-line';
 export { default as ArrowUp } from 'lucide-react-native/icons/arrow-up';
 export { default as Bookmark } from 'lucide-react-native/icons/bookmark';
 export { default as Chart } from 'lucide-react-native/icons/chart-column';
