@@ -40,6 +40,8 @@ export interface Contact {
 export interface ContactPool {
   items: Contact[];
   count: number;
+  /** The deepest overlap that was parted while these contacts were found. */
+  deepest: number;
 }
 
 export function createContactPool(capacity: number, anyBody: Body): ContactPool {
@@ -69,7 +71,7 @@ export function createContactPool(capacity: number, anyBody: Body): ContactPool 
       fz: 0,
     });
   }
-  return { items, count: 0 };
+  return { items, count: 0, deepest: 0 };
 }
 
 /**

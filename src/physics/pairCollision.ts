@@ -8,17 +8,9 @@ const { margin, slop } = COLLISION;
 const { restingOverlap } = REST;
 const { die } = SURFACES;
 
-/**
- * Parts bodies that overlap, and adds a contact for each pair that touches or is about to.
- * Returns the deepest overlap that it parted.
- */
-export function collidePairs(
-  bodies: Body[],
-  separation: Separation,
-  contacts: ContactPool,
-): number {
+/** Parts bodies that overlap, and adds a contact for each pair that touches or is about to. */
+export function collidePairs(bodies: Body[], separation: Separation, contacts: ContactPool): void {
   const count = bodies.length;
-  let deepest = 0;
   let widest = 0;
   for (let index = 0; index < count; index++) {
     const { radius } = bodies[index]!;
@@ -44,12 +36,9 @@ export function collidePairs(
       const dz = b.z - a.z;
       const near = a.radius + b.radius;
       if (dx * dx + dy * dy + dz * dz >= near * near) continue;
-      if (!findSeparation(a, b, margin, separation)) continue;
-      if (-separation.gap > deepest) deepest = -separation.gap;
-      collidePair(a, b, separation, contacts);
+      if (findSeparation(a, b, margin, separation)) collidePair(a, b, separation, contacts);
     }
   }
-  return deepest;
 }
 
 function collidePair(a: Body, b: Body, separation: Separation, contacts: ContactPool): void {
@@ -62,7 +51,8 @@ function collidePair(a: Body, b: Body, separation: Separation, contacts: Contact
     nx * (a.vx + a.wy * az - a.wz * ay - (b.vx + b.wy * bz - b.wz * by)) +
     ny * (a.vy + a.wz * ax - a.wx * az - (b.vy + b.wz * bx - b.wx * bz)) +
     nz * (a.vz + a.wx * ay - a.wy * ax - (b.vz + b.wx * by - b.wy * bx));
-  if (gap - approach * dt > margin) return;
+  // Dice that are flying apart need no contact, unless they overlap as they are drawn now.
+  if (gap > -slop && gap - approach * dt > margin) return;
   a.asleep = a.drowsy = b.asleep = b.drowsy = false;
 
   if (gap < -slop) {
@@ -73,6 +63,7 @@ function collidePair(a: Body, b: Body, separation: Separation, contacts: Contact
     b.x += each * nx;
     b.y += each * ny;
     b.z += each * nz;
+    if (-gap > contacts.deepest) contacts.deepest = -gap;
     if (gap < -restingOverlap) a.quietSteps = b.quietSteps = 0;
   }
 

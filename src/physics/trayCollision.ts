@@ -52,6 +52,7 @@ function collideWithPlane(
     body.y += depth * ny;
     body.z += depth * nz;
     distance += depth;
+    if (depth > contacts.deepest) contacts.deepest = depth;
   }
 
   // A corner at r leaves the plane at n·(v + ω × r) = n·v + r·(n × ω).

@@ -36,9 +36,9 @@ export const COLLISION = {
   margin: 0.04,
   /** Dice may overlap this much, so that a touch does not come and go from step to step. */
   slop: 0.004,
-  /** Parting dice that overlap by more can push one into a third, so everything is parted again. */
-  deepOverlap: 0.1,
-  maxPasses: 4,
+  /** Undoing a deeper overlap can push a die into another, so everything is parted again. */
+  deepOverlap: 0.06,
+  maxPasses: 6,
   /** The portal search ends when it is this near to the surface that it is looking for. */
   portalTolerance: 1e-4,
   /** Far more than any pair of dice needs. It only ends a search that rounding made circular. */

@@ -72,6 +72,14 @@ test('dice that meet in the air keep their momentum and set each other spinning'
   expect(Math.abs(a.wz) + Math.abs(b.wz)).toBeGreaterThan(1);
 });
 
+test('dice that overlap are parted even as they fly apart', () => {
+  const [a, b] = createWorld(HALL, [
+    part(CUBE, vec3(0, 0, 9), { velocity: vec3(-30, 0, 0) }),
+    part(CUBE, vec3(2 * CUBE.innerRadius - 0.2, 0, 9), { velocity: vec3(30, 0, 0) }),
+  ]).bodies;
+  expect(b.x - a.x).toBeCloseTo(2 * CUBE.innerRadius, 2);
+});
+
 test('a sleeping die is woken by a bump, which restarts its quiet time', () => {
   const world = createWorld(HALL, [
     part(CUBE, vec3(0, 0, CUBE.innerRadius)),

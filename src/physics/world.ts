@@ -33,7 +33,9 @@ export function createWorld(tray: Tray, parts: { shape: Shape; state: BodyState 
   const world = {
     tray,
     bodies,
-    contacts: bodies[0] ? createContactPool(capacity, bodies[0]) : { items: [], count: 0 },
+    contacts: bodies[0]
+      ? createContactPool(capacity, bodies[0])
+      : { items: [], count: 0, deepest: 0 },
     separation: createSeparation(),
   };
   collide(world);
@@ -69,14 +71,14 @@ export function step(world: World, onSolved?: ContactListener): void {
  * poses that get drawn are the parted ones, and the tray comes last in it, so nothing escapes.
  */
 export function collide(world: World): void {
-  let passes = 1;
-  while (collideOnce(world) > deepOverlap && passes < maxPasses) passes++;
+  let passes = 0;
+  do collideOnce(world);
+  while (world.contacts.deepest > deepOverlap && ++passes < maxPasses);
 }
 
-/** Returns the deepest overlap that it parted. */
-function collideOnce({ tray, bodies, contacts, separation }: World): number {
-  contacts.count = 0;
-  const deepest = collidePairs(bodies, separation, contacts);
+function collideOnce({ tray, bodies, contacts, separation }: World): void {
+  contacts.count = contacts.deepest = 0;
+  collidePairs(bodies, separation, contacts);
   for (let index = 0; index < bodies.length; index++) {
     const body = bodies[index]!;
     if (body.asleep) continue;
@@ -87,5 +89,4 @@ function collideOnce({ tray, bodies, contacts, separation }: World): number {
       contacts.count = countBefore;
     }
   }
-  return deepest;
 }
