@@ -39,7 +39,7 @@ function audit(scenes) {
 test('where dice overlap in crowded throws, the one that a ray meets first is drawn last', () => {
   const kinds = Array(3).fill(KINDS).flat();
   const { shared, wrong, wrongByHeight } = audit(
-    [1, 2, 3, 4].flatMap((seed) => scenesOfThrow(kinds, seed)),
+    Array.from({ length: 24 }, (_, seed) => scenesOfThrow(kinds, seed + 1)).flat(),
   );
   expect(shared).toBeGreaterThan(1000);
   // Dice that have sunk into each other have no right order.
