@@ -83,6 +83,7 @@ test('random play with resizes, reloads, lost graphics and no connection keeps t
     add: (n) => press(`add-${DIE_TYPES[n % DIE_TYPES.length]}`),
     clear: () => press('clear'),
     async roll() {
+      await press('add-d6');
       // Asked and pressed in one task, so the answer cannot go stale in between.
       throws += await player.id('roll').evaluate((button) => {
         const accepts = button.ariaDisabled !== 'true';

@@ -100,9 +100,15 @@ export class Player {
   /** What the tab does when the user switches away from it, or back. */
   async setHidden(hidden) {
     await this.page.evaluate((value) => {
-      Object.defineProperty(document, 'hidden', { value, configurable: true });
-      const state = value ? 'hidden' : 'visible';
-      Object.defineProperty(document, 'visibilityState', { value: state, configurable: true });
+      for (const [name, whileHidden] of Object.entries({
+        hidden: true,
+        visibilityState: 'hidden',
+      })) {
+        // Coming back restores the browser's own answer, which a later reload depends on.
+        if (value)
+          Object.defineProperty(document, name, { value: whileHidden, configurable: true });
+        else delete document[name];
+      }
       document.dispatchEvent(new Event('visibilitychange'));
     }, hidden);
   }
