@@ -1,10 +1,11 @@
 import type { Quat } from './quaternion';
 import type { Shape } from './shape';
-import { MOTION, REST } from './tuning';
+import { MOTION, REST, SOLVER } from './tuning';
 import type { Vec3 } from './vector';
 
 const { dt, gravity, maxSpin } = MOTION;
 const { quietSpeed, quietSpin, flatLift, stepsToSleep } = REST;
+const { impulseTolerance, tumblingSpeed, tumblingTolerance } = SOLVER;
 const { sqrt } = Math;
 
 /** A vertex of the shape, and in x, y and z its offset from the centre along the world's axes. */
@@ -39,6 +40,8 @@ export interface Body extends Omit<Shape, 'vertices'> {
   wx: number;
   wy: number;
   wz: number;
+  /** The least y of its bounding sphere, as of the last search for pairs. */
+  front: number;
   /** Quiet and flat. It sleeps from the end of this step, unless a moving body touches it. */
   drowsy: boolean;
   asleep: boolean;
@@ -48,6 +51,8 @@ export interface Body extends Omit<Shape, 'vertices'> {
   quietSteps: number;
   /** The solver visits its contacts up to and including this sweep. */
   unsolvedUntil: number;
+  /** The square of the largest change of impulse that still counts as solved. */
+  tolerance: number;
 }
 
 export function createBody(index: number, shape: Shape, state: BodyState): Body {
@@ -74,18 +79,26 @@ export function createBody(index: number, shape: Shape, state: BodyState): Body 
     wx: spin.x,
     wy: spin.y,
     wz: spin.z,
+    front: 0,
     drowsy: false,
     asleep: false,
     onFelt: false,
     quietSteps: 0,
     unsolvedUntil: 0,
+    tolerance: 0,
   };
   turnCorners(body);
   return body;
 }
 
 export function accelerate(body: Body): void {
-  body.vz -= gravity * dt;
+  const { vx, vy, vz } = body;
+  const speedSquared = vx * vx + vy * vy + vz * vz;
+  body.tolerance =
+    speedSquared > tumblingSpeed * tumblingSpeed
+      ? tumblingTolerance * tumblingTolerance * speedSquared
+      : impulseTolerance * impulseTolerance;
+  body.vz = vz - gravity * dt;
   if (!body.onFelt) return;
   const kept = 1 - body.felt.drag * dt;
   body.wx *= kept;

@@ -1,5 +1,6 @@
 import type { Body } from './body';
 import { type ContactPool, prepareContact } from './contact';
+import { displace } from './energy';
 import { type Separation, findSeparation } from './separation';
 import { COLLISION, MOTION, REST, SURFACES } from './tuning';
 
@@ -8,33 +9,32 @@ const { margin, slop } = COLLISION;
 const { restingOverlap } = REST;
 const { die } = SURFACES;
 
-/** Parts bodies that overlap, and adds a contact for each pair that touches or is about to. */
-export function collidePairs(bodies: Body[], separation: Separation, contacts: ContactPool): void {
-  const count = bodies.length;
-  let widest = 0;
+/**
+ * Parts bodies that overlap, and adds a contact for each pair that touches or is about to. `row` is
+ * all the bodies. It is kept in order from front to back, so that each meets only the next few.
+ */
+export function collidePairs(row: Body[], separation: Separation, contacts: ContactPool): void {
+  const count = row.length;
   for (let index = 0; index < count; index++) {
-    const { radius } = bodies[index]!;
-    if (radius > widest) widest = radius;
+    // An insertion sort, which has little to do since the last step.
+    const a = row[index]!;
+    const front = (a.front = a.y - a.radius);
+    let at = index;
+    for (; at > 0 && row[at - 1]!.front > front; at--) row[at] = row[at - 1]!;
+    if (at !== index) row[at] = a;
   }
   for (let first = 0; first < count; first++) {
-    const a = bodies[first]!;
-    // Most pairs are far apart, and one coordinate is enough to pass over them.
-    const range = a.radius + widest;
-    const left = a.x - range;
-    const right = a.x + range;
-    const front = a.y - range;
-    const back = a.y + range;
+    const a = row[first]!;
+    const { x, y, radius, asleep } = a;
+    const back = y + radius;
     for (let second = first + 1; second < count; second++) {
-      const b = bodies[second]!;
-      const { y } = b;
-      if (y < front || y > back) continue;
-      const { x } = b;
-      if (x < left || x > right) continue;
-      if (a.asleep && b.asleep) continue;
-      const dx = x - a.x;
-      const dy = y - a.y;
+      const b = row[second]!;
+      if (b.front > back) break;
+      const dx = b.x - x;
+      const near = radius + b.radius;
+      if (dx > near || -dx > near || (asleep && b.asleep)) continue;
+      const dy = b.y - y;
       const dz = b.z - a.z;
-      const near = a.radius + b.radius;
       if (dx * dx + dy * dy + dz * dz >= near * near) continue;
       if (findSeparation(a, b, margin, separation)) collidePair(a, b, separation, contacts);
     }
@@ -53,19 +53,17 @@ function collidePair(a: Body, b: Body, separation: Separation, contacts: Contact
     nz * (a.vz + a.wx * ay - a.wy * ax - (b.vz + b.wx * by - b.wy * bx));
   // Dice that are flying apart need no contact, unless they overlap as they are drawn now.
   if (gap > -slop && gap - approach * dt > margin) return;
-  a.asleep = a.drowsy = b.asleep = b.drowsy = false;
 
   if (gap < -slop) {
-    const each = (-gap - slop) / 2;
-    a.x -= each * nx;
-    a.y -= each * ny;
-    a.z -= each * nz;
-    b.x += each * nx;
-    b.y += each * ny;
-    b.z += each * nz;
+    // A die that is lying still is not made to twitch. The other gives way.
+    const depth = -gap - slop;
+    const ofA = a.asleep ? 0 : b.asleep ? depth : depth / 2;
+    displace(a, -ofA, nx, ny, nz);
+    displace(b, depth - ofA, nx, ny, nz);
     if (-gap > contacts.deepest) contacts.deepest = -gap;
     if (gap < -restingOverlap) a.quietSteps = b.quietSteps = 0;
   }
+  a.asleep = a.drowsy = b.asleep = b.drowsy = false;
 
   const contact = contacts.items[contacts.count];
   if (contact === undefined) return;

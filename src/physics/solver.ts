@@ -1,8 +1,8 @@
-import type { Body } from './body';
 import type { Contact, ContactPool } from './contact';
+import { energyOf, slowDown } from './energy';
 import { SOLVER } from './tuning';
 
-const { maxSweeps, maxBounceSweeps, impulseTolerance, bounceSpeed } = SOLVER;
+const { maxSweeps, maxBounceSweeps, bounceSpeed } = SOLVER;
 const { sqrt } = Math;
 
 /** Finds the impulses that keep every contact from closing by more than its gap in this step. */
@@ -53,34 +53,17 @@ function energyAt({ a, b }: Contact): number {
   return b === null ? energyOf(a) : energyOf(a) + energyOf(b);
 }
 
-/** Twice the kinetic energy: v² + Iω², at unit mass. */
-function energyOf({ vx, vy, vz, wx, wy, wz, inverseInertia }: Body): number {
-  return vx * vx + vy * vy + vz * vz + (wx * wx + wy * wy + wz * wz) / inverseInertia;
-}
-
-function slowDown(body: Body, kept: number): void {
-  body.vx *= kept;
-  body.vy *= kept;
-  body.vz *= kept;
-  body.wx *= kept;
-  body.wy *= kept;
-  body.wz *= kept;
-}
-
 /** Sequential impulses. A die that is solved drops out, so one pile-up does not slow the rest. */
 function sweep({ items, count }: ContactPool, limit: number): void {
-  let changed = true;
-  for (let pass = 0; changed && pass < limit; pass++) {
-    changed = false;
+  let lastPass = 0;
+  for (let pass = 0; pass <= lastPass && pass < limit; pass++) {
     for (let index = 0; index < count; index++) {
       const contact = items[index]!;
       const { a, b } = contact;
       if (a.unsolvedUntil < pass && (b === null || b.unsolvedUntil < pass)) continue;
-      if (solveContact(contact) > impulseTolerance * impulseTolerance) {
-        a.unsolvedUntil = pass + 1;
-        if (b !== null) b.unsolvedUntil = pass + 1;
-        changed = true;
-      }
+      const change = solveContact(contact);
+      if (change > a.tolerance) lastPass = a.unsolvedUntil = pass + 1;
+      if (b !== null && change > b.tolerance) lastPass = b.unsolvedUntil = pass + 1;
     }
   }
 }

@@ -1,5 +1,6 @@
 import { type Body, reach } from './body';
 import { type ContactPool, prepareContact } from './contact';
+import { displace } from './energy';
 import { COLLISION, MOTION, SURFACES, type Surface } from './tuning';
 import { vec3 } from './vector';
 
@@ -48,9 +49,7 @@ function collideWithPlane(
 ): void {
   const depth = reach(body, -nx, -ny, -nz, tip) - distance;
   if (depth > 0) {
-    body.x += depth * nx;
-    body.y += depth * ny;
-    body.z += depth * nz;
+    displace(body, depth, nx, ny, nz);
     distance += depth;
     if (depth > contacts.deepest) contacts.deepest = depth;
   }

@@ -33,11 +33,11 @@ export const SURFACES = {
 
 export const COLLISION = {
   /** A point gets a contact when the next step would bring it this near to a surface. */
-  margin: 0.04,
+  margin: 0.015,
   /** Dice may overlap this much, so that a touch does not come and go from step to step. */
   slop: 0.004,
   /** Undoing a deeper overlap can push a die into another, so everything is parted again. */
-  deepOverlap: 0.06,
+  deepOverlap: 0.1,
   maxPasses: 6,
   /** The portal search ends when it is this near to the surface that it is looking for. */
   portalTolerance: 1e-4,
@@ -54,6 +54,12 @@ export const SOLVER = {
   maxBounceSweeps: 2,
   /** A body's contacts are left alone once no impulse on it changes by more than this. */
   impulseTolerance: 0.03,
+  /**
+   * Only a die that is coming to rest needs that precision. Above `tumblingSpeed`, which is more
+   * than an error could ever keep up, this share of its speed is near enough.
+   */
+  tumblingSpeed: 2,
+  tumblingTolerance: 0.12,
   /** Slower hits do not bounce, or a die would chatter for ever. */
   bounceSpeed: 4.47,
 };

@@ -92,6 +92,25 @@ test('a sleeping die is woken by a bump, which restarts its quiet time', () => {
   expect(restarted).toBe(true);
 });
 
+test('a die that is lifted out of the felt pays for the height with its speed', () => {
+  const sunk = part(CUBE, vec3(0, 0, CUBE.innerRadius - 0.1), { velocity: vec3(10, 0, 0) });
+  const world = createWorld(HALL, [sunk]);
+  expect(world.bodies[0].z).toBeCloseTo(CUBE.innerRadius, 9);
+  expect(energyOf(world)).toBeCloseTo(gravity * (CUBE.innerRadius - 0.1) + 50, 9);
+});
+
+test('every pair that overlaps is found, in whatever order the dice lie', () => {
+  const ys = [4, -4.6, 0, 4.7, -4, 0.5];
+  const { bodies } = createWorld(
+    HALL,
+    ys.map((y) => part(CUBE, vec3(0, y, 9))),
+  );
+  const apart = (first, second) => Math.abs(bodies[first].y - bodies[second].y);
+  for (const distance of [apart(0, 3), apart(1, 4), apart(2, 5)]) {
+    expect(distance).toBeCloseTo(2 * CUBE.innerRadius, 2);
+  }
+});
+
 test('no speed takes a die out of the tray', () => {
   const tray = { halfWidth: 2, halfDepth: 2, height: 3 };
   const world = createWorld(tray, [part(COIN, vec3(0, 0, 1), { velocity: vec3(9e3, -7e3, 8e3) })]);

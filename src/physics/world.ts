@@ -20,6 +20,8 @@ const { deepOverlap, maxPasses } = COLLISION;
 export interface World {
   tray: Tray;
   bodies: Body[];
+  /** The same bodies, in the order in which they are searched for pairs. */
+  row: Body[];
   contacts: ContactPool;
   separation: Separation;
 }
@@ -33,6 +35,7 @@ export function createWorld(tray: Tray, parts: { shape: Shape; state: BodyState 
   const world = {
     tray,
     bodies,
+    row: [...bodies],
     contacts: bodies[0]
       ? createContactPool(capacity, bodies[0])
       : { items: [], count: 0, deepest: 0 },
@@ -76,9 +79,9 @@ export function collide(world: World): void {
   while (world.contacts.deepest > deepOverlap && ++passes < maxPasses);
 }
 
-function collideOnce({ tray, bodies, contacts, separation }: World): void {
+function collideOnce({ tray, bodies, row, contacts, separation }: World): void {
   contacts.count = contacts.deepest = 0;
-  collidePairs(bodies, separation, contacts);
+  collidePairs(row, separation, contacts);
   for (let index = 0; index < bodies.length; index++) {
     const body = bodies[index]!;
     if (body.asleep) continue;

@@ -5,15 +5,10 @@ import { type World, collide } from '../physics/world';
 import { modelOf } from './dieModel';
 import type { Floor } from './floor';
 import type { Pose } from './pose';
-import { worldAtRelease } from './simulation';
 import type { Throw } from './throw';
 
-/**
- * Carries the dice from where they lay to where they are released. It has a world of its own,
- * only to keep them out of the walls and each other, so nothing here can change the roll.
- */
+/** Carries the dice from where they lay to where they are released. */
 export interface PickUp {
-  world: World;
   /** Of the unnumbered solids. */
   paths: { from: Pose; to: Pose }[];
   /** Dice may start outside the floor of the throw, if the tray is shrinking to it. */
@@ -21,32 +16,32 @@ export interface PickUp {
   endFloor: Floor;
 }
 
-export function createPickUp(thrown: Throw): PickUp {
+export function createPickUp(thrown: Throw, shown: World): PickUp {
   const paths = thrown.bodies.map(({ kind, from, release, numbering }) => {
     if (!from) return { from: release, to: release };
     const unnumber = inverse(modelOf(kind).rotations[numbering]!);
     const orientation = multiply(from.orientation, unnumber);
     return { from: { position: from.position, orientation }, to: release };
   });
-  const world = worldAtRelease(thrown);
   const startFloor = { ...thrown.floor };
-  world.bodies.forEach((body, index) => {
+  shown.bodies.forEach((body, index) => {
     place(body, paths[index]!.from.position, paths[index]!.from.orientation);
-    const width = Math.abs(body.x) + reach(body, 1, 0, 0, vec3());
-    const depth = Math.abs(body.y) + reach(body, 0, 1, 0, vec3());
+    const width = Math.abs(body.x) + reach(body, Math.sign(body.x), 0, 0, vec3());
+    const depth = Math.abs(body.y) + reach(body, 0, Math.sign(body.y), 0, vec3());
     startFloor.halfWidth = Math.max(startFloor.halfWidth, width);
     startFloor.halfDepth = Math.max(startFloor.halfDepth, depth);
   });
-  return { world, paths, startFloor, endFloor: thrown.floor };
+  return { paths, startFloor, endFloor: thrown.floor };
 }
 
-/** Poses the pick-up's bodies for a `progress` from 0 to 1. */
-export function posePickUp({ world, paths, startFloor, endFloor }: PickUp, progress: number): void {
+/** Poses `shown` for a `progress` from 0 to 1. */
+export function posePickUp(shown: World, pickUp: PickUp, progress: number): void {
+  const { paths, startFloor, endFloor } = pickUp;
   // Dice rise at once, are drawn back smoothly, and are already turning when they are let go.
   const risen = progress * (2 - progress);
   const carried = progress * progress * (3 - 2 * progress);
   const turned = progress * progress * (2 - progress);
-  const { tray, bodies } = world;
+  const { tray, bodies } = shown;
   tray.halfWidth = startFloor.halfWidth + (endFloor.halfWidth - startFloor.halfWidth) * carried;
   tray.halfDepth = startFloor.halfDepth + (endFloor.halfDepth - startFloor.halfDepth) * carried;
   for (let index = 0; index < bodies.length; index++) {
@@ -55,7 +50,7 @@ export function posePickUp({ world, paths, startFloor, endFloor }: PickUp, progr
     position.z = from.position.z + (to.position.z - from.position.z) * risen;
     place(bodies[index]!, position, slerp(from.orientation, to.orientation, turned));
   }
-  collide(world);
+  collide(shown);
 }
 
 function place(body: Body, position: Vec3, orientation: Quat): void {

@@ -86,7 +86,7 @@ describe.each([3, 30])('a throw of %i dice', (count) => {
     let last = again.bodies.map(({ from }) => from);
     for (let frame = 0; playback.seconds < PICK_UP_SECONDS + 0.05; frame++) {
       const poses = posesOf(playback);
-      expect(countEscapes(kinds, poses, again.floor, 0.01)).toBe(0);
+      expect(countEscapes(kinds, poses, again.floor)).toBe(0);
       const [moved, turned] = [distance, angle].map((measure) =>
         Math.max(...poses.map((pose, index) => measure(pose, last[index]))),
       );

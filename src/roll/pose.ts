@@ -1,3 +1,4 @@
+import type { Body } from '../physics/body';
 import { type Quat, quat } from '../physics/quaternion';
 import { type Vec3, vec3 } from '../physics/vector';
 
@@ -5,6 +6,11 @@ import { type Vec3, vec3 } from '../physics/vector';
 export interface Pose {
   position: Vec3;
   orientation: Quat;
+}
+
+/** The pose of an unnumbered solid. */
+export function poseOf({ x, y, z, qx, qy, qz, qw }: Body): Pose {
+  return { position: vec3(x, y, z), orientation: quat(qx, qy, qz, qw) };
 }
 
 /** A pose buffer holds x, y, z, qx, qy, qz, qw for each body in turn. */

@@ -1,11 +1,10 @@
-import { multiply, quat } from '../physics/quaternion';
+import { multiply } from '../physics/quaternion';
 import { STEPS_PER_SECOND } from '../physics/tuning';
-import { vec3 } from '../physics/vector';
 import { type ContactListener, type World, createWorld, step } from '../physics/world';
 import { modelOf, readLabel } from './dieModel';
 import { CEILING } from './floor';
 import { type Watch, createWatch, nudgeStuckDice } from './nudge';
-import type { Pose } from './pose';
+import { type Pose, poseOf } from './pose';
 import type { Throw } from './throw';
 import { CAP_SECONDS, NUDGE, PICK_UP_SECONDS, QUIET_SECONDS } from './tuning';
 
@@ -63,9 +62,8 @@ export function stepSimulation(simulation: Simulation, onSolved?: ContactListene
 export function finishSimulation(simulation: Simulation, { bodies }: Throw): Outcome {
   while (simulation.state === 'rolling') stepSimulation(simulation);
   const poses = bodies.map(({ kind, numbering }, index): Pose => {
-    const { x, y, z, qx, qy, qz, qw } = simulation.world.bodies[index]!;
-    const orientation = multiply(quat(qx, qy, qz, qw), modelOf(kind).rotations[numbering]!);
-    return { position: vec3(x, y, z), orientation };
+    const { position, orientation } = poseOf(simulation.world.bodies[index]!);
+    return { position, orientation: multiply(orientation, modelOf(kind).rotations[numbering]!) };
   });
   const readings = bodies.map(({ kind }, index) => readLabel(kind, poses[index]!.orientation));
   return {

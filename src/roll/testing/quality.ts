@@ -5,15 +5,13 @@ import { type Vec3, add, length, subtract } from '../../physics/vector';
 import { modelOf } from '../dieModel';
 import { CEILING, type Floor } from '../floor';
 import { advance, runThrow, startPlayback } from '../playback';
-import { type Pose, readPose } from '../pose';
-import { PICK_UP_SECONDS } from '../tuning';
+import { type Pose, poseOf, readPose } from '../pose';
+import { seededRandom } from '../random';
+import { planThrow } from '../throw';
 import { type Series, quantile, throwsOf } from './series';
 
 /** A corner further than this outside the tray has escaped. */
 const ROUNDING = 1e-6;
-
-/** Between two steps a corner swings on an arc, which can dip this far into a surface. */
-const BETWEEN_STEPS = 0.03;
 
 /** A die further than this from the felt and from every other die hangs in the air. */
 const TOUCHING = 0.03;
@@ -36,32 +34,39 @@ export function measureEndings(series: Series) {
   return { ...found, median: quantile(seconds, 0.5), p99: quantile(seconds, 0.99) };
 }
 
-/** The faults in the frames of a 144 Hz display, which mostly fall between the solver's steps. */
+/**
+ * The faults in re-rolls, from the pick-up on: in each frame of a 144 Hz display, which mostly
+ * falls between the solver's steps, and in the solver's own poses at every step.
+ */
 export function measureFlight(series: Series) {
   const found = { escaped: 0, overlap: 0 };
-  for (const thrown of throwsOf(series)) {
-    const kinds = thrown.bodies.map(({ kind }) => kind);
-    const playback = startPlayback(thrown);
-    advance(playback, PICK_UP_SECONDS);
+  const random = seededRandom(series.seed);
+  for (const first of throwsOf(series)) {
+    const kinds = first.bodies.map(({ kind }) => kind);
+    const bodies = runThrow(first).poses.map((from, index) => ({ kind: kinds[index]!, from }));
+    const playback = startPlayback(
+      planThrow({ bodies, floor: first.floor, flick: series.flick }, random),
+    );
     while (!playback.done) {
       advance(playback, 1 / 144);
-      const poses = kinds.map((_, index) => readPose(playback.poses, index));
-      found.escaped += countEscapes(kinds, poses, thrown.floor, BETWEEN_STEPS);
-      found.overlap = deepestOverlap(kinds, poses, found.overlap);
+      const drawn = kinds.map((_, index) => readPose(playback.poses, index));
+      for (const poses of [drawn, playback.simulation.world.bodies.map(poseOf)]) {
+        found.escaped += countEscapes(kinds, poses, first.floor);
+        found.overlap = deepestOverlap(kinds, poses, found.overlap);
+      }
     }
   }
   return found;
 }
 
-/** Bodies that reach over `allowance` outside the tray, or whose pose is not a number. */
+/** Bodies that reach outside the tray, or whose pose is not a number. */
 export function countEscapes(
   kinds: BodyKind[],
   poses: Pose[],
   { halfWidth, halfDepth }: Floor,
-  allowance = ROUNDING,
 ): number {
   const isInside = ({ x, y, z }: Vec3) =>
-    Math.max(Math.abs(x) - halfWidth, Math.abs(y) - halfDepth, -z, z - CEILING) <= allowance;
+    Math.max(Math.abs(x) - halfWidth, Math.abs(y) - halfDepth, -z, z - CEILING) <= ROUNDING;
   return kinds.filter((kind, index) => {
     const { position, orientation } = poses[index]!;
     const { vertices } = modelOf(kind).polyhedron;
