@@ -60,31 +60,3 @@ test('during a roll the banner keeps its space and cannot be reached', async ({ 
   });
   await expect(banner).toBeEnabled();
 });
-
-test.describe('in a browser that withholds motion, as Safari does', () => {
-  test.use({ hasTouch: true });
-
-  for (const answer of ['granted', 'denied']) {
-    test(`leave is asked for only when shake is turned on, and ${answer}`, async ({
-      player,
-      page,
-    }) => {
-      await page.addInitScript((answer) => {
-        window.asked = 0;
-        window.addEventListener('devicemotion', (event) => event.stopImmediatePropagation());
-        DeviceMotionEvent.requestPermission = async () => (window.asked++, answer);
-      }, answer);
-      await player.open();
-      await player.tap('open-settings');
-      const shake = page.getByRole('switch', { name: 'Shake to roll' });
-      await expect(shake).not.toBeChecked();
-      expect(await page.evaluate(() => window.asked)).toBe(0);
-
-      await player.tap(shake);
-      if (answer === 'denied')
-        await expect(player.text('Shake needs access to motion')).toBeVisible();
-      await expect(shake).toBeChecked({ checked: answer === 'granted' });
-      expect(await page.evaluate(() => window.asked)).toBe(1);
-    });
-  }
-});

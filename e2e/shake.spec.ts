@@ -113,23 +113,32 @@ test('with no sensor, both shake settings are hidden', async ({ player, page }) 
   await expect(page.getByText(/shake/i)).toHaveCount(0);
 });
 
-test.describe('in a browser that asks leave for motion', () => {
+test.describe('in a browser that withholds motion, as Safari does', () => {
   test.use({ hasTouch: true });
 
-  test('the question comes only when shake is turned on', async ({ player, page }) => {
-    await page.addInitScript(() => {
-      window.asked = 0;
-      window.addEventListener('devicemotion', (event) => event.stopImmediatePropagation());
-      DeviceMotionEvent.requestPermission = async () => (++window.asked > 1 ? 'granted' : 'denied');
+  for (const answers of [['granted'], ['denied', 'granted']]) {
+    test(`leave is asked for only when shake is turned on: ${answers.join(', then ')}`, async ({
+      player,
+      page,
+    }) => {
+      await page.addInitScript((answers) => {
+        window.asked = 0;
+        window.addEventListener('devicemotion', (event) => event.stopImmediatePropagation());
+        DeviceMotionEvent.requestPermission = async () => answers[window.asked++];
+      }, answers);
+      await player.open();
+      await player.tap('open-settings');
+      const shake = page.getByRole('switch', { name: 'Shake to roll' });
+      await expect(shake).not.toBeChecked();
+      expect(await page.evaluate(() => window.asked)).toBe(0);
+
+      for (const [index, answer] of answers.entries()) {
+        await player.tap(shake);
+        if (answer === 'denied')
+          await expect(player.text('Shake needs access to motion')).toBeVisible();
+        await expect(shake).toBeChecked({ checked: answer === 'granted' });
+        expect(await page.evaluate(() => window.asked)).toBe(index + 1);
+      }
     });
-    await player.open();
-    await player.tap('open-settings');
-    const shake = page.getByRole('switch', { name: 'Shake to roll' });
-    await expect(shake).not.toBeChecked();
-    expect(await page.evaluate(() => window.asked)).toBe(0);
-    await player.tap(shake);
-    await expect(player.text('Shake needs access to motion')).toBeVisible();
-    await player.tap(shake);
-    await expect(shake).toBeChecked();
-  });
+  }
 });
