@@ -1,4 +1,5 @@
 import { expect, test } from './support/fixtures';
+import { tableWith } from './support/stored';
 
 test('sound loads on the first tap, and rolls play varied takes', async ({ player, page }) => {
   const fetched = [];
@@ -39,6 +40,29 @@ test('a repeated toast is shown once, in a live region, clear of Roll', async ({
   const { y, height } = await toast.boundingBox();
   expect(y + height).toBeLessThan((await player.id('tray').boundingBox()).y);
 });
+
+for (const [width, height] of [
+  [320, 568],
+  [390, 844],
+  [1280, 800],
+]) {
+  test(`a toast is centred and the banner clears the edges at ${width}×${height}`, async ({
+    player,
+    page,
+  }) => {
+    await page.setViewportSize({ width, height });
+    await player.open({ stored: { table: tableWith(...Array(15).fill('d100')) } });
+    await page.clock.install();
+    await page.clock.pauseAt(Date.now() + 60_000);
+    await player.add('d4');
+    await page.clock.runFor(500);
+    const toast = await page.locator('[data-sonner-toast]').boundingBox();
+    expect(toast.x + toast.width / 2).toBeCloseTo(width / 2, 0);
+
+    const banner = await player.id('ad-slot').getByRole('button').boundingBox();
+    expect(Math.min(banner.x, width - banner.x - banner.width)).toBeGreaterThanOrEqual(8);
+  });
+}
 
 test('during a roll the banner keeps its space and cannot be reached', async ({ player, page }) => {
   await player.open();

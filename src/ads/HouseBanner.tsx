@@ -36,6 +36,8 @@ export function HouseBanner({
 const styles = StyleSheet.create({
   banner: {
     ...StyleSheet.absoluteFill,
+    // The slot is as wide as the smallest phone.
+    marginHorizontal: space.s,
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.m,

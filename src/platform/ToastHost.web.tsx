@@ -4,6 +4,9 @@ import { colors, fonts, space, TOUCH_TARGET } from '../ui/theme';
 /** Over the header's title, where it hides nothing that a page says, and far from Roll. */
 const offset = { top: 'calc(env(safe-area-inset-top) + 6px)' };
 
+/** On a narrow screen Sonner's list is as wide as the page, so a side offset moves it off centre. */
+const mobileOffset = { ...offset, left: 0, right: 0 };
+
 const toastOptions = {
   style: {
     width: 'fit-content',
@@ -30,7 +33,7 @@ export function ToastHost() {
       position="top-center"
       visibleToasts={1}
       offset={offset}
-      mobileOffset={offset}
+      mobileOffset={mobileOffset}
       toastOptions={toastOptions}
     />
   );
