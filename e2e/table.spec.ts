@@ -100,6 +100,28 @@ test('nothing changes a roll in the air, and the banner is away', async ({ playe
   await expect(player.id('ad-slot').getByRole('button')).toHaveCount(1);
 });
 
+test('a rotation keeps the same canvas and the same banner', async ({ player, page }) => {
+  await player.open();
+  await player.trayIsDrawn();
+  const parts = [player.id('tray').locator('canvas'), player.id('ad-slot').getByRole('button')];
+  const elements = await Promise.all(parts.map((part) => part.elementHandle()));
+  const rollIsBesideTray = async () => {
+    const [tray, roll] = await Promise.all(
+      ['tray', 'roll'].map((id) => player.id(id).boundingBox()),
+    );
+    return roll.x > tray.x + tray.width;
+  };
+  for (const [width, height] of [
+    [844, 390],
+    [390, 844],
+  ]) {
+    await page.setViewportSize({ width, height });
+    await expect.poll(rollIsBesideTray).toBe(width > height);
+    for (const element of elements)
+      expect(await element.evaluate((node) => node.isConnected)).toBe(true);
+  }
+});
+
 for (const [way, leave] of Object.entries({
   'opening History': (player) => player.tap('open-history'),
   'switching away': (player) => player.setHidden(true),

@@ -1,5 +1,5 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { AppRegistry, NativeModules } from 'react-native';
+import { AppRegistry, Dimensions, NativeModules } from 'react-native';
 import { App } from '../../src/App';
 import { storage } from '../../src/platform/storage';
 import { aboveAndNext, during, sample, shake } from '../../src/shake/testing/waveforms';
@@ -50,6 +50,17 @@ test('it opens on an empty table, with the ad slot filled', () => {
   expect(screen.getByText('Tap a die to add it')).toBeOnTheScreen();
   expect(screen.getByTestId('roll')).toBeDisabled();
   expect(screen.getByText('Placeholder ad')).toBeVisible();
+});
+
+test('a rotation remounts neither the tray nor the banner', async () => {
+  const upright = Dimensions.get('window');
+  const onItsSide = { ...upright, width: upright.height, height: upright.width };
+  const parts = () => [screen.getByTestId('tray'), screen.getByText('Placeholder ad')];
+  const before = parts();
+  for (const window of [onItsSide, upright]) {
+    await act(() => Dimensions.set({ window }));
+    expect(parts().map((part, index) => part === before[index])).toEqual([true, true]);
+  }
 });
 
 test('a roll shows its total, and is in History after a restart', async () => {

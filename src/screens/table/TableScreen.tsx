@@ -33,41 +33,36 @@ export const TableScreen = observer(({ navigation }: ScreenProps<'Table'>) => {
   useRollKey(inFront && !listingDice, () => table.roll('tap'));
 
   const readout = <Readout actions={<TableActions onListDice={() => setListingDice(true)} />} />;
-  const controls = (
-    <>
-      <View
-        onTouchStart={() => setTouched(true)}
-        onTouchEnd={() => setTouched(false)}
-        onTouchCancel={() => setTouched(false)}
-      >
-        <SetChips />
-        <Controls />
-      </View>
-      {!entitlement.unlocked && (
-        <AdSlot
-          hidden={table.rolling}
-          touched={touched}
-          mayAskConsent={table.lastRoll !== undefined}
-          onOpenPurchase={() => navigation.navigate('Purchase')}
-        />
-      )}
-    </>
-  );
 
   return (
     <SafeAreaView style={styles.screen}>
-      {/* The tray keeps its place in the tree, so a rotation does not remount it. */}
+      {/* The tray and the ad keep their places in the tree, so a rotation remounts neither. */}
       <View ref={main} role="main" style={[styles.main, sideBySide && styles.row]}>
         {!sideBySide && readout}
         <TrayArea />
-        {sideBySide ? (
-          <ScrollView style={styles.side} contentContainerStyle={styles.sideContent}>
-            {readout}
-            {controls}
-          </ScrollView>
-        ) : (
-          controls
-        )}
+        <ScrollView
+          alwaysBounceVertical={false}
+          style={[styles.panel, sideBySide && styles.side]}
+          contentContainerStyle={styles.panelContent}
+        >
+          {sideBySide && readout}
+          <View
+            onTouchStart={() => setTouched(true)}
+            onTouchEnd={() => setTouched(false)}
+            onTouchCancel={() => setTouched(false)}
+          >
+            <SetChips />
+            <Controls />
+          </View>
+          {!entitlement.unlocked && (
+            <AdSlot
+              hidden={table.rolling}
+              touched={touched}
+              mayAskConsent={table.lastRoll !== undefined}
+              onOpenPurchase={() => navigation.navigate('Purchase')}
+            />
+          )}
+        </ScrollView>
         <TableAnnouncement />
       </View>
       {listingDice && <DiceDialog onClose={() => setListingDice(false)} />}
@@ -83,6 +78,8 @@ const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.table },
   main: { flex: 1, paddingBottom: space.s },
   row: { flexDirection: 'row', paddingTop: space.s },
-  side: { flexGrow: 0, flexShrink: 0, width: SIDE_WIDTH },
-  sideContent: { flexGrow: 1 },
+  // Under the tray it is as tall as its content, so it scrolls only beside the tray.
+  panel: { flexGrow: 0, flexShrink: 0 },
+  side: { width: SIDE_WIDTH },
+  panelContent: { flexGrow: 1 },
 });
