@@ -3,7 +3,9 @@ import { createShakeDetector, SHAKE_THRESHOLDS } from './detector';
 import { aboveAndNext, AXES, during, push, sample, shake, together } from './testing/waveforms';
 
 const SENSITIVITIES = Object.keys(SHAKE_THRESHOLDS);
-const SENSORS = [50, 60, 100].flatMap((rate) => [0.05, 0.3, 0.7].map((phase) => ({ rate, phase })));
+const PHASES = Array.from({ length: 40 }, (_, index) => (index + 0.5) / 40);
+const sensorsAt = (...rates) => rates.flatMap((rate) => PHASES.map((phase) => ({ rate, phase })));
+const SENSORS = sensorsAt(50, 60, 100);
 
 function firings(readings, sensitivity = 'medium') {
   const isShake = createShakeDetector(sensitivity);
@@ -11,9 +13,9 @@ function firings(readings, sensitivity = 'medium') {
 }
 
 /** The distinct numbers of shakes that the sensors find in a waveform. */
-const counts = (waveform, sensitivity?, seconds?) => [
+const counts = (waveform, sensitivity?, seconds?, sensors = SENSORS) => [
   ...new Set(
-    SENSORS.map((sensor) => firings(sample(waveform, { ...sensor, seconds }), sensitivity).length),
+    sensors.map((sensor) => firings(sample(waveform, { ...sensor, seconds }), sensitivity).length),
   ),
 ];
 
@@ -33,9 +35,14 @@ describe.each(SENSITIVITIES)('at %s sensitivity', (sensitivity) => {
     expect(counts(during(200, 2000, push(threshold - 0.01)), sensitivity)).toEqual([0]);
   });
 
-  // To a 50 Hz sensor, a knock of over 80 ms can look just like a 100 ms push.
   test.each([5, 20, 50, 80])('a %i ms knock never fires, however hard', (ms) => {
     expect(counts(during(200, ms, push(12)), sensitivity)).toEqual([0]);
+  });
+
+  test.each([50, 60, 62.5, 100, 104, 200])('at %d Hz, 100 ms is judged to one sample', (rate) => {
+    const countsOf = (ms, g) => counts(during(200, ms, push(g)), sensitivity, 2, sensorsAt(rate));
+    expect(countsOf(99 - 1000 / rate, 12)).toEqual([0]);
+    expect(countsOf(99 + 1000 / rate, threshold + 0.01)).toEqual([1]);
   });
 
   test('walking never fires', () => {
@@ -57,6 +64,19 @@ describe.each(SENSITIVITIES)('at %s sensitivity', (sensitivity) => {
   test('one long shake is one roll', () => {
     expect(counts(during(200, 6000, shake()), sensitivity, 8)).toEqual([1]);
   });
+});
+
+test.each([
+  [50, 81],
+  [60, 84],
+  [100, 91],
+])('at %i Hz, a %i ms knock can give the very readings of a 100 ms push', (rate, ms) => {
+  const readingsOf = (length) => sample(during(200, length, push(3)), { rate, phase: 0.01 });
+  expect(readingsOf(ms)).toEqual(readingsOf(100));
+});
+
+test("at a phone's 100 Hz, a 90 ms knock never fires", () => {
+  expect(counts(during(200, 90, push(12)), 'medium', 1, sensorsAt(100))).toEqual([0]);
 });
 
 test('a dip of up to 120 ms pauses the count, and a longer one resets it', () => {

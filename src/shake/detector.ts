@@ -3,7 +3,11 @@ export const SHAKE_THRESHOLDS = { low: 2.7, medium: 2.2, high: 1.8 } as const;
 
 export type ShakeSensitivity = keyof typeof SHAKE_THRESHOLDS;
 
-/** Time above the threshold that makes a shake: 100 ms, less the rounding of a browser's clock. */
+/**
+ * Time above the threshold that makes a shake: 100 ms, less the rounding of a browser's clock. It is
+ * known only to one sample, since a knock that much shorter can give the very same readings.
+ * Interpolating the crossings would lengthen a hard knock and shorten a gentle push.
+ */
 const FIRE_MS = 99;
 
 /** A hand reverses several times a second. A dip this short pauses the count; a longer one resets it. */
