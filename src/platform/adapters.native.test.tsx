@@ -113,9 +113,9 @@ test('a pulse carries its intensity, and a hard one is sharper', () => {
 describe('sound', () => {
   const { setCategory, prepare, setVolume, play } = NativeModules.RNSound;
 
-  test('takes the category that obeys silent mode and leaves music playing, before loading', () => {
+  test('takes a category that follows the media volume and leaves music playing, before loading', () => {
     createSoundPlayer();
-    expect(setCategory.mock.calls).toEqual([['Ambient', !ios]]);
+    expect(setCategory.mock.calls).toEqual([ios ? ['Ambient', false] : ['Playback', true]]);
     expect(setCategory.mock.invocationCallOrder[0]).toBeLessThan(
       prepare.mock.invocationCallOrder[0],
     );
@@ -129,10 +129,26 @@ describe('sound', () => {
     );
   });
 
-  test('plays the named sound at the given volume', () => {
+  test('plays the named sound at the given volume', async () => {
     createSoundPlayer().play('wall-2', 0.5);
+    await jest.advanceTimersByTimeAsync(0);
     const [, key] = prepare.mock.calls.find(([path]) => path.endsWith('wall-2.wav'));
     expect(setVolume.mock.calls[0].slice(0, 2)).toEqual([key, 0.5]);
     expect(play.mock.calls).toEqual([[key, expect.any(Function)]]);
+  });
+
+  test("Android's ringer mode is obeyed from the next sound, and iOS mutes by itself", async () => {
+    const { getSystemHapticStatus } = NativeModules.RNHapticFeedback;
+    const player = createSoundPlayer();
+    const heard = [];
+    for (const ringerMode of ['normal', 'silent', 'vibrate', 'normal']) {
+      if (!ios) getSystemHapticStatus.mockResolvedValueOnce({ ringerMode });
+      play.mockClear();
+      player.play('wall-2', 0.5);
+      await jest.advanceTimersByTimeAsync(0);
+      heard.push(play.mock.calls.length);
+    }
+    expect(heard).toEqual(ios ? [1, 1, 1, 1] : [1, 0, 0, 1]);
+    expect(getSystemHapticStatus).toHaveBeenCalledTimes(ios ? 0 : 4);
   });
 });

@@ -53,7 +53,10 @@ module.exports = {
   RNGetRandomValues: {
     getRandomBase64: jest.fn((length) => randomBytes(length).toString('base64')),
   },
-  RNHapticFeedback: { triggerPattern: jest.fn() },
+  RNHapticFeedback: {
+    triggerPattern: jest.fn(),
+    getSystemHapticStatus: jest.fn(async () => ({ vibrationEnabled: true, ringerMode: 'normal' })),
+  },
   RNKeychainManager: {
     getGenericPasswordForOptions: jest.fn(async ({ service }) => keychain.get(service) ?? false),
     setGenericPasswordForOptions: jest.fn(async ({ service, storage }, username, password) => {
