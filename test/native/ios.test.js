@@ -121,3 +121,9 @@ test('the privacy manifest gives reasons, and declares what the merchant is sent
 test('the signing team comes from the environment', () => {
   expect(valuesOf('DEVELOPMENT_TEAM')).toEqual(['"$(DICE_APPLE_TEAM)"']);
 });
+
+test("the release guide names the Swift tools version that Expo's package asks for", () => {
+  const manifest = read('node_modules/expo-modules-jsi/apple/Package.swift');
+  const [, swift] = /swift-tools-version: *([\d.]+)/.exec(manifest);
+  expect(read('docs/releasing.md')).toContain(`(Swift ${swift})`);
+});
