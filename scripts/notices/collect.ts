@@ -1,4 +1,4 @@
-import { readdirSync, readFileSync } from 'node:fs';
+import { existsSync, readdirSync, readFileSync } from 'node:fs';
 import { z } from 'zod/v3';
 import type { Notice } from '../../src/legal/legal';
 import { ACKNOWLEDGED, NATIVE_WORKS } from './nativeWorks';
@@ -56,9 +56,16 @@ function fontWorks(): Work[] {
 }
 
 const nativeWorks = (): Work[] =>
-  Object.entries(NATIVE_WORKS).flatMap(([licence, works]) =>
-    Object.entries(works).map(([name, copyright]) => ({ name, licence, copyright })),
-  );
+  Object.entries(NATIVE_WORKS).flatMap(([licence, works]) => {
+    const file = `scripts/notices/licences/${licence}.txt`;
+    const terms = existsSync(file) && { text: paragraphsOf(read(file)).join('\n\n') };
+    return Object.entries(works).map(([name, copyright]) => ({
+      name,
+      licence,
+      copyright,
+      ...terms,
+    }));
+  });
 
 /** Two copies of a licence are the same when their letters are. */
 const wording = (text: string) => text.toLowerCase().replace(/https?|[^a-z]/g, '');
