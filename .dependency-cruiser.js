@@ -9,7 +9,7 @@ const LAYERS = {
   feedback: ['roll'],
   render: ['dice', 'physics', 'roll', 'skins'],
   stage: ['dice', 'physics', 'roll'],
-  ui: ['dice', 'render'],
+  ui: ['dice'],
   tray: ['dice', 'physics', 'roll', 'skins', 'render', 'stage', 'ui'],
   platform: ['roll', 'feedback', 'shake', 'ui'],
   ads: ['ui'],

@@ -2,6 +2,7 @@ import { mkdirSync, writeFileSync } from 'node:fs';
 import { dirname } from 'node:path';
 import initCanvasKit from 'canvaskit-wasm';
 import { SKINS } from '../../src/skins/skins';
+import { allOutlines } from './dieOutline';
 import { writeGlyphAtlas } from './glyphAtlas';
 import { drawIcons } from './icons';
 import { previewShot } from './skinPreview';
@@ -14,6 +15,7 @@ function save(path: string, picture: Buffer): void {
 }
 
 async function main(): Promise<void> {
+  save('assets/dieOutlines.json', Buffer.from(`${JSON.stringify(allOutlines(), null, 2)}\n`));
   const kit = await initCanvasKit();
   // The renderer reads the atlas, so it comes first.
   writeGlyphAtlas(kit);

@@ -1,5 +1,5 @@
 import type { CanvasKit } from 'canvaskit-wasm';
-import { outlineOf } from '../../src/render/dieOutline';
+import { outlineOf } from './dieOutline';
 import { numeralFont } from './lettering';
 
 /** The layer's side, in the units of a die's outline. */

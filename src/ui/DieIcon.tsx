@@ -1,6 +1,6 @@
 import Svg, { Path } from 'react-native-svg';
+import outlines from '../../assets/dieOutlines.json';
 import type { DieType } from '../dice/dieType';
-import { outlineOf } from '../render/dieOutline';
 import { type Color, colors } from './theme';
 
 interface Props {
@@ -11,7 +11,7 @@ interface Props {
 
 /** A line drawing of a die. */
 export function DieIcon({ type, size, color = 'muted' }: Props) {
-  const { silhouette, facets } = outlineOf(type);
+  const { silhouette, facets } = outlines[type];
   const line = { stroke: colors[color], strokeLinejoin: 'round', strokeLinecap: 'round' } as const;
   return (
     <Svg width={size} height={size} viewBox="0 0 48 48" aria-hidden>

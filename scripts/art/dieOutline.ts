@@ -1,7 +1,7 @@
-import { type DieType, bodyKindsOf } from '../dice/dieType';
-import { type Quat, fromAxisAngle, multiply, rotate } from '../physics/quaternion';
-import { type Vec3, vec3 } from '../physics/vector';
-import { modelOf, restingPose } from '../roll/dieModel';
+import { DIE_TYPES, type DieType, bodyKindsOf } from '../../src/dice/dieType';
+import { type Quat, fromAxisAngle, multiply, rotate } from '../../src/physics/quaternion';
+import { type Vec3, vec3 } from '../../src/physics/vector';
+import { modelOf, restingPose } from '../../src/roll/dieModel';
 
 /** SVG paths to stroke, in a 48 × 48 box. */
 export interface DieOutline {
@@ -29,6 +29,10 @@ const VIEWS: Partial<Record<DieType, { heading: number; tip: number }>> = {
   d10: { heading: 0, tip: 0.2 },
   d100: { heading: 0, tip: 0.2 },
 };
+
+/** The contents of `assets/dieOutlines.json`, which spare the app from building every solid at launch. */
+export const allOutlines = () =>
+  Object.fromEntries(DIE_TYPES.map((type) => [type, outlineOf(type)]));
 
 /** A line drawing of a die for its button, projected from the solid that is rolled. */
 export function outlineOf(type: DieType): DieOutline {

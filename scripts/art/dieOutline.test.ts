@@ -1,5 +1,10 @@
-import { DIE_TYPES } from '../dice/dieType';
-import { outlineOf } from './dieOutline';
+import shipped from '../../assets/dieOutlines.json';
+import { DIE_TYPES } from '../../src/dice/dieType';
+import { allOutlines, outlineOf } from './dieOutline';
+
+test('the drawings that ship are those of the solids (`npm run art` redraws them)', () => {
+  expect(shipped).toEqual(allOutlines());
+});
 
 test('each die has a drawing of its own', () => {
   expect(new Set(DIE_TYPES.map((type) => outlineOf(type).silhouette)).size).toBe(DIE_TYPES.length);
