@@ -13,8 +13,38 @@ test('the controls work before CanvasKit arrives', async ({ player, page }) => {
   await expectDiceInSight(player, 1);
 });
 
-test('without WebGL there is a message, and rolling goes on', async ({ player, page }) => {
-  await page.addInitScript(() => (HTMLCanvasElement.prototype.getContext = () => null));
+for (const [part, address] of Object.entries({
+  CanvasKit: '**/*.wasm',
+  'the tray’s script': '**/trayWorker-*.js',
+})) {
+  test(`if ${part} fails to download, rolling goes on and it can be tried again`, async ({
+    player,
+    page,
+  }) => {
+    await page.route(address, (route) => route.abort());
+    await player.open({ stored: { table: tableWith('d20') } });
+    await expect(player.text(/tray didn’t load/)).toBeVisible();
+    await player.roll();
+    await page.unroute(address);
+    await player.tap(player.button('Try again'));
+    await expectDiceInSight(player, 1);
+  });
+}
+
+test('the table works before the other screens arrive, and one that was asked for then opens', async ({
+  player,
+  page,
+}) => {
+  const download = new Promise((resolve) => page.route('**/otherScreens-*.js', resolve));
+  await player.open({ stored: { table: tableWith('d20') } });
+  await player.roll();
+  await player.tap('open-history');
+  await (await download).continue();
+  await expect(player.id('history-row')).toHaveCount(1);
+});
+
+test('without WebGL there is a message, and rolling goes on', async ({ player }) => {
+  await player.beforeTrayWorker(() => (OffscreenCanvas.prototype.getContext = () => null));
   await player.open({ stored: { table: tableWith('d6') } });
   await expect(player.text(/needs WebGL/)).toBeVisible();
   expect((await player.roll()).results).toHaveLength(1);
@@ -57,25 +87,67 @@ test('a screen that throws shows the recovery screen, and nothing is lost', asyn
   await expect(player.id('history-row')).toHaveCount(3);
 });
 
-/** Takes the WebGL context away and, a moment later, gives it back. Runs in the page. */
-async function loseContext() {
-  const canvas = document.querySelector('canvas');
-  const loser = canvas?.getContext('webgl2')?.getExtension('WEBGL_lose_context');
-  if (!loser) return;
-  const next = (type) =>
-    new Promise((resolve) => canvas.addEventListener(type, resolve, { once: true }));
-  loser.loseContext();
-  await next('webglcontextlost');
-  await new Promise((resolve) => setTimeout(resolve, 50));
-  loser.restoreContext();
-  await next('webglcontextrestored');
+/** Runs in the tray's worker, and gives it ways to take the WebGL context away and back. */
+function offerContextLoss() {
+  const { getContext } = OffscreenCanvas.prototype;
+  OffscreenCanvas.prototype.getContext = function (...args) {
+    const context = getContext.apply(this, args);
+    const loser = context.getExtension('WEBGL_lose_context');
+    const after = (type, cause) =>
+      new Promise((resolve) => {
+        this.addEventListener(type, () => setTimeout(resolve), { once: true });
+        cause();
+      });
+    self.loseContext = () => after('webglcontextlost', () => loser.loseContext());
+    self.restoreContext = () => after('webglcontextrestored', () => loser.restoreContext());
+    return context;
+  };
 }
+
+test('lost graphics finish the roll in the air, and the dice return with them', async ({
+  player,
+}) => {
+  await player.beforeTrayWorker(offerContextLoss);
+  await player.open({ stored: { table: tableWith('d20') } });
+  const worker = await player.trayWorker();
+  const thaw = await player.freezeFrames();
+  await player.tap('roll');
+  await player.roll(() => worker.evaluate(() => self.loseContext()));
+  await expect(player.text(/stopped drawing the dice/)).toBeVisible();
+  await thaw();
+  await worker.evaluate(() => self.restoreContext());
+  await expectDiceInSight(player, 1);
+  expect(await player.rolls()).toHaveLength(1);
+});
+
+test('a resize between losing the graphics and hearing of it does no harm', async ({
+  player,
+  page,
+}) => {
+  await player.beforeTrayWorker(offerContextLoss);
+  await player.open({ stored: { table: tableWith('d20') } });
+  await expectDiceInSight(player, 1);
+  const worker = await player.trayWorker();
+  const regained = worker.evaluate(async () => {
+    const request = self.requestAnimationFrame;
+    const drawFrame = await new Promise((resolve) => (self.requestAnimationFrame = resolve));
+    self.requestAnimationFrame = request;
+    const lost = self.loseContext();
+    drawFrame(performance.now());
+    await lost.then(self.restoreContext);
+  });
+  await worker.evaluate(() => {});
+  await page.setViewportSize({ width: 400, height: 800 });
+  await regained;
+  await expectDiceInSight(player, 1);
+});
 
 test('random play with resizes, reloads, lost graphics and no connection keeps the rules', async ({
   player,
   page,
   context,
 }) => {
+  await player.beforeTrayWorker(offerContextLoss);
   await player.open({ stored: { table: tableWith('d6', 'd100') } });
   let throws = 0;
   const press = (id) => player.id(id).evaluate((button) => button.click());
@@ -93,7 +165,10 @@ test('random play with resizes, reloads, lost graphics and no connection keeps t
     },
     resize: (n) => page.setViewportSize({ width: 320 + (n % 500), height: 320 + ((n >> 9) % 500) }),
     reload: () => page.reload(),
-    loseGraphics: () => page.evaluate(loseContext),
+    async loseGraphics() {
+      const worker = await player.trayWorker();
+      await worker.evaluate(() => self.loseContext().then(self.restoreContext));
+    },
     async background() {
       await player.setHidden(true);
       await player.setHidden(false);

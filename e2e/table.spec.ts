@@ -134,7 +134,10 @@ for (const [way, leave] of Object.entries({
     await player.tap('roll');
     await expect(player.text('Rolling…')).toBeVisible();
     const roll = await player.roll(() => leave(player));
-    await player.page.evaluate(() => window.thawFrames?.());
+    await player.page
+      .workers()
+      .at(-1)
+      ?.evaluate(() => self.thawFrames?.());
     await player.page.goto(player.url);
     expect(await player.rolls()).toEqual([roll]);
   });
@@ -180,21 +183,25 @@ for (const [width, height] of [
 }
 
 test('at rest the app asks for no frames and sets no timers', async ({ player, page }) => {
-  await page.addInitScript(() => {
-    window.wakeUps = 0;
+  function countWakeUps() {
+    self.wakeUps = 0;
     for (const name of ['requestAnimationFrame', 'setTimeout', 'setInterval']) {
-      const schedule = window[name];
-      window[name] = (callback, ...rest) =>
-        schedule((...args) => (window.wakeUps++, callback(...args)), ...rest);
+      const schedule = self[name];
+      self[name] = (callback, ...rest) =>
+        schedule((...args) => (self.wakeUps++, callback(...args)), ...rest);
     }
-  });
+  }
+  await page.addInitScript(countWakeUps);
+  await player.beforeTrayWorker(countWakeUps);
   await player.open({ stored: { table: tableWith('d6', 'd20') } });
-  await player.trayIsDrawn();
+  const threads = [page, await player.trayWorker()];
+  const wakeUps = () => Promise.all(threads.map((thread) => thread.evaluate(() => self.wakeUps)));
   await player.roll();
+  expect(Math.min(...(await wakeUps()))).toBeGreaterThan(0);
   const wakeUpsInTwoSeconds = async () => {
-    await page.evaluate(() => (window.wakeUps = 0));
+    for (const thread of threads) await thread.evaluate(() => (self.wakeUps = 0));
     await new Promise((resolve) => setTimeout(resolve, 2000));
-    return page.evaluate(() => window.wakeUps);
+    return wakeUps();
   };
-  await expect.poll(wakeUpsInTwoSeconds).toBe(0);
+  await expect.poll(wakeUpsInTwoSeconds).toEqual([0, 0]);
 });

@@ -11,16 +11,17 @@ import { serveWeb } from './serveWeb';
 const FPS = 25;
 const FRAMES = 70;
 
-/** Once `filming` is set, frames come only from `nextFrame`, a fixed time apart. */
+/** After this, the tray's frames come only from `nextFrame`, a fixed time apart. */
 const FRAME_BY_FRAME = `
   const request = requestAnimationFrame;
   const waiting = [];
   let now = 0;
-  requestAnimationFrame = (callback) =>
-    globalThis.filming ? waiting.push(callback) : request(callback);
-  globalThis.nextFrame = () => {
+  requestAnimationFrame = (callback) => waiting.push(callback);
+  globalThis.nextFrame = async () => {
+    await new Promise(request);
     now += ${1000 / FPS};
     waiting.splice(0).forEach((callback) => callback(now));
+    await new Promise(request);
   };`;
 
 const scratch = fs.mkdtempSync(path.join(os.tmpdir(), 'dice-demo-'));
@@ -54,10 +55,11 @@ async function record(page: Page): Promise<void> {
   await page.goBack();
 
   await page.waitForTimeout(1500);
-  await page.evaluate('globalThis.filming = true');
+  const worker = page.workers()[0]!;
+  await worker.evaluate(FRAME_BY_FRAME);
   await tap('roll');
   for (let frame = 0; frame < FRAMES; frame++) {
-    await page.evaluate('nextFrame()');
+    await worker.evaluate('nextFrame()');
     await shoot(`frame${frame}`);
   }
 }
@@ -67,7 +69,6 @@ async function main(): Promise<void> {
   await serveWeb(server, path.resolve(process.env.DIST ?? 'dist', 'web'), '');
   const browser = await chromium.launch(launchOptions());
   const page = await browser.newPage({ viewport: { width: 390, height: 780 } });
-  await page.addInitScript(FRAME_BY_FRAME);
   await page.goto(await server.listen({ host: '127.0.0.1', port: 0 }));
   await record(page);
   await browser.close();

@@ -10,6 +10,27 @@
     <title>Polyhedral Dice</title>
     <link rel="icon" href="/favicon.png" />
     <link rel="apple-touch-icon" href="/apple-touch-icon.png" />
+    <link
+      rel="preload"
+      as="font"
+      fetchpriority="low"
+      crossorigin
+      href="../assets/fonts/BreeSerif-Regular.ttf"
+    />
+    <link
+      rel="preload"
+      as="font"
+      fetchpriority="low"
+      crossorigin
+      href="../assets/fonts/Barlow-Medium.ttf"
+    />
+    <link
+      rel="preload"
+      as="font"
+      fetchpriority="low"
+      crossorigin
+      href="../assets/fonts/Barlow-SemiBold.ttf"
+    />
     <link rel="stylesheet" href="./page.css" />
   </head>
   <body>

@@ -20,6 +20,14 @@ const icon = (name: string, size: number, purpose = 'any') => ({
   purpose,
 });
 
+/** A browser parses separate files on separate threads. The rest goes with the app's own code. */
+const CHUNKS = [
+  { name: 'react', test: /node_modules.(react|react-dom|scheduler)[\\/]/ },
+  { name: 'react-native', test: /node_modules.react-native-web/, tags: ['$initial' as const] },
+  { name: 'navigation', test: /node_modules.(@react-navigation|react-native-svg)/ },
+  { name: 'data', test: /node_modules.(zod|mobx)/ },
+];
+
 export default defineConfig(({ mode }) => ({
   root: here('.'),
   // Relative addresses let the build be served from any folder.
@@ -30,19 +38,19 @@ export default defineConfig(({ mode }) => ({
   build: {
     emptyOutDir: true,
     assetsInlineLimit: 0,
-    chunkSizeWarningLimit: 1200,
     // 'use client' means nothing in an app with no server rendering.
     rolldownOptions: {
       moduleTypes,
       checks: { moduleLevelDirective: false, pluginTimings: false },
-      // CanvasKit names these in a branch that only Node takes.
-      external: ['fs', 'path'],
+      output: { codeSplitting: { groups: CHUNKS } },
     },
   },
+  // CanvasKit names these in a branch that only Node takes.
+  worker: { format: 'es', rolldownOptions: { external: ['fs', 'path'] } },
   plugins: [
     // An update waits until every tab has closed, so it never interrupts a roll.
     VitePWA({
-      injectRegister: 'script-defer',
+      injectRegister: false,
       manifest: {
         name: app.displayName,
         short_name: 'Dice',
@@ -53,7 +61,7 @@ export default defineConfig(({ mode }) => ({
       },
       includeManifestIcons: false,
       workbox: {
-        globPatterns: ['index.html', 'registerSW.js', 'favicon.png', 'assets/*'],
+        globPatterns: ['index.html', 'favicon.png', 'assets/*'],
         maximumFileSizeToCacheInBytes: 10_000_000,
         clientsClaim: true,
         // Screens are named in the query. Other paths, such as checkout, belong to the network.

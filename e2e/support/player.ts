@@ -113,18 +113,33 @@ export class Player {
     }, hidden);
   }
 
+  /** The worker that draws the dice. */
+  async trayWorker() {
+    await this.trayIsDrawn();
+    return this.page.workers().at(-1);
+  }
+
+  /** Has `script` run in the tray's worker before the app's own code does. */
+  async beforeTrayWorker(script) {
+    await this.page.route('**/trayWorker-*.js', async (route) => {
+      const body = `(${script})();${await (await route.fetch()).text()}`;
+      await route.fulfill({ contentType: 'text/javascript', body });
+    });
+  }
+
   /** Withholds animation frames, so that a roll stays in the air until the returned function is called. */
   async freezeFrames() {
-    await this.page.evaluate(() => {
-      const request = window.requestAnimationFrame;
+    const worker = await this.trayWorker();
+    await worker.evaluate(() => {
+      const request = self.requestAnimationFrame;
       const waiting = [];
-      window.requestAnimationFrame = (callback) => waiting.push(callback);
-      window.thawFrames = () => {
-        window.requestAnimationFrame = request;
+      self.requestAnimationFrame = (callback) => waiting.push(callback);
+      self.thawFrames = () => {
+        self.requestAnimationFrame = request;
         waiting.forEach((callback) => request(callback));
       };
     });
-    return () => this.page.evaluate(() => window.thawFrames());
+    return () => worker.evaluate(() => self.thawFrames());
   }
 
   async expectNoAxeViolations() {

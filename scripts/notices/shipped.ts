@@ -1,4 +1,5 @@
 import { resolve } from 'node:path';
+import type { Plugin } from 'vite' with { 'resolution-mode': 'import' };
 import { bundledFiles, PLATFORMS } from '../bundle/release';
 
 /** These reach users by another road than the app's own JavaScript. */
@@ -10,15 +11,19 @@ const packageOf = (file: string): string | undefined =>
 
 async function webFiles(): Promise<string[]> {
   const { build } = await import('vite');
-  const result = await build({
+  const files: string[] = [];
+  const list = (): Plugin => ({
+    name: 'list-files',
+    renderChunk: (_, { moduleIds }) => void files.push(...moduleIds),
+  });
+  await build({
     configFile: resolve('web/vite.config.mts'),
     logLevel: 'error',
+    plugins: [list()],
+    worker: { plugins: () => [list()] },
     build: { minify: false, outDir: resolve('.cache/notices') },
   });
-  return [result]
-    .flat()
-    .flatMap((built) => ('output' in built ? built.output : []))
-    .flatMap((file) => (file.type === 'chunk' ? file.moduleIds : []));
+  return files;
 }
 
 /** The folders of all packages in the browser build or in a phone bundle, which must be built. */

@@ -1,20 +1,12 @@
 import { DarkTheme, NavigationContainer, type Theme } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { type ComponentType, type ReactNode, Suspense } from 'react';
 import { displayName } from '../../app.json';
 import { colors } from '../ui/theme';
-import { FairDiceScreen } from './fair/FairDiceScreen';
-import { HistoryScreen } from './history/HistoryScreen';
-import { RollDetailScreen } from './history/RollDetailScreen';
 import { linking } from './linking';
-import { PurchaseScreen } from './purchase/PurchaseScreen';
-import type { Routes } from './routes';
-import { SetEditorScreen } from './sets/SetEditorScreen';
-import { SetsScreen } from './sets/SetsScreen';
-import { NoticesScreen } from './settings/NoticesScreen';
-import { PrivacyScreen } from './settings/PrivacyScreen';
-import { SettingsScreen } from './settings/SettingsScreen';
-import { SkinsScreen } from './settings/SkinsScreen';
+import { OTHER_ROUTES, type OtherRoute, type Routes, type ScreenProps } from './routes';
 import { TableScreen } from './table/TableScreen';
+import { preloadOtherScreens, useOtherScreens } from './useOtherScreens';
 
 const Stack = createNativeStackNavigator<Routes>();
 
@@ -24,6 +16,13 @@ const documentTitle = { formatter: () => displayName };
 
 const AT_TABLE = { routes: [{ name: 'Table' }] };
 
+function OtherScreen<Name extends OtherRoute>(props: ScreenProps<Name>) {
+  const Screen: ComponentType<ScreenProps<Name>> = useOtherScreens()[props.route.name as Name];
+  return <Screen {...props} />;
+}
+
+const awaited = ({ children }: { children: ReactNode }) => <Suspense>{children}</Suspense>;
+
 /** `startAtTable` ignores the browser's address, which may name the screen that just failed. */
 export function Navigator({ startAtTable }: { startAtTable: boolean }) {
   return (
@@ -32,19 +31,13 @@ export function Navigator({ startAtTable }: { startAtTable: boolean }) {
       linking={linking}
       documentTitle={documentTitle}
       initialState={startAtTable ? AT_TABLE : undefined}
+      onReady={preloadOtherScreens}
     >
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Table" component={TableScreen} />
-        <Stack.Screen name="History" component={HistoryScreen} />
-        <Stack.Screen name="RollDetail" component={RollDetailScreen} />
-        <Stack.Screen name="Sets" component={SetsScreen} />
-        <Stack.Screen name="SetEditor" component={SetEditorScreen} />
-        <Stack.Screen name="Settings" component={SettingsScreen} />
-        <Stack.Screen name="Skins" component={SkinsScreen} />
-        <Stack.Screen name="Purchase" component={PurchaseScreen} />
-        <Stack.Screen name="FairDice" component={FairDiceScreen} />
-        <Stack.Screen name="Privacy" component={PrivacyScreen} />
-        <Stack.Screen name="Notices" component={NoticesScreen} />
+        {OTHER_ROUTES.map((name) => (
+          <Stack.Screen key={name} name={name} component={OtherScreen} layout={awaited} />
+        ))}
       </Stack.Navigator>
     </NavigationContainer>
   );

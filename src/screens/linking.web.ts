@@ -1,20 +1,7 @@
 import type { LinkingOptions } from '@react-navigation/native';
-import type { Routes } from './routes';
+import { ADDRESSES, type Routes } from './routes';
 
-const NAMES: Record<Exclude<keyof Routes, 'Table'>, string> = {
-  History: 'history',
-  RollDetail: 'roll',
-  Sets: 'sets',
-  SetEditor: 'set',
-  Settings: 'settings',
-  Skins: 'skins',
-  Purchase: 'purchase',
-  FairDice: 'fair-dice',
-  Privacy: 'privacy',
-  Notices: 'notices',
-};
-
-const names = Object.entries(NAMES);
+const names = Object.entries(ADDRESSES);
 
 /**
  * Gives each screen an address, so that Back and reload work. The screen is named in the query

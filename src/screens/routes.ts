@@ -15,6 +15,24 @@ export type Routes = {
   Notices: undefined;
 };
 
+export type OtherRoute = Exclude<keyof Routes, 'Table'>;
+
+/** Each screen's name in a browser's address. */
+export const ADDRESSES: Record<OtherRoute, string> = {
+  History: 'history',
+  RollDetail: 'roll',
+  Sets: 'sets',
+  SetEditor: 'set',
+  Settings: 'settings',
+  Skins: 'skins',
+  Purchase: 'purchase',
+  FairDice: 'fair-dice',
+  Privacy: 'privacy',
+  Notices: 'notices',
+};
+
+export const OTHER_ROUTES = Object.keys(ADDRESSES) as OtherRoute[];
+
 export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>;
 
 declare global {

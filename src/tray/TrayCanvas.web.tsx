@@ -1,29 +1,13 @@
-import wasmUrl from 'canvaskit-wasm/bin/canvaskit.wasm?url';
-import { Suspense, lazy, useState } from 'react';
-import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
+import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { ActivityIndicator } from 'react-native';
 import { Button } from '../ui/Button';
 import { colors } from '../ui/theme';
 import type { TrayCanvasProps } from './command';
 import { TrayNotice } from './TrayNotice';
+import { startLoopInWorker } from './web/loopInWorker';
+import type { Status } from './web/messages';
 
-class DownloadError extends Error {}
-
-/** CanvasKit would fetch this only after its script, and leaves a failure unhandled. */
-async function downloadWasm(): Promise<Blob> {
-  const response = await fetch(wasmUrl);
-  if (!response.ok) throw new Error(`${wasmUrl} answered ${response.status}`);
-  return new Blob([await response.arrayBuffer()], { type: 'application/wasm' });
-}
-
-const Canvas = lazy(async () => {
-  try {
-    const [{ loadCanvas }, wasm] = await Promise.all([import('./canvasKit.web'), downloadWasm()]);
-    return { default: await loadCanvas(wasm) };
-  } catch (cause) {
-    throw new DownloadError('CanvasKit did not load', { cause });
-  }
-});
+const FILL = { position: 'absolute', width: '100%', height: '100%' } as const;
 
 const loading = (
   <TrayNotice>
@@ -34,23 +18,49 @@ const loading = (
 /** A browser remembers a failed script, or a lost context, until the page is loaded again. */
 const tryAgain = <Button label="Try again" onPress={() => location.reload()} />;
 
-/** Whenever the canvas cannot draw, the stage has no view and rolls its dice unseen. */
-export function TrayCanvas(props: TrayCanvasProps) {
-  const [lost, setLost] = useState(false);
-  return (
-    <ErrorBoundary FallbackComponent={NoCanvas}>
-      <Suspense fallback={loading}>
-        <Canvas {...props} lost={lost} onLostChange={setLost} />
-      </Suspense>
-      {lost && <TrayNotice reason="The browser stopped drawing the dice.">{tryAgain}</TrayNotice>}
-    </ErrorBoundary>
-  );
-}
-
-function NoCanvas({ error }: FallbackProps) {
-  return error instanceof DownloadError ? (
-    <TrayNotice reason="The dice tray didn’t download.">{tryAgain}</TrayNotice>
-  ) : (
+const NOTICES: Record<Status, ReactNode> = {
+  loading,
+  ready: loading,
+  drawn: null,
+  lost: <TrayNotice reason="The browser stopped drawing the dice.">{tryAgain}</TrayNotice>,
+  failed: <TrayNotice reason="The dice tray didn’t load.">{tryAgain}</TrayNotice>,
+  'no-webgl': (
     <TrayNotice reason="Showing the dice needs WebGL, which is off or missing in this browser." />
+  ),
+};
+
+/** Whenever the canvas cannot draw, the stage has no view and rolls its dice unseen. */
+export function TrayCanvas({ onReport, onLoop }: TrayCanvasProps) {
+  const frame = useRef<HTMLDivElement>(null);
+  const [status, setStatus] = useState<Status>('loading');
+
+  useEffect(() => {
+    const canvas = document.createElement('canvas');
+    Object.assign(canvas.style, FILL);
+    frame.current?.append(canvas);
+    function onStatus(next: Status) {
+      setStatus(next);
+      onLoop(next === 'ready' || next === 'drawn' ? loop : undefined);
+    }
+    const loop = startLoopInWorker(canvas, onStatus, onReport);
+    return () => {
+      onLoop(undefined);
+      loop.stop();
+      canvas.remove();
+    };
+  }, [onReport, onLoop]);
+
+  return (
+    <>
+      <div
+        ref={frame}
+        // Chromium paints a lost canvas white.
+        style={{ ...FILL, visibility: status === 'drawn' ? undefined : 'hidden' }}
+        aria-hidden
+        // A long press would open the browser's menu for the canvas.
+        onContextMenu={(event) => event.preventDefault()}
+      />
+      {NOTICES[status]}
+    </>
   );
 }

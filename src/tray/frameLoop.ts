@@ -8,7 +8,7 @@ import { createDirector } from './director';
 export interface FrameHost {
   Skia: typeof SkiaApi;
   /** Puts a picture on the screen. It stays valid until the next one. */
-  present(picture: SkPicture): void;
+  present(picture: SkPicture, look: Look): void;
   report(report: Report): void;
   requestFrame(callback: (milliseconds: number) => void): void;
 }
@@ -61,7 +61,8 @@ export function startFrameLoop({ Skia, present, report, requestFrame }: FrameHos
     if (look && look.width > 0 && look.height > 0) draw(look);
   }
 
-  function draw({ width, height, pixelRatio, skin }: Look) {
+  function draw(current: Look) {
+    const { width, height, pixelRatio, skin } = current;
     const canvas = recorder.beginRecording();
     // Shaders are compiled in the second picture: after the first paint, before the first roll.
     if (picture && warmSkinId !== skin.id) {
@@ -72,7 +73,7 @@ export function startFrameLoop({ Skia, present, report, requestFrame }: FrameHos
     drawScene(renderer, canvas, { width, height, pixelRatio, skin, ...director.action() });
     const replaced = picture;
     picture = recorder.finishRecordingAsPicture();
-    present(picture);
+    present(picture, current);
     replaced?.dispose();
   }
 
