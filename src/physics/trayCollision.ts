@@ -66,6 +66,7 @@ function collideWithPlane(
   const mz = nz + sz * dt;
   const limit = margin - distance - (leaving - nz * gravity * dt) * dt;
 
+  const first = contacts.count;
   for (let index = corners.length - 1; index >= 0; index--) {
     let { x, y, z } = corners[index]!;
     const ahead = x * mx + y * my + z * mz;
@@ -90,5 +91,24 @@ function collideWithPlane(
     contact.az = z;
     const gap = distance + x * nx + y * ny + z * nz;
     prepareContact(contact, gap, -(leaving + x * sx + y * sy + z * sz));
+  }
+  if (contacts.count > first + 1) putNearestFirst(contacts, first);
+}
+
+/**
+ * The solver's result leans a little toward the contacts that it visits last. In the order of the
+ * shape's corners, that would favour some faces, so they go by how soon they would touch.
+ */
+function putNearestFirst({ items, count }: ContactPool, first: number): void {
+  for (let index = first + 1; index < count; index++) {
+    const contact = items[index]!;
+    const urgency = contact.target + contact.approach;
+    let place = index;
+    for (; place > first; place--) {
+      const before = items[place - 1]!;
+      if (before.target + before.approach >= urgency) break;
+      items[place] = before;
+    }
+    items[place] = contact;
   }
 }

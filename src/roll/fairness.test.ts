@@ -1,7 +1,10 @@
 import { multiply } from '../physics/quaternion';
+import { STEPS_PER_SECOND } from '../physics/tuning';
+import { step } from '../physics/world';
 import { modelOf, readLabel, restingPose } from './dieModel';
 import { runThrow } from './playback';
 import { seededRandom, uniformOrientation, wordsFrom } from './random';
+import { worldAtRelease } from './simulation';
 import { independenceP, uniformityP } from './testing/chiSquare';
 import { mixed, repeated } from './testing/handfuls';
 import { throwsOf } from './testing/series';
@@ -63,6 +66,24 @@ test.each(SOLIDS)('with the numbering fixed, the solver favours no face of a %s'
     (thrown) => runThrow(renumbered(thrown, () => 0)).labels,
   );
   expect(uniformityP(tally(kind, labels))).toBeGreaterThan(0.001);
+});
+
+// A lean too slight for a small sample shows at once here. Over a whole roll, rounding would grow.
+test.each(SOLIDS)('a %s turned onto itself bounces along the very same path', (kind) => {
+  const pathEnd = (thrown, g) => {
+    const [{ release, ...body }] = thrown.bodies;
+    const turned = { ...release, orientation: multiply(release.orientation, g) };
+    const world = worldAtRelease({ ...thrown, bodies: [{ ...body, release: turned }] });
+    for (let steps = 0; steps < 0.4 * STEPS_PER_SECOND; steps++) step(world);
+    return world.bodies[0];
+  };
+  for (const thrown of throwsOf({ handful: () => [kind], aspect: 1, rolls: 20, seed: 5 })) {
+    const ends = modelOf(kind).rotations.map((g) => pathEnd(thrown, g));
+    const apart = ends.map(({ x, y, z }) =>
+      Math.hypot(x - ends[0].x, y - ends[0].y, z - ends[0].z),
+    );
+    expect(Math.max(...apart)).toBeLessThan(1e-6);
+  }
 });
 
 test('the statistics notice a loaded die and a linked pair', () => {
