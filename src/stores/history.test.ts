@@ -24,6 +24,31 @@ test('keeps the newest 50, across a restart', () => {
   expect(ids(open(disk.openTab()))).toEqual(Array.from({ length: 50 }, (_, n) => String(51 - n)));
 });
 
+test.each([
+  ['no list', { length: 1 }],
+  ['no die', []],
+  ['31 dice', Array(31).fill({ type: 'd6', value: 4 })],
+  ['a gap', [null]],
+  ['a bare number', [4]],
+  ['an unknown die', [{ type: 'd7', value: 4 }]],
+  ['an inherited name for a die', [{ type: 'constructor', value: 4 }]],
+  ['no value', [{ type: 'd6' }]],
+  ['text for a value', [{ type: 'd6', value: '4' }]],
+  ['a fraction', [{ type: 'd6', value: 1.5 }]],
+  ['a zero', [{ type: 'd10', value: 0 }]],
+  ['a face too many', [{ type: 'd6', value: 7 }]],
+  ['tens on a d6', [{ type: 'd6', value: 4, tens: 0 }]],
+  ['a d100 without its two dice', [{ type: 'd100', value: 4 }]],
+])('a stored roll with %s among its results or held dice is not believed', (_, damaged) => {
+  const opened = (fields) => {
+    const data = { rolls: [{ ...roll('a'), ...fields }] };
+    return ids(open(memoryStorage({ history: JSON.stringify({ version: 1, data }) }).openTab()));
+  };
+  expect(opened({ held: [{ type: 'd100', value: 100, tens: 0, units: 0 }] })).toEqual(['a']);
+  expect(opened({ held: damaged })).toEqual([]);
+  expect(opened({ results: damaged })).toEqual([]);
+});
+
 test('is in the order of insertion when the clock goes back', () => {
   const history = open(disk.openTab());
   history.record(roll('first', '2030-01-01T00:00:00.000Z'));

@@ -1,10 +1,10 @@
 import { reaction } from 'mobx';
 import { z } from 'zod/v3';
-import { MAX_BODIES, sidesOf } from '../dice/dieType';
+import { DIE_TYPES, MAX_BODIES, sidesOf } from '../dice/dieType';
 import { type DieResult, resultShowing, totalOf } from '../dice/result';
 import type { Roll } from '../dice/roll';
 import type { Format, Persisted, Saver } from './persisted';
-import { dieTypeSchema, idSchema, nameSchema } from './schemas';
+import { idSchema, nameSchema } from './schemas';
 
 export const MAX_ROLLS = 50;
 
@@ -15,24 +15,19 @@ interface StoredHistory {
   position: number;
 }
 
-function isPossible({ type, value, tens, units }: DieResult): boolean {
+function isPossible(stored: Partial<DieResult> | null): boolean {
+  const { type, value = 0, tens, units } = stored ?? {};
+  if (!type || !DIE_TYPES.includes(type)) return false;
+  if (!Number.isInteger(value) || value < 1 || value > sidesOf(type)) return false;
   const shown = resultShowing(type, value);
-  return value <= sidesOf(type) && tens === shown.tens && units === shown.units;
+  return tens === shown.tens && units === shown.units;
 }
 
-const resultsSchema = z
-  .array(
-    z
-      .object({
-        type: dieTypeSchema,
-        value: z.number().int().min(1),
-        tens: z.number().optional(),
-        units: z.number().optional(),
-      })
-      .refine(isPossible),
-  )
-  .min(1)
-  .max(MAX_BODIES);
+/** A full History has 1,500 results, and a schema for each would take most of the time to open it. */
+const resultsSchema = z.custom<DieResult[]>(
+  (list) =>
+    Array.isArray(list) && list.length > 0 && list.length <= MAX_BODIES && list.every(isPossible),
+);
 
 const rollSchema = z
   .object({
