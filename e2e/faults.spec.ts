@@ -87,10 +87,14 @@ test('a screen that throws shows the recovery screen, and nothing is lost', asyn
   await expect(player.id('history-row')).toHaveCount(3);
 });
 
-/** Runs in the tray's worker, and gives it ways to take the WebGL context away and back. */
+/**
+ * Runs in the tray's worker, and gives it ways to take the WebGL context away and back. As in
+ * Firefox, the context can be asked for only once.
+ */
 function offerContextLoss() {
   const { getContext } = OffscreenCanvas.prototype;
   OffscreenCanvas.prototype.getContext = function (...args) {
+    if (self.loseContext) throw new DOMException('Asked again', 'InvalidStateError');
     const context = getContext.apply(this, args);
     const loser = context.getExtension('WEBGL_lose_context');
     const after = (type, cause) =>

@@ -10,15 +10,25 @@ export interface Screen {
 }
 
 /** Shaders smooth their own outlines, and nothing is clipped or tested for depth. */
-const CONTEXT = { antialias: 0, depth: 0 };
+const CONTEXT = { antialias: false, depth: false, stencil: true };
 
-/** Returns nothing where there is no WebGL. */
-export function openScreen(kit: CanvasKit, canvas: OffscreenCanvas): Screen | undefined {
-  const handle = kit.GetWebGLContext(canvas, CONTEXT);
-  const context = handle > 0 && kit.MakeWebGLContext(handle);
+/** Firefox throws when a worker asks twice for a context, so later callers are handed this one. */
+export function claimContext(canvas: OffscreenCanvas): WebGL2RenderingContext | null {
+  const gl = canvas.getContext('webgl2', CONTEXT);
+  Object.assign(canvas, { getContext: () => gl });
+  return gl;
+}
+
+/** Returns nothing if Skia cannot draw with this context. */
+export function openScreen(
+  kit: CanvasKit,
+  canvas: OffscreenCanvas,
+  gl: WebGL2RenderingContext,
+): Screen | undefined {
+  const handle = kit.GetWebGLContext(canvas);
+  const context = kit.MakeWebGLContext(handle);
   if (!context) return undefined;
 
-  const gl = canvas.getContext('webgl2') ?? canvas.getContext('webgl');
   const createSurface = () =>
     kit.MakeOnScreenGLSurface(context, canvas.width, canvas.height, kit.ColorSpace.SRGB)!;
   let surface = createSurface();
@@ -26,7 +36,7 @@ export function openScreen(kit: CanvasKit, canvas: OffscreenCanvas): Screen | un
   return {
     show(picture, { width, height, pixelRatio }) {
       // A loss is announced only a moment after it happens.
-      if (gl?.isContextLost()) return;
+      if (gl.isContextLost()) return;
       const [across, down] = [Math.ceil(width * pixelRatio), Math.ceil(height * pixelRatio)];
       if (canvas.width !== across || canvas.height !== down) {
         surface.delete();

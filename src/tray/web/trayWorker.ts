@@ -8,12 +8,12 @@ import { plugShaderLeak } from '../../render/canvasKitLeak';
 import type { Command } from '../command';
 import { type FrameHost, startFrameLoop } from '../frameLoop';
 import type { FromWorker, Status } from './messages';
-import { type Screen, openScreen } from './screen';
+import { type Screen, claimContext, openScreen } from './screen';
 
 const post = (message: FromWorker) => postMessage(message);
 const announce = (status: Status) => post({ type: 'status', status });
 
-function start(kit: CanvasKit, canvas: OffscreenCanvas) {
+function start(kit: CanvasKit, canvas: OffscreenCanvas, gl: WebGL2RenderingContext) {
   plugShaderLeak(kit);
   // Parts of Skia's API look for it here.
   Object.assign(globalThis, { CanvasKit: kit });
@@ -37,7 +37,7 @@ function start(kit: CanvasKit, canvas: OffscreenCanvas) {
   onmessage = ({ data }: MessageEvent<Command>) => loop.send(data);
 
   function open() {
-    screen = openScreen(kit, canvas);
+    screen = openScreen(kit, canvas, gl);
     hasDrawn = false;
     announce(screen ? 'ready' : 'no-webgl');
   }
@@ -52,8 +52,12 @@ function start(kit: CanvasKit, canvas: OffscreenCanvas) {
   open();
 }
 
-onmessage = async ({ data: { canvas } }: MessageEvent<{ canvas: OffscreenCanvas }>) =>
-  start(await initCanvasKit({ locateFile: () => wasmUrl }), canvas);
+onmessage = async ({ data: { canvas } }: MessageEvent<{ canvas: OffscreenCanvas }>) => {
+  const kit = await initCanvasKit({ locateFile: () => wasmUrl });
+  const gl = claimContext(canvas);
+  if (gl) start(kit, canvas, gl);
+  else announce('no-webgl');
+};
 
 // CanvasKit leaves a failed download unhandled, even if its caller handles it.
 onunhandledrejection = (event) => {
