@@ -25,7 +25,7 @@ const NOTICES: Record<Status, ReactNode> = {
   lost: <TrayNotice reason="The browser stopped drawing the dice.">{tryAgain}</TrayNotice>,
   failed: <TrayNotice reason="The dice tray didn’t load.">{tryAgain}</TrayNotice>,
   'no-webgl': (
-    <TrayNotice reason="Showing the dice needs WebGL, which is off or missing in this browser." />
+    <TrayNotice reason="Showing the dice needs WebGL. Turn it on, or try another browser." />
   ),
 };
 
