@@ -2,6 +2,7 @@ import fs from 'node:fs';
 import path from 'node:path';
 import fastifyStatic from '@fastify/static';
 import fastify from 'fastify';
+import { countBytesSent } from '../scripts/countBytesSent';
 import { expect, test } from './support/fixtures';
 import { expectDiceInSight } from './support/sight';
 import { DIST } from './support/site';
@@ -121,14 +122,11 @@ test('the first load, with all that is kept for offline use, is under 3 MB', asy
   page,
   site,
 }) => {
-  let bytes = 0;
-  site.server.addListener('connection', (socket) =>
-    socket.on('close', () => (bytes += socket.bytesWritten)),
-  );
+  const bytesSent = countBytesSent(site.server);
   await page.goto(site.url);
   await isInstalled(page);
   await expect(page.locator('canvas')).toBeVisible();
   await site.close();
-  await expect.poll(() => bytes).toBeGreaterThan(2_000_000);
-  expect(bytes).toBeLessThanOrEqual(3_000_000);
+  await expect.poll(bytesSent).toBeGreaterThan(2_000_000);
+  expect(bytesSent()).toBeLessThanOrEqual(3_000_000);
 });
