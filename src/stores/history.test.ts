@@ -49,6 +49,17 @@ test.each([
   expect(opened({ results: damaged })).toEqual([]);
 });
 
+test('a stored result keeps only the fields that a result has', () => {
+  const results = [
+    { type: 'd6', value: 4 },
+    { type: 'd100', value: 100, tens: 0, units: 0 },
+  ];
+  const padded = results.map((result) => ({ ...result, stray: 'x' }));
+  const data = { rolls: [{ ...roll('a'), results: padded, total: 104 }] };
+  const history = open(memoryStorage({ history: JSON.stringify({ version: 1, data }) }).openTab());
+  expect(history.rolls[0].results).toEqual(results);
+});
+
 test('is in the order of insertion when the clock goes back', () => {
   const history = open(disk.openTab());
   history.record(roll('first', '2030-01-01T00:00:00.000Z'));

@@ -24,10 +24,12 @@ function isPossible(stored: Partial<DieResult> | null): boolean {
 }
 
 /** A full History has 1,500 results, and a schema for each would take most of the time to open it. */
-const resultsSchema = z.custom<DieResult[]>(
-  (list) =>
-    Array.isArray(list) && list.length > 0 && list.length <= MAX_BODIES && list.every(isPossible),
-);
+const resultsSchema = z
+  .custom<DieResult[]>(
+    (list) =>
+      Array.isArray(list) && list.length > 0 && list.length <= MAX_BODIES && list.every(isPossible),
+  )
+  .transform((list) => list.map(({ type, value }) => resultShowing(type, value)));
 
 const rollSchema = z
   .object({
