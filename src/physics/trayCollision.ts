@@ -92,14 +92,14 @@ function collideWithPlane(
     const gap = distance + x * nx + y * ny + z * nz;
     prepareContact(contact, gap, -(leaving + x * sx + y * sy + z * sz));
   }
-  if (contacts.count > first + 1) putNearestFirst(contacts, first);
+  if (contacts.count > first + 1) sortByUrgency(contacts, first);
 }
 
 /**
  * The solver's result leans a little toward the contacts that it visits last. In the order of the
- * shape's corners, that would favour some faces, so they go by how soon they would touch.
+ * shape's corners, that would favour some faces, so those that must be slowed most go first.
  */
-function putNearestFirst({ items, count }: ContactPool, first: number): void {
+function sortByUrgency({ items, count }: ContactPool, first: number): void {
   for (let index = first + 1; index < count; index++) {
     const contact = items[index]!;
     const urgency = contact.target + contact.approach;
