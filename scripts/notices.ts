@@ -12,8 +12,8 @@ import { shippedPackages } from './notices/shipped';
 async function main(checkOnly: boolean) {
   if (!checkOnly) PLATFORMS.forEach(buildRelease);
   const files = {
-    'src/legal/notices.json': collectNotices(await shippedPackages()),
-    'src/legal/privacy.json': readPolicy(),
+    'src/app/legal/notices.json': collectNotices(await shippedPackages()),
+    'src/app/legal/privacy.json': readPolicy(),
   };
   for (const [filepath, data] of Object.entries(files)) {
     const json = await format(JSON.stringify(data), {

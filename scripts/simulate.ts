@@ -3,8 +3,9 @@ import { pipeline } from 'node:stream/promises';
 import { parseArgs } from 'node:util';
 import type { DieType } from '../src/dice/dieType';
 import { parseNotation } from '../src/dice/notation';
-import { type RandomSource, seededRandom } from '../src/roll/random';
-import { rollDice } from '../src/roll/rollDice';
+import type { RandomSource } from '../src/throw/random';
+import { rollDice } from '../src/throw/rollDice';
+import { seededRandom } from '../src/throw/testing/seededRandom';
 
 const USAGE = 'Usage: npm run -s simulate -- 2d6+1d20 [--rolls 200] [--seed 7]';
 

@@ -1,6 +1,6 @@
 /** Writes assets/sounds. */
 import { mkdirSync, rmSync, writeFileSync } from 'node:fs';
-import { soundName, TAKES, VOICES } from '../src/feedback/sounds';
+import { soundName, TAKES, VOICES } from '../src/tray/impacts/sounds';
 import { SAMPLE_RATE, synthesise } from './sounds/synthesise';
 import { encodeWav } from './sounds/wav';
 

@@ -1,5 +1,5 @@
 import { createRoot } from 'react-dom/client';
-import { App } from '../src/App';
+import { App } from '../src/app/App';
 
 const container = document.getElementById('root');
 if (container) createRoot(container).render(<App />);

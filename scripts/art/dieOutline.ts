@@ -1,7 +1,7 @@
 import { DIE_TYPES, type DieType, bodyKindsOf } from '../../src/dice/dieType';
 import { type Quat, fromAxisAngle, multiply, rotate } from '../../src/physics/quaternion';
 import { type Vec3, vec3 } from '../../src/physics/vector';
-import { modelOf, restingPose } from '../../src/roll/dieModel';
+import { modelOf, restingPose } from '../../src/throw/dieModel';
 
 /** SVG paths to stroke, in a 48 × 48 box. */
 export interface DieOutline {

@@ -4,11 +4,11 @@ import { bodyKindsOf } from '../../src/dice/dieType';
 import { parseNotation } from '../../src/dice/notation';
 import { feltAspect } from '../../src/render/camera';
 import type { Scene } from '../../src/render/scene';
-import { floorFor } from '../../src/roll/floor';
-import { advance, runThrow, startPlayback } from '../../src/roll/playback';
-import { seededRandom } from '../../src/roll/random';
-import { planThrow } from '../../src/roll/throw';
 import { SKINS, skinById } from '../../src/skins/skins';
+import { floorFor } from '../../src/throw/floor';
+import { advance, runThrow, startPlayback } from '../../src/throw/playback';
+import { seededRandom } from '../../src/throw/testing/seededRandom';
+import { planThrow } from '../../src/throw/throw';
 import { colors } from '../../src/ui/theme';
 import { inStudio } from './studio';
 

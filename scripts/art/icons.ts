@@ -2,10 +2,10 @@ import type { CanvasKit } from 'canvaskit-wasm';
 import { PNG } from 'pngjs';
 import { RIM_WIDTH, fitCamera } from '../../src/render/camera';
 import { type Placement, placeBodies } from '../../src/render/placement';
+import { stillLife } from '../../src/render/testing/stillLife';
 import { CLASSIC, type Skin } from '../../src/skins/skins';
 import { colors } from '../../src/ui/theme';
 import { clear, opaque, rounded, unshadowed } from './iconFinishes';
-import { stillLife } from '../../src/render/stillLife';
 import type { Shoot } from './studio';
 import { drawThemedIcon } from './themedIcon';
 

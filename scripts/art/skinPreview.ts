@@ -1,5 +1,5 @@
+import { type RestingDie, stillLife } from '../../src/render/testing/stillLife';
 import type { Skin } from '../../src/skins/skins';
-import { type RestingDie, stillLife } from '../../src/render/stillLife';
 import type { Shot } from './studio';
 
 const DICE: RestingDie[] = [

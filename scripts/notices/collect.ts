@@ -1,6 +1,6 @@
 import { existsSync, readdirSync, readFileSync } from 'node:fs';
 import { z } from 'zod/v3';
-import type { Notice } from '../../src/legal/legal';
+import type { LicenceNotice } from '../../src/app/legal/legal';
 import { ACKNOWLEDGED, NATIVE_WORKS } from './nativeWorks';
 import { paragraphsOf } from './text';
 
@@ -71,11 +71,11 @@ const nativeWorks = (): Work[] =>
 const wording = (text: string) => text.toLowerCase().replace(/https?|[^a-z]/g, '');
 
 /** The notices for the packages in `folders`, the fonts and the native code. */
-export function collectNotices(folders: string[]): Notice[] {
+export function collectNotices(folders: string[]): LicenceNotice[] {
   const works = [...folders.map(packageWork), ...fontWorks(), ...nativeWorks()];
   works.sort((a, b) => a.name.localeCompare(b.name, 'en'));
 
-  const byWording = new Map<string, Notice>();
+  const byWording = new Map<string, LicenceNotice>();
   for (const { licence, text, name, copyright } of works) {
     if (text === undefined) continue;
     const notice = byWording.get(wording(text)) ?? { licence, works: [], text };

@@ -1,5 +1,5 @@
 import { readFileSync } from 'node:fs';
-import type { PolicySection } from '../../src/legal/legal';
+import type { PolicySection } from '../../src/app/legal/legal';
 import { paragraphsOf } from './text';
 
 /** docs/privacy.md, which keeps to headings and plain paragraphs, as the app shows it. */

@@ -1,5 +1,5 @@
 import { readdirSync, readFileSync } from 'node:fs';
-import { SOUND_NAMES, soundName, TAKES, VOICES } from '../../src/feedback/sounds';
+import { SOUND_NAMES, soundName, TAKES, VOICES } from '../../src/tray/impacts/sounds';
 import { SAMPLE_RATE, synthesise } from './synthesise';
 
 const fileOf = (name) => readFileSync(`assets/sounds/${name}.wav`);

@@ -1,5 +1,6 @@
-import { TAKES, type Voice, VOICES } from '../../src/feedback/sounds';
-import { seededRandom, uniform, wordsFrom } from '../../src/roll/random';
+import { uniform, wordsFrom } from '../../src/throw/random';
+import { seededRandom } from '../../src/throw/testing/seededRandom';
+import { TAKES, type Voice, VOICES } from '../../src/tray/impacts/sounds';
 import { type Mode, RECIPES } from './voices';
 
 export const SAMPLE_RATE = 32_000;

@@ -1,4 +1,4 @@
-import type { Voice } from '../../src/feedback/sounds';
+import type { Voice } from '../../src/tray/impacts/sounds';
 
 /** One way in which a struck body rings. */
 export interface Mode {

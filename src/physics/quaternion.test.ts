@@ -1,4 +1,5 @@
-import { seededRandom, uniformOrientation, wordsFrom } from '../roll/random';
+import { uniformOrientation, wordsFrom } from '../throw/random';
+import { seededRandom } from '../throw/testing/seededRandom';
 import { fromAxisAngle, fromFrame, inverse, multiply, quat, rotate, slerp } from './quaternion';
 import { length, subtract, vec3 } from './vector';
 

@@ -1,4 +1,5 @@
-import { seededRandom, uniform, uniformOrientation, wordsFrom } from '../roll/random';
+import { uniform, uniformOrientation, wordsFrom } from '../throw/random';
+import { seededRandom } from '../throw/testing/seededRandom';
 import { createBody } from './body';
 import { quat, rotate } from './quaternion';
 import { createSeparation, findSeparation } from './separation';

@@ -9,7 +9,7 @@ const { margin } = COLLISION;
 const { wall } = SURFACES;
 
 /** A closed box with its floor at z = 0, centred on the z axis. */
-export interface Tray {
+export interface Box {
   halfWidth: number;
   halfDepth: number;
   height: number;
@@ -18,7 +18,7 @@ export interface Tray {
 const tip = vec3();
 
 /** Puts the body back inside the tray, and adds a contact for each corner that nears a side. */
-export function collideWithTray(body: Body, tray: Tray, contacts: ContactPool): void {
+export function collideWithTray(body: Body, tray: Box, contacts: ContactPool): void {
   const { x, y, z, vx, vy, vz } = body;
   const { halfWidth, halfDepth, height } = tray;
   const near = body.radius + margin;

@@ -1,6 +1,6 @@
-import { worldAtRelease } from '../roll/simulation';
-import { mixed } from '../roll/testing/handfuls';
-import { throwsOf } from '../roll/testing/series';
+import { worldAtRelease } from '../throw/simulation';
+import { mixed } from '../throw/testing/handfuls';
+import { throwsOf } from '../throw/testing/series';
 import { fromAxisAngle, quat } from './quaternion';
 import { shapeOf } from './shape';
 import * as shapes from './shapes';

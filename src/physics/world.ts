@@ -12,13 +12,13 @@ import { collidePairs } from './pairCollision';
 import { type Separation, createSeparation } from './separation';
 import type { Shape } from './shape';
 import { bounce, solveContacts } from './solver';
-import { type Tray, collideWithTray } from './trayCollision';
+import { type Box, collideWithTray } from './trayCollision';
 import { COLLISION } from './tuning';
 
 const { deepOverlap, maxPasses } = COLLISION;
 
 export interface World {
-  tray: Tray;
+  tray: Box;
   bodies: Body[];
   /** The same bodies, in the order in which they are searched for pairs. */
   row: Body[];
@@ -29,7 +29,7 @@ export interface World {
 /** Told of each contact that pushed in a step, with the impulse that it took. */
 export type ContactListener = (contacts: ContactPool) => void;
 
-export function createWorld(tray: Tray, parts: { shape: Shape; state: BodyState }[]): World {
+export function createWorld(tray: Box, parts: { shape: Shape; state: BodyState }[]): World {
   const bodies = parts.map(({ shape, state }, index) => createBody(index, shape, state));
   const capacity = COLLISION.spareContacts + COLLISION.contactsPerBody * bodies.length;
   const world = {

@@ -7,7 +7,7 @@ import {
   Platform,
   Share,
 } from 'react-native';
-import { SOUND_NAMES } from '../feedback/sounds';
+import { SOUND_NAMES } from '../tray/impacts/sounds';
 import { connectivity } from './connectivity';
 import { haptics } from './haptics';
 import { installIdentity } from './installIdentity';

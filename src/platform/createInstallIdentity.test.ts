@@ -1,4 +1,4 @@
-import { seededRandom } from '../roll/random';
+import { seededRandom } from '../throw/testing/seededRandom';
 import { createInstallIdentity } from './createInstallIdentity';
 
 function setUp(saved?, seed = 1) {

@@ -1,4 +1,4 @@
-import type { RandomSource } from '../roll/random';
+import type { RandomSource } from '../throw/random';
 import type { InstallIdentity } from './services';
 
 interface Vault {

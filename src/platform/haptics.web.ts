@@ -1,4 +1,4 @@
-import type { HapticsPlayer } from '../feedback/players';
+import type { HapticsPlayer } from '../tray/impacts/players';
 
 const LONGEST_PULSE_MS = 20;
 

@@ -1,7 +1,7 @@
 import { render } from '@testing-library/react-native';
 import { NativeModules } from 'react-native';
-import { aboveAndNext, during, sample, shake } from '../shake/testing/waveforms';
 import { hasMotionSensor, ShakeListener } from './motion';
+import { aboveAndNext, during, sample, shake } from './shake/testing/waveforms';
 
 const { Accelerometer } = NativeModules;
 

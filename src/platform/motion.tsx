@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
-import { SHAKE_THRESHOLDS } from '../shake/detector';
+import { SHAKE_THRESHOLDS } from './shake/detector';
+import { useShakeDetector, type ShakeListenerProps } from './shake/useShakeDetector';
 import Accelerometer from './specs/NativeAccelerometer';
-import { useShakeDetector, type ShakeListenerProps } from './useShakeDetector';
 
 export const hasMotionSensor = async (): Promise<boolean> => Accelerometer.isAvailable();
 

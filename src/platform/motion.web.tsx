@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { useShakeDetector, type ShakeListenerProps } from './useShakeDetector';
+import { useShakeDetector, type ShakeListenerProps } from './shake/useShakeDetector';
 
 /** One g, in m/s². */
 const STANDARD_GRAVITY = 9.80665;

@@ -1,6 +1,6 @@
 // Gives phones the browser's crypto.getRandomValues, from SecRandomCopyBytes and SecureRandom.
 import 'react-native-get-random-values';
-import type { RandomSource } from '../roll/random';
+import type { RandomSource } from '../throw/random';
 
 /** getRandomValues refuses more than 65,536 bytes at once. */
 const WORDS_PER_CALL = 16_384;

@@ -1,8 +1,8 @@
 import { Platform } from 'react-native';
 import { getSystemHapticStatus } from 'react-native-haptic-feedback';
 import Sound from 'react-native-sound';
-import type { SoundPlayer } from '../feedback/players';
-import { SOUND_NAMES } from '../feedback/sounds';
+import type { SoundPlayer } from '../tray/impacts/players';
+import { SOUND_NAMES } from '../tray/impacts/sounds';
 
 export function createSoundPlayer(): SoundPlayer {
   const android = Platform.OS === 'android';

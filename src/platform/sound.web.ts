@@ -1,5 +1,5 @@
-import type { SoundPlayer } from '../feedback/players';
-import { SOUND_NAMES } from '../feedback/sounds';
+import type { SoundPlayer } from '../tray/impacts/players';
+import { SOUND_NAMES } from '../tray/impacts/sounds';
 
 /** Web Audio mixes with other apps' music and obeys an iPhone's silent switch; <audio> does neither. */
 export function createSoundPlayer(): SoundPlayer {

@@ -1,5 +1,5 @@
-import { Saver } from '../stores/persisted';
-import { memoryStorage } from '../stores/testing/memoryStorage';
+import { Saver } from '../storage/persisted';
+import { memoryStorage } from '../storage/testing/memoryStorage';
 import { EntitlementStore } from './entitlement';
 
 const openOn = (disk) => new EntitlementStore(new Saver(disk.openTab(), () => {}));

@@ -1,7 +1,7 @@
 import { z } from 'zod/v3';
 import { type Purchase, referenceSchema } from '../../contract/api';
-import type { Format, Persisted, Saver } from '../stores/persisted';
-import { fieldsOf } from '../stores/schemas';
+import type { Format, Persisted, Saver } from '../storage/persisted';
+import { fieldsOf } from '../storage/schemas';
 
 const schema = z.object({
   unlocked: z.boolean(),

@@ -1,6 +1,6 @@
-import { LocalPaymentService } from '../payments/localPaymentService';
-import { memoryStorage } from '../stores/testing/memoryStorage';
+import { memoryStorage } from '../storage/testing/memoryStorage';
 import { launch, settle } from './testing/launch';
+import { LocalPaymentService } from './testing/localPaymentService';
 
 let disk, payments, app;
 

@@ -1,11 +1,11 @@
 import { action, makeObservable, observableRef } from 'mobx';
 import type { ConfirmReply, OrderReply, Purchase } from '../../contract/api';
 import type { Price } from '../../contract/price';
-import type { Answer, PaymentService } from '../payments/paymentService';
 import type { Connectivity, LinkOpener, Toaster } from '../platform/services';
-import type { Saver } from '../stores/persisted';
+import type { Saver } from '../storage/persisted';
 import type { EntitlementStore } from './entitlement';
 import { NOTICES, type Notice, TOASTS } from './messages';
+import type { Answer, PaymentService } from './paymentService';
 import { Restorer } from './restorer';
 import { type SavedOrder, SavedOrders } from './savedOrders';
 

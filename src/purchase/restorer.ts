@@ -1,9 +1,9 @@
 import type { RestoreReply } from '../../contract/api';
 import { recoveryCodeSchema } from '../../contract/recoveryCode';
-import type { PaymentService } from '../payments/paymentService';
 import type { Toaster } from '../platform/services';
 import type { EntitlementStore } from './entitlement';
 import { CODE_ERRORS, NOTICES, TOASTS } from './messages';
+import type { PaymentService } from './paymentService';
 
 /** Brings the entitlement into line with the merchant's record of this install. */
 export class Restorer {

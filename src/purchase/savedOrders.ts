@@ -1,7 +1,7 @@
 import { z } from 'zod/v3';
 import { referenceSchema } from '../../contract/api';
-import type { Format, Persisted, Saver } from '../stores/persisted';
-import { soundEntries } from '../stores/schemas';
+import type { Format, Persisted, Saver } from '../storage/persisted';
+import { soundEntries } from '../storage/schemas';
 
 /** Each is asked after at every launch. Restore finds a payment for one that has dropped off. */
 const MAX_ORDERS = 10;

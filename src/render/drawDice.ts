@@ -1,7 +1,7 @@
 import type { SkCanvas, SkRuntimeEffect } from '@shopify/react-native-skia';
 import type { BodyKind } from '../dice/dieType';
-import { modelOf } from '../roll/dieModel';
 import type { Skin } from '../skins/skins';
+import { modelOf } from '../throw/dieModel';
 import { type Brush, effectOf, fill } from './brush';
 import type { Camera } from './camera';
 import type { Placement } from './placement';
@@ -12,7 +12,7 @@ import { POSE_UNIFORMS } from './shaders/slabs';
 import { printUniforms, slabUniforms } from './solid';
 
 /** What draws one kind of body in one skin. The start of each list is rewritten for each die. */
-export interface Look {
+export interface BodyShaders {
   dieEffect: SkRuntimeEffect;
   dieUniforms: number[];
   shadowEffect: SkRuntimeEffect;
@@ -22,7 +22,7 @@ export interface Look {
   shadowBox: { x: number; y: number; width: number; height: number };
 }
 
-export function createLook(brush: Brush, kind: BodyKind, skin: Skin): Look {
+export function createBodyShaders(brush: Brush, kind: BodyKind, skin: Skin): BodyShaders {
   const shared = [...Array<number>(POSE_UNIFORMS).fill(0), ...slabUniforms(kind)];
   const shadowReach = modelOf(kind).polyhedron.radius + SHADOW_FRINGE;
   return {
@@ -38,11 +38,11 @@ export function createLook(brush: Brush, kind: BodyKind, skin: Skin): Look {
 export function drawShadow(
   brush: Brush,
   canvas: SkCanvas,
-  look: Look,
+  shaders: BodyShaders,
   placement: Placement,
   camera: Camera,
 ): void {
-  const { shadowUniforms: uniforms, shadowBox: box } = look;
+  const { shadowUniforms: uniforms, shadowBox: box } = shaders;
   const { z, scale, turn } = placement;
   const x = camera.originX + (placement.x - camera.eyeX) * camera.zoom;
   const y = camera.originY - (placement.y - camera.eyeY) * camera.zoom;
@@ -51,23 +51,23 @@ export function drawShadow(
   uniforms[2] = camera.zoom * scale;
   uniforms[6] = z / scale;
   for (let index = 0; index < 9; index++) uniforms[7 + index] = turn[index]!;
-  const reach = look.shadowReach * camera.zoom * scale;
+  const reach = shaders.shadowReach * camera.zoom * scale;
   const slant = (z * camera.zoom) / LAMP.z;
   box.x = x - LAMP.x * slant - reach;
   box.y = y + LAMP.y * slant - reach;
   box.width = box.height = 2 * reach;
-  fill(brush, canvas, box, look.shadowEffect.makeShader(uniforms));
+  fill(brush, canvas, box, shaders.shadowEffect.makeShader(uniforms));
 }
 
 export function drawDie(
   brush: Brush,
   canvas: SkCanvas,
-  look: Look,
+  shaders: BodyShaders,
   placement: Placement,
   camera: Camera,
   pixelRatio: number,
 ): void {
-  const uniforms = look.dieUniforms;
+  const uniforms = shaders.dieUniforms;
   const { zoom, scale, turn } = placement;
   uniforms[0] = placement.viewX;
   uniforms[1] = placement.viewY;
@@ -77,5 +77,10 @@ export function drawDie(
   uniforms[5] = (camera.eyeY - placement.y) / scale;
   uniforms[6] = (camera.eyeZ - placement.z) / scale;
   for (let index = 0; index < 9; index++) uniforms[7 + index] = turn[index]!;
-  fill(brush, canvas, placement.box, look.dieEffect.makeShaderWithChildren(uniforms, brush.atlas));
+  fill(
+    brush,
+    canvas,
+    placement.box,
+    shaders.dieEffect.makeShaderWithChildren(uniforms, brush.atlas),
+  );
 }

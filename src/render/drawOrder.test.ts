@@ -2,8 +2,8 @@ import { fitCamera } from './camera';
 import { createDrawOrder, sortBackToFront } from './drawOrder';
 import { depthOfHit } from './hitTest';
 import { placeBodies } from './placement';
-import { stillLife } from './stillLife';
 import { KINDS } from './testing/kinds';
+import { stillLife } from './testing/stillLife';
 import { scenesOfThrow } from './testing/tumbling';
 
 function sorted(scene) {

@@ -1,6 +1,6 @@
 import { fitCamera, project } from './camera';
 import { hitTest } from './hitTest';
-import { stillLife } from './stillLife';
+import { stillLife } from './testing/stillLife';
 
 function touch(scene, x, y, z) {
   const point = project(fitCamera(scene.width, scene.height, scene.bounds), x, y, z);

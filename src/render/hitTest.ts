@@ -1,16 +1,16 @@
 import { dot, subtract, vec3 } from '../physics/vector';
 import { type Camera, fitCamera } from './camera';
 import { type Placement, placeBodies } from './placement';
-import type { Layout } from './scene';
+import type { SceneGeometry } from './scene';
 
 /** However small a die is drawn, a touch this near its centre takes it: half a 44 pt target. */
 const TOUCH_RADIUS = 22;
 
 /** The body under a point of the view, or failing that the nearest one within a finger's reach. */
-export function hitTest(layout: Layout, x: number, y: number): number | null {
-  const camera = fitCamera(layout.width, layout.height, layout.bounds);
+export function hitTest(scene: SceneGeometry, x: number, y: number): number | null {
+  const camera = fitCamera(scene.width, scene.height, scene.bounds);
   const placements: Placement[] = [];
-  placeBodies(layout, camera, placements);
+  placeBodies(scene, camera, placements);
   const offCentre = (placement: Placement) => {
     const distance = Math.hypot(placement.viewX - x, placement.viewY - y);
     return distance <= TOUCH_RADIUS ? distance : Infinity;

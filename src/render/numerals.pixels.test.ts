@@ -1,11 +1,11 @@
 import { fromAxisAngle, multiply } from '../physics/quaternion';
 import { vec3 } from '../physics/vector';
-import { modelOf, readLabel } from '../roll/dieModel';
-import { readPose, writePose } from '../roll/pose';
-import { stillLife } from './stillLife';
+import { modelOf, readLabel } from '../throw/dieModel';
+import { readPose, writePose } from '../throw/pose';
 import { KINDS } from './testing/kinds';
 import { CHALK, closeUp, pointsWhere } from './testing/raster';
 import { blotsOf, readInk } from './testing/readInk';
+import { stillLife } from './testing/stillLife';
 
 const isInk = ([red, , , alpha]) => red > 170 && alpha === 255;
 

@@ -1,6 +1,6 @@
 import { rotate } from '../physics/quaternion';
 import { add } from '../physics/vector';
-import { readPose } from '../roll/pose';
+import { readPose } from '../throw/pose';
 import { fitCamera, project } from './camera';
 import { placeBodies } from './placement';
 import { KINDS } from './testing/kinds';

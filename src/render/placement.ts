@@ -1,9 +1,9 @@
 import type { BodyKind } from '../dice/dieType';
 import type { Polyhedron } from '../physics/polyhedron';
-import { modelOf } from '../roll/dieModel';
-import { POSE_SIZE } from '../roll/pose';
+import { modelOf } from '../throw/dieModel';
+import { POSE_SIZE } from '../throw/pose';
 import type { Camera } from './camera';
-import type { Layout } from './scene';
+import type { SceneGeometry } from './scene';
 
 /** Points of room for a smoothed outline, and for the round coin's bulge past its prism. */
 const FRINGE = 2;
@@ -31,8 +31,8 @@ export interface Placement {
 }
 
 /** Writes a placement for each body that can be seen into `placements`, and returns how many. */
-export function placeBodies(layout: Layout, camera: Camera, placements: Placement[]): number {
-  const { bodies, poses } = layout;
+export function placeBodies(scene: SceneGeometry, camera: Camera, placements: Placement[]): number {
+  const { bodies, poses } = scene;
   let count = 0;
   for (let body = 0; body < bodies.length; body++) {
     const { kind, scale } = bodies[body]!;
@@ -45,7 +45,7 @@ export function placeBodies(layout: Layout, camera: Camera, placements: Placemen
     placement.body = body;
     placement.scale = scale;
     takePose(placement, poses, body * POSE_SIZE);
-    frame(placement, camera, layout.width, layout.height);
+    frame(placement, camera, scene.width, scene.height);
   }
   return count;
 }

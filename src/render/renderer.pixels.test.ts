@@ -1,12 +1,12 @@
-import { CEILING } from '../roll/floor';
-import { writePose } from '../roll/pose';
-import { seededRandom, uniformOrientation, wordsFrom } from '../roll/random';
 import { SKINS } from '../skins/skins';
+import { CEILING } from '../throw/floor';
+import { writePose } from '../throw/pose';
+import { uniformOrientation, wordsFrom } from '../throw/random';
+import { seededRandom } from '../throw/testing/seededRandom';
 import { plugShaderLeak } from './canvasKitLeak';
 import { PAIR_LETTERS } from './glyphs';
 import { hitTest } from './hitTest';
 import { createRenderer, disposeRenderer, drawScene, warmUp } from './renderer';
-import { stillLife } from './stillLife';
 import { KINDS } from './testing/kinds';
 import {
   CHALK,
@@ -18,6 +18,7 @@ import {
   rasterise,
   render,
 } from './testing/raster';
+import { stillLife } from './testing/stillLife';
 import { scenesOfThrow } from './testing/tumbling';
 
 const isSolid = (pixel) => pixel[3] === 255;

@@ -3,7 +3,7 @@ import type { BodyKind } from '../dice/dieType';
 import type { Skin } from '../skins/skins';
 import { type Brush, type SkiaApi, createBrush, disposeBrush, effectOf, fill } from './brush';
 import { RIM_WIDTH, fitCamera } from './camera';
-import { type Look, createLook, drawDie, drawShadow } from './drawDice';
+import { type BodyShaders, createBodyShaders, drawDie, drawShadow } from './drawDice';
 import { drawFlourish, drawTags } from './drawMarks';
 import { type DrawOrder, createDrawOrder, sortBackToFront } from './drawOrder';
 import { drawFloor, drawRim } from './drawTray';
@@ -15,9 +15,9 @@ import { SHELF } from './shaders/tray';
 /** Holds nothing that lives on the GPU, so it outlasts a lost graphics context. */
 export interface Renderer {
   brush: Brush;
-  /** The skin that `looks` were made for. */
+  /** The skin that `shaders` were made for. */
   skinId: string | null;
-  looks: Partial<Record<BodyKind, Look>>;
+  shaders: Partial<Record<BodyKind, BodyShaders>>;
   placements: Placement[];
   order: DrawOrder;
 }
@@ -26,7 +26,7 @@ export function createRenderer(skia: SkiaApi): Renderer {
   return {
     brush: createBrush(skia),
     skinId: null,
-    looks: {},
+    shaders: {},
     placements: [],
     order: createDrawOrder(),
   };
@@ -44,7 +44,7 @@ export function drawScene(renderer: Renderer, canvas: SkCanvas, scene: Scene, tr
   if (tray) drawFloor(brush, canvas, scene, camera);
   for (let index = 0; index < count; index++) {
     const placement = placements[index]!;
-    drawShadow(brush, canvas, lookOf(renderer, placement.kind, skin), placement, camera);
+    drawShadow(brush, canvas, shadersOf(renderer, placement.kind, skin), placement, camera);
     for (let each = 0; each < flourishes.length; each++) {
       const flourish = flourishes[each]!;
       if (flourish.body === placement.body)
@@ -54,7 +54,7 @@ export function drawScene(renderer: Renderer, canvas: SkCanvas, scene: Scene, tr
   if (tray) drawRim(brush, canvas, scene, camera);
   for (let place = 0; place < count; place++) {
     const placement = placements[order.sorted[place]!]!;
-    drawDie(brush, canvas, renderer.looks[placement.kind]!, placement, camera, pixelRatio);
+    drawDie(brush, canvas, renderer.shaders[placement.kind]!, placement, camera, pixelRatio);
   }
   drawTags(brush, canvas, scene, placements, count);
 }
@@ -66,9 +66,9 @@ export function drawScene(renderer: Renderer, canvas: SkCanvas, scene: Scene, tr
 export function warmUp(renderer: Renderer, canvas: SkCanvas, skin: Skin): void {
   const { brush } = renderer;
   const speck = { x: RIM_WIDTH, y: RIM_WIDTH, width: 1, height: 1 };
-  const d20 = lookOf(renderer, 'd20', skin);
+  const d20 = shadersOf(renderer, 'd20', skin);
   const ones = (count: number) => Array<number>(count).fill(1);
-  for (const effect of [d20.dieEffect, lookOf(renderer, 'd2', skin).dieEffect]) {
+  for (const effect of [d20.dieEffect, shadersOf(renderer, 'd2', skin).dieEffect]) {
     fill(
       brush,
       canvas,
@@ -85,10 +85,10 @@ export function disposeRenderer(renderer: Renderer): void {
   disposeBrush(renderer.brush);
 }
 
-function lookOf(renderer: Renderer, kind: BodyKind, skin: Skin): Look {
+function shadersOf(renderer: Renderer, kind: BodyKind, skin: Skin): BodyShaders {
   if (renderer.skinId !== skin.id) {
     renderer.skinId = skin.id;
-    renderer.looks = {};
+    renderer.shaders = {};
   }
-  return (renderer.looks[kind] ??= createLook(renderer.brush, kind, skin));
+  return (renderer.shaders[kind] ??= createBodyShaders(renderer.brush, kind, skin));
 }

@@ -27,18 +27,18 @@ export interface Flourish {
 }
 
 /** Where everything is: all that a hit test needs. */
-export interface Layout {
+export interface SceneGeometry {
   /** The view's size in points. */
   width: number;
   height: number;
   /** The floor to show, shelf included. */
   bounds: Bounds;
   bodies: readonly SceneBody[];
-  /** One pose per body, in the layout of `roll/pose`. */
+  /** One pose per body, in the layout of `throw/pose`. */
   poses: ArrayLike<number>;
 }
 
-export interface Scene extends Layout {
+export interface Scene extends SceneGeometry {
   /** Device pixels per point, which sets how sharp edges and numerals are drawn. */
   pixelRatio: number;
   /** The world y beyond which the floor is the shelf for held dice. Null for no shelf. */

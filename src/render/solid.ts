@@ -1,14 +1,14 @@
 import type { BodyKind } from '../dice/dieType';
 import type { Polyhedron } from '../physics/polyhedron';
 import { type Vec3, dot } from '../physics/vector';
-import { type Label, modelOf } from '../roll/dieModel';
+import { type Label, modelOf } from '../throw/dieModel';
 import { ATLAS, cellOf } from './glyphs';
 
 /** The shaders see a die as the overlap of up to this many slabs, each between opposite faces. */
 const SLABS = 12;
 
 /** Lengths are in world units. */
-interface Cut {
+interface Carving {
   /** The radius to which edges are rounded. */
   bevel: number;
   /** The height of a numeral with one digit. */
@@ -19,9 +19,9 @@ interface Cut {
   lift?: number;
 }
 
-const D10: Cut = { bevel: 0.03, digit: 0.31, digits: 0.25, lift: -0.065 };
+const D10: Carving = { bevel: 0.03, digit: 0.31, digits: 0.25, lift: -0.065 };
 
-const CUTS: Record<BodyKind, Cut> = {
+const CARVINGS: Record<BodyKind, Carving> = {
   d2: { bevel: 0.035, digit: 0.52 },
   d4: { bevel: 0.05, digit: 0.25, lift: 0.24 },
   d6: { bevel: 0.075, digit: 0.42 },
@@ -64,7 +64,7 @@ export function slabUniforms(kind: BodyKind): number[] {
 /** The uniforms that `shaders/die` adds to those, from `frontMarks` to `readsAtApex`. */
 export function printUniforms(kind: BodyKind, pips: boolean): number[] {
   const model = modelOf(kind);
-  const { bevel, digit, digits = digit, lift = 0 } = CUTS[kind];
+  const { bevel, digit, digits = digit, lift = 0 } = CARVINGS[kind];
   const dotted = pips && kind === 'd6';
   const labelToward = (normal: Vec3, side: number) =>
     model.labels.find(({ direction }) => side * dot(direction, normal) > 0.999);

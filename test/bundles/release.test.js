@@ -22,7 +22,7 @@ describe.each(PLATFORMS)('the %s release bundle', (platform) => {
   });
 
   test('holds the real payment service and the real banner', () => {
-    for (const path of ['src/payments/httpPaymentService.ts', 'src/ads/Banner.tsx']) {
+    for (const path of ['src/purchase/httpPaymentService.ts', 'src/ads/Banner.tsx']) {
       expect(ownFiles).toContainEqual(expect.stringContaining(path));
     }
   });

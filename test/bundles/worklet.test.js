@@ -1,11 +1,11 @@
 import { readFileSync } from 'node:fs';
 import { PLATFORMS, releaseFiles } from '../../scripts/bundle/release';
 import { DIE_TYPES } from '../../src/dice/dieType';
-import { seededRandom } from '../../src/roll/random';
-import { createStage } from '../../src/stage/createStage';
-import { tableOf } from '../../src/stage/testing/tables';
+import { seededRandom } from '../../src/throw/testing/seededRandom';
 import { countingSkia } from '../../src/tray/testing/countingSkia';
 import { PHONE } from '../../src/tray/testing/rig';
+import { tableOf } from '../../src/tray/testing/tables';
+import { createStage } from '../../src/tray/tray';
 import { startRuntimes } from './workletRuntimes';
 
 const VIEW_ID = 1001;

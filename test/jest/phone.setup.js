@@ -13,7 +13,7 @@ jest.mock(
 );
 
 // There is no UI runtime to draw on, so rolls run unseen. test/bundles runs the real frame loop.
-jest.mock('../../src/tray/TrayCanvas', () => ({ TrayCanvas: () => null }));
+jest.mock('../../src/tray/host/TrayCanvas', () => ({ TrayCanvas: () => null }));
 jest.mock('../../src/ads/Banner', () => require('../../src/ads/testing/PlaceholderBanner'));
 
 // Without this a phone's polyfill would find Node's crypto, and never reach the native module.

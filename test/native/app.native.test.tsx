@@ -1,8 +1,8 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { AppRegistry, Dimensions, NativeModules } from 'react-native';
-import { App } from '../../src/App';
+import { App } from '../../src/app/App';
+import { aboveAndNext, during, sample, shake } from '../../src/platform/shake/testing/waveforms';
 import { storage } from '../../src/platform/storage';
-import { aboveAndNext, during, sample, shake } from '../../src/shake/testing/waveforms';
 
 const { Accelerometer } = NativeModules;
 const ROLL_MS = 5000;

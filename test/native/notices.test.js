@@ -1,6 +1,6 @@
 const fs = require('node:fs');
 const path = require('node:path');
-const notices = require('../../src/legal/notices.json');
+const notices = require('../../src/app/legal/notices.json');
 const { filesUnder } = require('./testing/project');
 
 const SKIA_ARCHIVES = [

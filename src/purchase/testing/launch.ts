@@ -1,4 +1,4 @@
-import { Saver } from '../../stores/persisted';
+import { Saver } from '../../storage/persisted';
 import { EntitlementStore } from '../entitlement';
 import { PurchaseStore } from '../purchase';
 

@@ -1,5 +1,5 @@
-import { stillLife } from '../stillLife';
 import { CHALK, closeUp, pointsWhere } from './raster';
+import { stillLife } from './stillLife';
 
 /** WCAG's relative luminance. */
 function luminance(pixel) {

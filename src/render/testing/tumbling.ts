@@ -1,8 +1,8 @@
-import { floorFor } from '../../roll/floor';
-import { advance, startPlayback } from '../../roll/playback';
-import { seededRandom } from '../../roll/random';
-import { planThrow } from '../../roll/throw';
 import { CLASSIC } from '../../skins/skins';
+import { floorFor } from '../../throw/floor';
+import { advance, startPlayback } from '../../throw/playback';
+import { seededRandom } from '../../throw/testing/seededRandom';
+import { planThrow } from '../../throw/throw';
 import { feltAspect } from '../camera';
 
 /** The scenes of a real seeded throw, `interval` seconds apart, ending with the dice at rest. */

@@ -1,4 +1,4 @@
-import type { FrameHost } from '../frameLoop';
+import type { FrameHost } from '../host/frameLoop';
 
 interface SkiaCounts {
   /** Every call that would cross into native code. */

@@ -1,9 +1,9 @@
-import type { Impact } from '../../roll/impact';
-import { seededRandom } from '../../roll/random';
 import { CLASSIC } from '../../skins/skins';
-import { type Report, createStage } from '../../stage/createStage';
-import type { Look } from '../command';
-import { startFrameLoop } from '../frameLoop';
+import type { Impact } from '../../throw/impact';
+import { seededRandom } from '../../throw/testing/seededRandom';
+import type { Look } from '../host/command';
+import { startFrameLoop } from '../host/frameLoop';
+import { type Report, createStage } from '../tray';
 import { countingSkia } from './countingSkia';
 
 export const PHONE: Look = {

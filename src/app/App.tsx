@@ -1,0 +1,27 @@
+import { useState } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
+import { StatusBar } from 'react-native';
+import { SafeAreaProvider, initialWindowMetrics } from 'react-native-safe-area-context';
+import { ToastHost } from '../platform/ToastHost';
+import { RootContext } from './context';
+import { CrashScreen } from './CrashScreen';
+import { createRoot } from './createRoot';
+import { deviceServices } from './deviceServices';
+import { Navigator } from './navigation/Navigator';
+
+export function App() {
+  // The stores live above the error boundary, so a screen that fails takes no data with it.
+  const [root] = useState(() => createRoot(deviceServices()));
+  const [hasFailed, setHasFailed] = useState(false);
+  return (
+    <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+      <StatusBar barStyle="light-content" />
+      <RootContext value={root}>
+        <ErrorBoundary FallbackComponent={CrashScreen} onReset={() => setHasFailed(true)}>
+          <Navigator startAtTable={hasFailed} />
+        </ErrorBoundary>
+      </RootContext>
+      <ToastHost />
+    </SafeAreaProvider>
+  );
+}

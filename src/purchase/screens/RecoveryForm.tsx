@@ -1,0 +1,69 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useRoot } from '../../app/context';
+import { Button } from '../../ui/Button';
+import { Dialog } from '../../ui/Dialog';
+import { Field } from '../../ui/Field';
+import { space } from '../../ui/theme';
+
+export function RecoveryForm({ onClose }: { onClose: () => void }) {
+  const { purchase } = useRoot();
+  const [typed, setTyped] = useState('');
+  const [error, setError] = useState<string>();
+  const [checking, setChecking] = useState(false);
+
+  async function submit() {
+    if (checking) return;
+    setChecking(true);
+    setError(undefined);
+    const refusal = await purchase.restorer.redeem(typed);
+    setChecking(false);
+    if (refusal) setError(refusal);
+    else onClose();
+  }
+
+  return (
+    <Dialog
+      title="No purchase found"
+      onDismiss={onClose}
+      buttons={
+        <>
+          <Button label="Cancel" onPress={onClose} style={styles.button} />
+          <Button
+            kind="primary"
+            label={checking ? 'Checking…' : 'Use code'}
+            aria-busy={checking}
+            onPress={() => void submit()}
+            style={styles.button}
+          />
+        </>
+      }
+    >
+      <View style={styles.form}>
+        <Field
+          label="Recovery code"
+          placeholder="XXXX-XXXX-XXXX-XXXX-XXXX"
+          hint="Bought it on another device, or before reinstalling? The code is shown in Settings after the purchase."
+          value={typed}
+          error={error}
+          onChangeText={(text) => {
+            setTyped(text);
+            setError(undefined);
+          }}
+          onSubmitEditing={() => void submit()}
+          submitBehavior="submit"
+          autoCapitalize="characters"
+          autoComplete="off"
+          autoCorrect={false}
+          spellCheck={false}
+          returnKeyType="go"
+        />
+      </View>
+    </Dialog>
+  );
+}
+
+const styles = StyleSheet.create({
+  form: { paddingHorizontal: space.l, paddingBottom: space.xs },
+  button: { flexGrow: 1 },
+});

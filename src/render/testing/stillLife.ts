@@ -1,0 +1,37 @@
+import type { BodyKind } from '../../dice/dieType';
+import { CLASSIC, type Skin } from '../../skins/skins';
+import { restingPose } from '../../throw/dieModel';
+import { createPoseBuffer, writePose } from '../../throw/pose';
+import type { Scene } from '../scene';
+
+export interface RestingDie {
+  kind: BodyKind;
+  label: number;
+  x?: number;
+  y?: number;
+  heading?: number;
+}
+
+/** Dice lying flat, in a square tray whose floor reaches `half` from its middle. */
+export function stillLife(
+  dice: RestingDie[],
+  side: number,
+  half: number,
+  skin: Skin = CLASSIC,
+): Scene {
+  const poses = createPoseBuffer(dice.length);
+  dice.forEach(({ kind, label, x = 0, y = 0, heading = 0 }, index) =>
+    writePose(poses, index, restingPose(kind, label, x, y, heading)),
+  );
+  return {
+    width: side,
+    height: side,
+    pixelRatio: 1,
+    bounds: { left: -half, right: half, near: -half, far: half },
+    shelfEdge: null,
+    skin,
+    bodies: dice.map(({ kind }) => ({ kind, pair: null, scale: 1 })),
+    poses,
+    flourishes: [],
+  };
+}

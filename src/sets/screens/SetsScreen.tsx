@@ -1,0 +1,89 @@
+import { observer } from 'mobx-react-lite';
+import { StyleSheet, View } from 'react-native';
+import { useRoot } from '../../app/context';
+import type { ScreenProps } from '../../app/navigation/routes';
+import { formatNotation } from '../../dice/notation';
+import { Button } from '../../ui/Button';
+import { EmptyState } from '../../ui/EmptyState';
+import { Heading } from '../../ui/Heading';
+import { IconButton } from '../../ui/IconButton';
+import { ArrowDown, ArrowUp, Bookmark, Plus } from '../../ui/icons';
+import { Page } from '../../ui/Page';
+import { Row } from '../../ui/Row';
+import { Text } from '../../ui/Text';
+import { colors, space } from '../../ui/theme';
+
+export const SetsScreen = observer(({ navigation }: ScreenProps<'Sets'>) => {
+  const { sets } = useRoot();
+  const { saved, recent } = sets;
+  return (
+    <Page
+      title="Sets"
+      footer={
+        <Button
+          label="New set"
+          kind="primary"
+          icon={Plus}
+          onPress={() => navigation.navigate('SetEditor')}
+        />
+      }
+    >
+      {saved.length === 0 && (
+        <EmptyState
+          icon={Bookmark}
+          title="No saved sets"
+          message="Name a handful that you roll often, like Fireball for 8d6. One tap on the table then rolls it."
+        />
+      )}
+      {saved.map(({ id, name, dice }, index) => (
+        <View key={id} style={styles.set}>
+          <Row
+            testID="set-row"
+            title={name}
+            detail={formatNotation(dice)}
+            aria-label={`Edit ${name} ${formatNotation(dice)}`}
+            onPress={() => navigation.navigate('SetEditor', { id })}
+            style={styles.name}
+          />
+          <IconButton
+            icon={ArrowUp}
+            label={`Move ${name} up`}
+            disabled={index === 0}
+            onPress={() => sets.move(id, -1)}
+          />
+          <IconButton
+            icon={ArrowDown}
+            label={`Move ${name} down`}
+            disabled={index === saved.length - 1}
+            onPress={() => sets.move(id, 1)}
+          />
+        </View>
+      ))}
+      {recent.length > 0 && <Heading>Recent</Heading>}
+      {recent.map(formatNotation).map((notation) => (
+        <Row
+          key={notation}
+          title={notation}
+          aria-label={`${notation}: save as a set`}
+          trailing={
+            <Text variant="label" color="accent">
+              Save
+            </Text>
+          }
+          onPress={() => navigation.navigate('SetEditor', { notation })}
+        />
+      ))}
+    </Page>
+  );
+});
+
+const styles = StyleSheet.create({
+  set: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingRight: space.xs,
+    borderBottomWidth: StyleSheet.hairlineWidth,
+    borderColor: colors.line,
+  },
+  name: { flex: 1, borderBottomWidth: 0, paddingRight: space.s },
+});

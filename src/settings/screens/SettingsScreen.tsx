@@ -1,0 +1,50 @@
+import { observer } from 'mobx-react-lite';
+import { useRoot } from '../../app/context';
+import type { ScreenProps } from '../../app/navigation/routes';
+import { UnlockSettings } from '../../purchase/screens/UnlockSettings';
+import { Heading } from '../../ui/Heading';
+import { Page } from '../../ui/Page';
+import { Row } from '../../ui/Row';
+import { SwitchRow } from '../../ui/SwitchRow';
+import { AboutSettings } from './AboutSettings';
+import { ShakeSettings } from './ShakeSettings';
+
+export const SettingsScreen = observer(({ navigation }: ScreenProps<'Settings'>) => {
+  const { settings } = useRoot();
+  const bind = (name: 'sound' | 'haptics' | 'quickRolls' | 'keepAwake') => ({
+    value: settings.values[name],
+    onChange: (value: boolean) => settings.change({ [name]: value }),
+  });
+  return (
+    <Page title="Settings">
+      <Row
+        testID="open-skins"
+        title="Skins"
+        detail={settings.skin.name}
+        onPress={() => navigation.navigate('Skins')}
+      />
+      <Row
+        title="Sets"
+        detail="Named handfuls, rolled in one tap"
+        onPress={() => navigation.navigate('Sets')}
+      />
+      <Row
+        title="Are my dice fair?"
+        detail="Every roll, counted and checked"
+        onPress={() => navigation.navigate('FairDice')}
+      />
+
+      <Heading>Rolling</Heading>
+      <SwitchRow title="Sound" {...bind('sound')} />
+      <SwitchRow title="Haptics" {...bind('haptics')} />
+      <ShakeSettings />
+      <SwitchRow title="Quick rolls" detail="The same throw, unseen" {...bind('quickRolls')} />
+      <SwitchRow title="Keep the screen awake" detail="While at the table" {...bind('keepAwake')} />
+
+      <UnlockSettings />
+
+      <Heading>About</Heading>
+      <AboutSettings />
+    </Page>
+  );
+});

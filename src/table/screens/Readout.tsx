@@ -1,0 +1,49 @@
+import { observer } from 'mobx-react-lite';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { displayName } from '../../../app.json';
+import { useRoot } from '../../app/context';
+import { Text } from '../../ui/Text';
+import { space } from '../../ui/theme';
+import { useTypography } from '../../ui/typography';
+import { Breakdown } from './Breakdown';
+import { Total } from './Total';
+import { useTableLayout } from './useTableLayout';
+
+/** The header and the result. Its height never changes, so nothing below it moves. */
+export const Readout = observer(({ actions }: { actions: ReactNode }) => {
+  const { table } = useRoot();
+  const { compact, sideBySide, roomy } = useTableLayout();
+  const size = compact ? 'total' : 'hero';
+  const height = useTypography(size).lineHeight;
+  // Where room is short, the total takes the title's place from the first roll on.
+  const showsTitle = roomy || (!table.lastRoll && !table.rolling);
+  return (
+    <View style={[styles.readout, sideBySide && styles.grow]}>
+      <View style={[styles.header, { height }]}>
+        <View role="heading" aria-label={displayName} style={showsTitle && styles.title}>
+          {showsTitle && (
+            <Text variant={compact || roomy ? 'heading' : 'title'} maxScale={1} numberOfLines={2}>
+              {displayName}
+            </Text>
+          )}
+        </View>
+        {!showsTitle && <Total size={size} />}
+        {actions}
+      </View>
+      {roomy && (
+        <View style={styles.header}>
+          <Total size="giant" />
+        </View>
+      )}
+      <Breakdown />
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  readout: { paddingLeft: space.l, paddingRight: space.xs, paddingVertical: space.xs },
+  grow: { flexGrow: 1 },
+  header: { flexDirection: 'row', alignItems: 'center' },
+  title: { flex: 1 },
+});

@@ -1,0 +1,85 @@
+import { useFocusEffect, useIsFocused } from '@react-navigation/native';
+import { observer } from 'mobx-react-lite';
+import { useCallback, useState } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import { AdSlot } from '../../ads/AdSlot';
+import { useRoot } from '../../app/context';
+import type { ScreenProps } from '../../app/navigation/routes';
+import { KeepAwake } from '../../platform/KeepAwake';
+import { ShakeListener } from '../../platform/motion';
+import { colors, space } from '../../ui/theme';
+import { useFocusOnShow } from '../../ui/useFocusOnShow';
+import { Controls } from './Controls';
+import { DiceDialog } from './DiceDialog';
+import { Readout } from './Readout';
+import { SetChips } from './SetChips';
+import { TableActions } from './TableActions';
+import { TableAnnouncement } from './TableAnnouncement';
+import { TrayArea } from './TrayArea';
+import { useRollKey } from './useRollKey';
+import { SIDE_WIDTH, useTableLayout } from './useTableLayout';
+
+export const TableScreen = observer(({ navigation }: ScreenProps<'Table'>) => {
+  const { table, settings, device, entitlement } = useRoot();
+  const { sideBySide } = useTableLayout();
+  const main = useFocusOnShow();
+  const inFront = useIsFocused() && device.inFront;
+  const [listingDice, setListingDice] = useState(false);
+  const [touched, setTouched] = useState(false);
+  const { shakeEnabled, shakeSensitivity, keepAwake } = settings.values;
+
+  useFocusEffect(useCallback(() => () => table.finishRoll(), [table]));
+  useRollKey(inFront && !listingDice, () => table.roll('tap'));
+
+  const readout = <Readout actions={<TableActions onListDice={() => setListingDice(true)} />} />;
+
+  return (
+    <SafeAreaView style={styles.screen}>
+      {/* The tray and the ad keep their places in the tree, so a rotation remounts neither. */}
+      <View ref={main} role="main" style={[styles.main, sideBySide && styles.row]}>
+        {!sideBySide && readout}
+        <TrayArea />
+        <ScrollView
+          alwaysBounceVertical={false}
+          style={[styles.panel, sideBySide && styles.side]}
+          contentContainerStyle={styles.panelContent}
+        >
+          {sideBySide && readout}
+          <View
+            onTouchStart={() => setTouched(true)}
+            onTouchEnd={() => setTouched(false)}
+            onTouchCancel={() => setTouched(false)}
+          >
+            <SetChips />
+            <Controls />
+          </View>
+          {!entitlement.unlocked && (
+            <AdSlot
+              hidden={table.rolling}
+              touched={touched}
+              mayAskConsent={table.lastRoll !== undefined}
+              onOpenPurchase={() => navigation.navigate('Purchase')}
+            />
+          )}
+        </ScrollView>
+        <TableAnnouncement />
+      </View>
+      {listingDice && <DiceDialog onClose={() => setListingDice(false)} />}
+      {inFront && keepAwake && <KeepAwake />}
+      {inFront && shakeEnabled && device.sensor === 'ready' && (
+        <ShakeListener sensitivity={shakeSensitivity} onShake={() => table.roll('shake')} />
+      )}
+    </SafeAreaView>
+  );
+});
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, backgroundColor: colors.table },
+  main: { flex: 1, paddingBottom: space.s },
+  row: { flexDirection: 'row', paddingTop: space.s },
+  // Under the tray it is as tall as its content, so it scrolls only beside the tray.
+  panel: { flexGrow: 0, flexShrink: 0 },
+  side: { width: SIDE_WIDTH },
+  panelContent: { flexGrow: 1 },
+});

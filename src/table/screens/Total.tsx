@@ -1,0 +1,50 @@
+import { observer } from 'mobx-react-lite';
+import { StyleSheet, View } from 'react-native';
+import { useRoot } from '../../app/context';
+import { combinedTotal } from '../../dice/roll';
+import { Text } from '../../ui/Text';
+import { type TextVariant, space } from '../../ui/theme';
+
+/** The last total, dimmed once the table is edited, beside its set's name or the sum with held dice. */
+export const Total = observer(({ size }: { size: TextVariant }) => {
+  const { lastRoll: roll, rolling, status } = useRoot().table;
+  const current = status === 'settled';
+  if (!roll || rolling) return <View style={styles.row} />;
+  return (
+    <View style={styles.row}>
+      <Text
+        testID="total"
+        variant={size}
+        color={current ? 'text' : 'muted'}
+        style={!current && styles.past}
+      >
+        {roll.total}
+      </Text>
+      {roll.held ? (
+        <Text
+          testID="combined"
+          variant="tag"
+          color="muted"
+          maxScale={1}
+          numberOfLines={2}
+          style={styles.beside}
+        >
+          <Text variant="title" color={current ? 'accent' : 'muted'} maxScale={1}>
+            {combinedTotal(roll)}
+          </Text>
+          {' with\u00A0held'}
+        </Text>
+      ) : (
+        <Text variant="label" color="muted" maxScale={1} numberOfLines={2} style={styles.beside}>
+          {roll.name}
+        </Text>
+      )}
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.m },
+  past: { opacity: 0.7 },
+  beside: { flex: 1 },
+});

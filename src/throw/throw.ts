@@ -1,0 +1,109 @@
+import type { BodyKind } from '../dice/dieType';
+import type { BodyState } from '../physics/body';
+import { vec3 } from '../physics/vector';
+import { modelOf } from './dieModel';
+import type { Floor } from './floor';
+import { type Point, releaseSpots } from './formation';
+import type { Pose } from './pose';
+import {
+  type NextWord,
+  type RandomSource,
+  uniform,
+  uniformIndex,
+  uniformOrientation,
+  wordsFrom,
+} from './random';
+import { THROW } from './tuning';
+
+export interface ThrowRequest {
+  /** `from` is where a body lies now. Without it, the body starts in the hand. */
+  bodies: readonly { kind: BodyKind; from?: Pose }[];
+  /** Bodies that stay where they lie. */
+  resting?: readonly { kind: BodyKind; pose: Pose }[];
+  floor: Floor;
+  /** A swipe's velocity, in view widths a second. */
+  flick?: Point;
+}
+
+export interface ThrownBody {
+  kind: BodyKind;
+  from?: Pose;
+  /** The unnumbered solid as it leaves the hand. */
+  release: BodyState;
+  /** How the numbers lie on the solid, as an index into its rotation group. Physics never sees it. */
+  numbering: number;
+}
+
+/** Plain data that fixes a whole roll: every replay of it gives the same poses and result. */
+export interface Throw {
+  floor: Floor;
+  bodies: ThrownBody[];
+}
+
+/** Draws all of a roll's randomness. */
+export function planThrow({ bodies, floor, flick }: ThrowRequest, random: RandomSource): Throw {
+  const next = wordsFrom(random);
+  const { heading, strength } = aimOf(flick) ?? { heading: lengthwise(floor, next), strength: 1 };
+  const speed = strength * THROW.speed;
+  const spots = releaseSpots(
+    floor,
+    heading,
+    bodies.map(({ from }) => from?.position),
+  );
+  const along = ({ x, y }: Point) => x * heading.x + y * heading.y;
+  const middle = spots.reduce((sum, spot) => sum + along(spot), 0) / spots.length;
+  return {
+    floor: { halfWidth: floor.halfWidth, halfDepth: floor.halfDepth },
+    bodies: bodies.map(({ kind, from }, index) => ({
+      kind,
+      ...(from && { from }),
+      release: release(
+        spots[index]!,
+        heading,
+        speed + THROW.lead * (along(spots[index]!) - middle),
+        next,
+      ),
+      numbering: uniformIndex(next, modelOf(kind).rotations.length),
+    })),
+  };
+}
+
+/** A swipe that goes nowhere, or whose speed could not be measured, is an ordinary throw. */
+function aimOf(flick: Point | undefined): { heading: Point; strength: number } | undefined {
+  const speed = flick ? Math.sqrt(flick.x * flick.x + flick.y * flick.y) : 0;
+  if (!flick || speed === 0 || !Number.isFinite(speed)) return undefined;
+  const { weakest, strongest, fastestFlick } = THROW;
+  return {
+    heading: { x: flick.x / speed, y: flick.y / speed },
+    strength: weakest + (strongest - weakest) * Math.min(1, speed / fastestFlick),
+  };
+}
+
+/** Away from the player, or from either end of a wide floor, and a little askew. */
+function lengthwise({ halfWidth, halfDepth }: Floor, next: NextWord): Point {
+  const askew = uniform(next, -THROW.askew, THROW.askew);
+  const ahead = Math.sqrt(1 - askew * askew);
+  if (halfWidth <= halfDepth * THROW.wideAspect) return { x: askew, y: ahead };
+  return { x: uniformIndex(next, 2) ? ahead : -ahead, y: askew };
+}
+
+function release(spot: Point, heading: Point, speed: number, next: NextWord): BodyState {
+  const { speedSpread, fan, lowest, highest, toss, topspin, wobble } = THROW;
+  const ahead = speed * uniform(next, 1 - speedSpread, 1 + speedSpread);
+  const aside = speed * uniform(next, -fan, fan);
+  const forward = topspin * uniform(next, 0.5, 1);
+  return {
+    position: vec3(spot.x, spot.y, uniform(next, lowest, highest)),
+    orientation: uniformOrientation(next),
+    velocity: vec3(
+      ahead * heading.x - aside * heading.y,
+      ahead * heading.y + aside * heading.x,
+      uniform(next, -toss, toss),
+    ),
+    spin: vec3(
+      uniform(next, -wobble, wobble) - forward * heading.y,
+      uniform(next, -wobble, wobble) + forward * heading.x,
+      uniform(next, -wobble, wobble),
+    ),
+  };
+}

@@ -1,0 +1,93 @@
+import { useEffect, useState } from 'react';
+import {
+  type LayoutChangeEvent,
+  Platform,
+  StyleSheet,
+  View,
+  useWindowDimensions,
+} from 'react-native';
+import { RIM_WIDTH, feltAspect } from '../render/camera';
+import type { Skin } from '../skins/skins';
+import { colors } from '../ui/theme';
+import type { FrameLoop, Highlight } from './host/command';
+import { TrayCanvas } from './host/TrayCanvas';
+import { dieAt } from './input/dieAt';
+import { useGestures } from './input/useGestures';
+import type { Flick } from './thrower';
+import type { ViewableStage } from './tray';
+
+interface Props {
+  stage: ViewableStage;
+  skin: Skin;
+  reduceMotion: boolean;
+  /** The last roll's flourishes. They play once a roll, when this becomes a new array. */
+  highlights: readonly Highlight[];
+  onTapDie(dieId: string): void;
+  onHoldDie(dieId: string): void;
+  onFlick(flick: Flick): void;
+}
+
+/** Shows a stage's dice and takes gestures on them. It fills its parent and renders no frames. */
+export function Tray({
+  stage,
+  skin,
+  reduceMotion,
+  highlights,
+  onTapDie,
+  onHoldDie,
+  onFlick,
+}: Props) {
+  const [size, setSize] = useState({ width: 0, height: 0 });
+  const [loop, setLoop] = useState<FrameLoop>();
+  const { scale: pixelRatio } = useWindowDimensions();
+
+  useEffect(() => {
+    loop?.send({ type: 'look', look: { ...size, pixelRatio, skin, reduceMotion } });
+  }, [loop, size, pixelRatio, skin, reduceMotion]);
+  useEffect(() => loop && stage.attach((cue) => loop.send({ type: 'cue', cue })), [loop, stage]);
+  useEffect(() => loop?.send({ type: 'highlight', highlights }), [loop, highlights]);
+
+  const gestures = useGestures(
+    size.width,
+    // Only a die that can be seen at rest can be touched.
+    (x, y) => (loop && !stage.isRolling() ? dieAt(stage.arrangement(), size, x, y) : undefined),
+    {
+      onPress: (dieId) => loop?.send({ type: 'press', dieId }),
+      onTap: onTapDie,
+      onHold: onHoldDie,
+      onFlick,
+    },
+  );
+
+  function measure({ nativeEvent: { layout } }: LayoutChangeEvent) {
+    const { width, height } = layout;
+    // A hidden screen measures 0 × 0, and comes back as it was.
+    if (width === 0 || height === 0) return;
+    setSize({ width, height });
+    stage.reshape(feltAspect(width, height));
+  }
+
+  return (
+    <View style={styles.tray} onLayout={measure} {...gestures}>
+      <View style={styles.standIn} />
+      <TrayCanvas onReport={stage.report} onLoop={setLoop} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  tray: {
+    flex: 1,
+    userSelect: 'none',
+    // A swipe on the tray is a throw, so the page must not scroll or zoom with it.
+    ...Platform.select<object>({ web: { touchAction: 'none' } }),
+  },
+  /** The empty tray, until the first picture covers it. */
+  standIn: {
+    ...StyleSheet.absoluteFill,
+    borderRadius: 22,
+    borderWidth: RIM_WIDTH,
+    borderColor: '#4A2E1B',
+    backgroundColor: colors.felt,
+  },
+});

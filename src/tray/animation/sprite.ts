@@ -1,0 +1,84 @@
+import type { SceneBody } from '../../render/scene';
+import type { Impact } from '../../throw/impact';
+import type { Pose } from '../../throw/pose';
+import type { PlacedBody } from '../layout/layout';
+import { type Move, ease } from './moves';
+
+/** A body as it is on the screen, which may be on its way to where the stage has put it. */
+export interface Sprite extends SceneBody {
+  key: string;
+  dieId: string;
+  /** Where it rests once any move is over. */
+  target: Pose;
+  /** Where it is drawn, unless a throw has it. */
+  pose: Pose;
+  move: Move | undefined;
+  /** Seconds into the move. Below zero, it waits its turn unseen. */
+  elapsed: number;
+  leaving: boolean;
+  /** From 0, gone, to 1, all there. */
+  presence: number;
+  /** From 0 to 1, as it swells under a finger. */
+  swell: number;
+}
+
+const ARRIVE_SECONDS = 0.1;
+const LEAVE_SECONDS = 0.16;
+const SWELL_SECONDS = 0.12;
+const PRESSED_GROWTH = 0.1;
+
+export function restingSprite({ key, dieId, kind, pair, pose }: PlacedBody): Sprite {
+  return {
+    key,
+    dieId,
+    kind,
+    pair,
+    scale: 1,
+    target: pose,
+    pose,
+    move: undefined,
+    elapsed: 0,
+    leaving: false,
+    presence: 1,
+    swell: 0,
+  };
+}
+
+export function startMove(sprite: Sprite, move: Move, delay = 0): void {
+  sprite.move = move;
+  sprite.elapsed = -delay;
+  sprite.pose = move.poseAt(0, sprite.target);
+}
+
+/** Plays `seconds` of a sprite's move and adds any landing to `impacts`. */
+export function advanceMove(sprite: Sprite, seconds: number, impacts: Impact[]): void {
+  const { move, elapsed: before } = sprite;
+  if (!move) return;
+  sprite.elapsed += seconds;
+  const { landing } = move;
+  if (landing && before < landing.seconds && sprite.elapsed >= landing.seconds) {
+    impacts.push({ surface: 'felt', coin: sprite.kind === 'd2', strength: landing.strength });
+  }
+  if (sprite.elapsed < move.seconds) {
+    sprite.pose = move.poseAt(Math.max(0, sprite.elapsed), sprite.target);
+  } else {
+    sprite.pose = sprite.target;
+    sprite.move = undefined;
+  }
+}
+
+/** Grows, shrinks or swells a sprite for `seconds`. Returns whether it has further to go. */
+export function advanceSize(sprite: Sprite, seconds: number, pressed: boolean): boolean {
+  const presence = sprite.leaving || sprite.elapsed < 0 ? 0 : 1;
+  const swell = pressed ? 1 : 0;
+  if (sprite.presence === presence && sprite.swell === swell) return false;
+  const pace = seconds / (sprite.leaving ? LEAVE_SECONDS : ARRIVE_SECONDS);
+  sprite.presence = approach(sprite.presence, presence, pace);
+  sprite.swell = approach(sprite.swell, swell, seconds / SWELL_SECONDS);
+  sprite.scale = ease(sprite.presence) * (1 + PRESSED_GROWTH * ease(sprite.swell));
+  return sprite.presence !== presence || sprite.swell !== swell;
+}
+
+function approach(value: number, goal: number, step: number): number {
+  return value < goal ? Math.min(goal, value + step) : Math.max(goal, value - step);
+}

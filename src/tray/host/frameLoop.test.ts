@@ -1,0 +1,117 @@
+import { SKINS } from '../../skins/skins';
+import { PHONE, createRig } from '../testing/rig';
+import { many, tableOf } from '../testing/tables';
+
+const MIXED = ['d2', 'd4', 'd6', 'd8', 'd10', 'd12', 'd20', 'd100'];
+
+function rolling(types = MIXED, look = PHONE) {
+  const rig = createRig(5, look);
+  const onSettled = jest.fn();
+  rig.stage.show(tableOf(types));
+  rig.runToRest();
+  rig.stage.roll({ unseen: false }, onSettled);
+  return { ...rig, onSettled };
+}
+
+function resultOf(play) {
+  const rig = rolling();
+  play(rig);
+  rig.runToRest();
+  expect(rig.onSettled).toHaveBeenCalledTimes(1);
+  return rig.onSettled.mock.lastCall[0];
+}
+
+test('asks for no frame at rest', () => {
+  const { frame, runToRest, onSettled } = rolling();
+  expect(runToRest()).toBeGreaterThan(30);
+  expect(onSettled).toHaveBeenCalledTimes(1);
+  expect(frame()).toBe(false);
+});
+
+test.each([
+  ['30 Hz', ({ runToRest }) => runToRest(1000 / 30)],
+  ['120 Hz', ({ runToRest }) => runToRest(1000 / 120)],
+  ['a long stall', ({ frame }) => [16, 16, 60_000].forEach((gap) => frame(gap))],
+  ['a view of no size', ({ loop }) => loop.send({ type: 'look', look: { ...PHONE, width: 0 } })],
+  ['being finished halfway', ({ frame, stage }) => (frame(), frame(250), stage.finish())],
+])('%s does not change the result', (_, play) => {
+  expect(resultOf(play)).toEqual(resultOf(() => {}));
+});
+
+test('a roll lasts as long at 30 Hz as at 120 Hz', () => {
+  const [slow, fast] = [30, 120].map((rate) => rolling().runToRest(1000 / rate) / rate);
+  // Each may end up to a frame late, and then draws one more.
+  expect(Math.abs(slow - fast)).toBeLessThan(3 / 30);
+});
+
+test('time spent at rest does not count towards the next roll', () => {
+  const rested = rolling();
+  rested.display.now += 60_000;
+  expect(Math.abs(rested.runToRest() - rolling().runToRest())).toBeLessThanOrEqual(1);
+});
+
+test('impacts reach the stage, each with its own values', () => {
+  const { heard, runToRest } = rolling();
+  heard.length = 0;
+  runToRest();
+  expect(new Set(heard.map(({ strength }) => strength)).size).toBeGreaterThan(10);
+  expect(new Set(heard).size).toBe(heard.length);
+});
+
+test('a view of no size is given no picture', () => {
+  const { display, runToRest } = rolling(MIXED, { ...PHONE, width: 0, height: 0 });
+  runToRest();
+  expect(display.pictures).toBe(0);
+});
+
+test('with Reduce Motion every edit, press and flourish is one still picture', () => {
+  const { stage, loop, heard, runToRest } = createRig(1, { ...PHONE, reduceMotion: true });
+  const table = tableOf(['d20', 'd6']);
+  runToRest();
+  for (const change of [
+    () => stage.show(table),
+    () => loop.send({ type: 'press', dieId: 'die0' }),
+    () => loop.send({ type: 'highlight', highlights: [{ dieId: 'die0', kind: 'max' }] }),
+    () => stage.show([{ ...table[0], held: true }, table[1]]),
+    () => stage.show([]),
+  ]) {
+    change();
+    expect(runToRest()).toBe(1);
+  }
+  expect(heard).toEqual([]);
+});
+
+test('shaders are made after the first picture, so that a first roll makes none', () => {
+  const { stage, counts, frame, runToRest } = createRig(1);
+  frame();
+  const atFirstPaint = counts.live;
+  runToRest();
+  const warm = counts.live;
+  expect(warm).toBeGreaterThan(atFirstPaint);
+  stage.show(tableOf(MIXED));
+  stage.roll({ unseen: false }, () => {});
+  runToRest();
+  expect(counts.live).toBe(warm);
+});
+
+test('a frame of 30 d20 makes at most 12 Skia calls a die', () => {
+  const { counts, frame, deliverReports } = rolling(many(30, 'd20'));
+  for (counts.calls = 0; frame(); counts.calls = 0) {
+    expect(counts.calls).toBeLessThanOrEqual(12 * 30);
+    deliverReports();
+  }
+});
+
+test('stopping frees every Skia object and draws no more', () => {
+  const { loop, counts, display, frame } = rolling();
+  for (const skin of SKINS) {
+    loop.send({ type: 'look', look: { ...PHONE, skin } });
+    frame();
+  }
+  loop.stop();
+  const { pictures } = display;
+  frame();
+  expect(counts.live).toBe(0);
+  expect(display.pictures).toBe(pictures);
+  expect(frame()).toBe(false);
+});

@@ -1,0 +1,25 @@
+import type { ISkiaViewApi, Skia as SkiaApi } from '@shopify/react-native-skia';
+import type { Report } from '../tray';
+import type { FrameLoop } from './command';
+import { startFrameLoop } from './frameLoop';
+
+/**
+ * The running loops, by their view's ID. A worklet keeps nothing between calls, so they live in
+ * the UI runtime's own copy of this module.
+ */
+export const loops = new Map<number, FrameLoop>();
+
+export function startLoopFor(
+  viewId: number,
+  Skia: typeof SkiaApi,
+  views: ISkiaViewApi,
+  report: (report: Report) => void,
+): void {
+  const loop = startFrameLoop({
+    Skia,
+    report,
+    present: (picture) => views.setJsiProperty(viewId, 'picture', picture),
+    requestFrame: (callback) => requestAnimationFrame(callback),
+  });
+  loops.set(viewId, loop);
+}
