@@ -1,26 +1,38 @@
+/** What every feature is built on. */
+const SHARED = ['dice', 'skins', 'storage', 'platform', 'ui'];
+
+/** The other features that each one may import. `app` may import anything, and nothing imports it. */
+const FEATURES = {
+  ads: [],
+  purchase: [],
+  sets: [],
+  history: [],
+  fairness: ['throw'],
+  settings: ['ads', 'purchase'],
+  table: ['throw', 'tray', 'ads', 'purchase', 'sets', 'history', 'fairness', 'settings'],
+};
+
 /** The folders of `src` that each one may import. A folder may always import itself. */
 const LAYERS = {
   dice: [],
   physics: [],
   skins: [],
-  shake: [],
-  legal: [],
-  roll: ['dice', 'physics'],
-  feedback: ['roll'],
-  render: ['dice', 'physics', 'roll', 'skins'],
-  stage: ['dice', 'physics', 'roll'],
+  throw: ['dice', 'physics'],
+  render: ['dice', 'physics', 'throw', 'skins'],
   ui: ['dice'],
-  tray: ['dice', 'physics', 'roll', 'skins', 'render', 'stage', 'ui'],
-  platform: ['roll', 'feedback', 'shake', 'ui'],
-  ads: ['ui'],
-  payments: ['platform'],
-  stores: ['dice', 'roll', 'skins', 'stage', 'platform'],
-  purchase: ['payments', 'platform', 'stores'],
-  root: ['roll', 'feedback', 'stage', 'platform', 'payments', 'stores', 'purchase'],
+  tray: ['dice', 'physics', 'throw', 'skins', 'render', 'ui'],
+  platform: ['throw', 'tray/impacts', 'ui'],
+  storage: ['dice', 'throw', 'platform'],
+  ...Object.fromEntries(
+    Object.entries(FEATURES).map(([name, others]) => [name, [...SHARED, ...others]]),
+  ),
 };
 
+/** Stores, and what they are made of. A feature's components are in its `screens` folder. */
+const STORES = 'storage|purchase|sets|history|fairness|settings|table';
+
 /** These run in plain Node, and some on the UI thread, so they import no UI library. */
-const PLAIN = 'dice|physics|skins|shake|roll|feedback|render|stage|payments|stores|purchase';
+const PLAIN = `dice|physics|skins|throw|render|tray/(layout|animation|impacts)|ui/words|${STORES}`;
 
 const TESTS = '\\.test\\.tsx?$|/testing/';
 
@@ -38,7 +50,7 @@ module.exports = {
     ),
     rule(
       'plain-code-imports-no-ui-library',
-      { path: `^src/(${PLAIN})/`, pathNot: TESTS },
+      { path: `^src/(${PLAIN})/`, pathNot: `${TESTS}|/screens/` },
       {
         path: 'node_modules/(react|@react|@shopify|mobx-react)',
         dependencyTypesNot: ['type-only'],
@@ -46,8 +58,8 @@ module.exports = {
     ),
     rule(
       'stores-are-handed-their-services',
-      { path: '^src/(stores|purchase|payments)/', pathNot: TESTS },
-      { path: '^src/platform/', pathNot: 'services\\.ts$' },
+      { path: `^src/(${STORES})/`, pathNot: `${TESTS}|/screens/` },
+      { path: '^src/platform/', dependencyTypesNot: ['type-only'] },
     ),
     rule('only-the-contract-is-shared', { path: '^(server|contract)/' }, { path: '^src/' }),
     rule(
@@ -55,11 +67,7 @@ module.exports = {
       { path: '^(src|web)/', pathNot: TESTS },
       { path: '^server/' },
     ),
-    rule(
-      'no-test-code-ships',
-      { pathNot: TESTS },
-      { path: `${TESTS}|localPaymentService`, pathNot: 'node_modules' },
-    ),
+    rule('no-test-code-ships', { pathNot: TESTS }, { path: TESTS, pathNot: 'node_modules' }),
   ],
   options: {
     doNotFollow: { path: 'node_modules' },

@@ -35,6 +35,8 @@ async function onEveryScreen(player, check) {
   for (const screen of SCREENS.split(' ')) {
     await page.goto(`${player.url}/?screen=${screen}`);
     await expect(player.button('Back')).toBeVisible();
+    if (screen === 'purchase') await expect(player.id('buy')).toBeEnabled();
+    if (screen === 'history') await expect(player.id('history-row')).toHaveCount(4);
     await check();
   }
 }

@@ -29,8 +29,8 @@ test('a repeated toast is shown once, in a live region, clear of Roll', async ({
   player,
   page,
 }) => {
-  await player.open();
-  for (let count = 0; count < 15; count++) await player.add('d100');
+  await player.open({ stored: { table: tableWith(...Array(15).fill('d100')) } });
+  await player.trayIsDrawn();
   await page.clock.install();
   await page.clock.pauseAt(Date.now() + 60_000);
   await player.add('d4', 'd4', 'd4');
@@ -39,6 +39,7 @@ test('a repeated toast is shown once, in a live region, clear of Roll', async ({
   await expect(toast).toHaveText(['Table is full (30 dice)'], { useInnerText: true });
   const { y, height } = await toast.boundingBox();
   expect(y + height).toBeLessThan((await player.id('tray').boundingBox()).y);
+  await player.expectNoAxeViolations({ toasts: 1 });
 });
 
 for (const [width, height] of [
@@ -72,15 +73,14 @@ test('during a roll the banner keeps its space and cannot be reached', async ({ 
   const boxes = () => Promise.all(['roll', 'ad-slot'].map((id) => player.id(id).boundingBox()));
   const before = await boxes();
 
-  await page.clock.install();
-  await page.clock.pauseAt(Date.now() + 60_000);
+  const thaw = await player.freezeFrames();
   await player.roll(async () => {
     await player.tap('roll');
     await expect(banner).toBeDisabled();
     await expect(banner.locator('..')).toHaveCSS('opacity', '0');
     await expect(banner.locator('..')).toHaveAttribute('aria-hidden', 'true');
     expect(await boxes()).toEqual(before);
-    await page.clock.resume();
+    await thaw();
   });
   await expect(banner).toBeEnabled();
 });

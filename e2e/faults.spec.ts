@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { DIE_TYPES, countBodies } from '../src/dice/dieType';
 import { expect, test } from './support/fixtures';
+import { Player } from './support/player';
 import { expectDiceInSight } from './support/sight';
 import { historyOf, tableWith } from './support/stored';
 
@@ -43,6 +44,53 @@ test('the table works before the other screens arrive, and one that was asked fo
   await expect(player.id('history-row')).toHaveCount(1);
 });
 
+test('other screens that fail to download can be tried again, with no reload', async ({
+  player,
+  page,
+}) => {
+  await page.route('**/otherScreens-*', (route) => route.abort());
+  await player.open({ stored: { history: historyOf(2) } });
+  await player.tap('open-history');
+  await expect(player.text('This screen didn’t load')).toBeVisible();
+  await player.expectNoAxeViolations();
+  await page.unroute('**/otherScreens-*');
+  await page.evaluate(() => (window.samePage = true));
+  await player.tap(player.button('Try again'));
+  await expect(player.id('history-row')).toHaveCount(2);
+  expect(await page.evaluate(() => window.samePage)).toBe(true);
+});
+
+test('a roll whose frames stop finishes by itself, once', async ({ player }) => {
+  await player.open({ stored: { table: tableWith('d20') } });
+  await expectDiceInSight(player, 1);
+  const resume = await player.stopFrames();
+  const roll = await player.roll();
+  await resume();
+  await expectDiceInSight(player, 1);
+  expect(await player.rolls()).toEqual([roll]);
+});
+
+test('a roll in the air when the app is killed is finished at the next launch', async ({
+  player,
+  page,
+  browser,
+}) => {
+  await player.open({ stored: { table: tableWith('d20', 'd100', 'd12') } });
+  const thaw = await player.freezeFrames();
+  await player.tap('roll');
+  await expect(player.text('Rolling…')).toBeVisible();
+  // A kill leaves what storage holds at that moment, and nothing else.
+  const stored = await page.evaluate(() => ({ ...localStorage }));
+  const uninterrupted = await player.roll(thaw);
+
+  const relaunched = new Player(await browser.newPage(), player.url);
+  await relaunched.open({ stored });
+  await expect(relaunched.id('total')).toHaveText(String(uninterrupted.total));
+  await relaunched.page.reload();
+  expect(await relaunched.rolls()).toEqual([uninterrupted]);
+  await relaunched.page.close();
+});
+
 test('without WebGL there is a message, and rolling goes on', async ({ player }) => {
   await player.beforeTrayWorker(() => (OffscreenCanvas.prototype.getContext = () => null));
   await player.open({ stored: { table: tableWith('d6') } });
@@ -60,14 +108,14 @@ test('with storage blocked, rolling goes on and the user is told', async ({ play
   );
   await player.open();
   await player.add('d6');
-  await expect(player.text('History is not being saved')).toBeVisible();
+  await player.expectToast('History is not being saved');
   await player.tap('roll');
   await expect(player.id('total')).toHaveText(/^[1-6]$/);
   await player.tap('open-history');
   await expect(player.id('history-row')).toHaveCount(1);
 });
 
-test('a screen that throws shows the recovery screen, and nothing is lost', async ({
+test('a screen that throws shows the crash screen, and nothing is lost', async ({
   player,
   page,
 }) => {
@@ -166,6 +214,14 @@ test('random play with resizes, reloads, lost graphics and no connection keeps t
         button.click();
         return Number(accepts);
       });
+    },
+    async slip() {
+      await expect(player.text('Rolling…')).toHaveCount(0);
+      await press('add-d4');
+      const { dice } = await player.stored('table');
+      await player.doubleTap('clear');
+      await player.doubleTap('undo');
+      expect((await player.stored('table')).dice).toEqual(dice);
     },
     resize: (n) => page.setViewportSize({ width: 320 + (n % 500), height: 320 + ((n >> 9) % 500) }),
     reload: () => page.reload(),

@@ -63,7 +63,7 @@ test('a Yahtzee turn is three throws and a press for each die kept', async ({ pl
   await page.reload();
   await expectDiceInSight(player, 5);
   const [onShelf] = await diceInSight(player);
-  await page.mouse.click(onShelf.x, onShelf.y);
+  await player.tap(onShelf);
   await expect.poll(held).toHaveLength(2);
   await player.tap(player.button('Return held'));
   expect((await player.roll()).results).toHaveLength(5);
@@ -154,7 +154,7 @@ test('the fair-dice page counts rolls, runs its own apart from them, and resets'
   await player.tap(player.button(/^Are my dice fair/));
   await expect(player.id('lifetime')).toContainText('Too early to tell2 rolls so far');
 
-  await player.tap(player.button(/^Run 5,000 rolls/));
+  await player.doubleTap(player.button(/^Run 5,000 rolls/));
   await expect(player.id('trial')).toContainText('Looks fairIn 5,000 rolls', { timeout: 120_000 });
   await expect(player.id('lifetime')).toContainText('2 rolls so far');
   expect(await player.rolls()).toEqual([roll]);
@@ -172,6 +172,6 @@ test('the fair-dice run shows its progress and can be cancelled', async ({ playe
   await page.clock.pauseAt(Date.now() + 3_600_000);
   await player.tap(player.button(/^Run 5,000 rolls/));
   await expect(page.getByRole('progressbar', { name: 'Rolls done' })).toBeVisible();
-  await player.tap(player.button('Cancel'));
+  await player.button('Cancel').press('Enter');
   await expect(player.button(/^Run 5,000 rolls/)).toBeVisible();
 });

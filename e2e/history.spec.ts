@@ -64,7 +64,7 @@ test('a roll and the history are shared through the clipboard', async ({
   await player.open({ stored: { history: historyOf(2) } });
   await player.tap('open-history');
   await player.tap(player.button('Share history'));
-  await expect(player.text('Copied to the clipboard')).toBeVisible();
+  await player.expectToast('Copied to the clipboard');
   expect((await clipboard()).split('\n')).toHaveLength(2);
   await player.tap(player.id('history-row').last());
   await player.tap(player.button('Share roll'));
@@ -73,14 +73,48 @@ test('a roll and the history are shared through the clipboard', async ({
     .toMatch(/^Jul 1, 2025, 9:29\sPM · 1d100 · Total 2\. d100: 2 \(00\+2\)$/);
 });
 
-test("two tabs lose none of each other's rolls", async ({ player, context, site }) => {
+test("two tabs lose none of each other's rolls or counts", async ({ player, context, site }) => {
   const other = new Player(await context.newPage(), site.url);
   await player.open({ stored: { table: tableWith('d6'), settings: { quickRolls: true } } });
   await other.open();
-  for (let round = 0; round < 10; round++)
-    await Promise.all([player.tap('roll'), other.tap('roll')]);
+  const rollAt = (instant) => {
+    while (Date.now() < instant);
+    document.querySelector('[data-testid=roll]').click();
+  };
+  for (let round = 0; round < 10; round++) {
+    const instant = Date.now() + 150;
+    await Promise.all([player, other].map(({ page }) => page.evaluate(rollAt, instant)));
+  }
   for (const tab of [player, other]) {
     await expect.poll(async () => new Set((await tab.rolls()).map(({ id }) => id)).size).toBe(20);
     expect(await tab.rolls()).toHaveLength(20);
+    await expect
+      .poll(async () => (await tab.stored('tallies')).d6.reduce((a, b) => a + b))
+      .toBe(20);
   }
+});
+
+test('a roll gains its date when History is open at midnight', async ({ player, page }) => {
+  await page.clock.install({ time: '2025-07-01T21:00:00Z' });
+  await player.open({ stored: { history: historyOf(1) } });
+  await player.tap('open-history');
+  await expect(player.id('history-row')).toContainText(/\)9:30\sPM/);
+  await page.clock.fastForward('02:00:01');
+  await expect(player.id('history-row')).toContainText(/Jul 1, 9:30\sPM/);
+});
+
+test("Back from the 50th roll's detail shows the same rows", async ({ player, page }) => {
+  await player.open({ stored: { history: historyOf(50) } });
+  await player.tap('open-history');
+  const last = player.id('history-row').filter({ hasText: 'd100: 50 ' });
+  await player.id('history-row').first().hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 2000);
+    await expect(last).toBeInViewport({ ratio: 0.99, timeout: 500 });
+  }).toPass();
+  await player.tap(last);
+  await expect(player.id('die-result')).toBeVisible();
+  await player.back();
+  await expect(player.id('die-result')).toHaveCount(0);
+  await expect(last).toBeInViewport({ ratio: 0.99 });
 });

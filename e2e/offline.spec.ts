@@ -46,7 +46,7 @@ test('with no network the app opens, rolls and changes skin', async ({
   await player.tap('open-skins');
   await page.reload();
   await player.tap('skin-tavern');
-  await expect(player.text('Tavern applied')).toBeVisible();
+  await player.expectToast('Tavern applied');
   await player.tap('skin-nebula');
   await expect(player.text('Purchase needs a connection')).toBeVisible();
   await expect(player.id('buy')).toBeDisabled();

@@ -67,7 +67,7 @@ for (const [name, test] of Object.entries(BACKENDS)) {
       await expect(page.getByRole('heading', { name: 'Purchase', exact: true })).toBeVisible();
 
       await Promise.all([
-        expect(player.text('Thank you! Every skin is yours')).toBeVisible(),
+        player.expectToast('Thank you! Every skin is yours'),
         backend.buy('Authorised'),
       ]);
       await player.tap(`skin-${PAID_SKIN.id}`);

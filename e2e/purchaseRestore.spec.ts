@@ -35,7 +35,7 @@ test('Restore finds the purchase by the install ID', async ({ player, buyer, pag
 
   await player.tap('open-settings');
   await buyer.restore();
-  await expect(player.text('Purchase restored')).toBeVisible();
+  await player.expectToast('Purchase restored');
   await expect(player.id('recovery-code')).toHaveText(code);
 });
 
@@ -43,7 +43,7 @@ test('a copied recovery code unlocks a new install', async ({ player, buyer, pag
   await context.grantPermissions(['clipboard-read', 'clipboard-write']);
   await buyUnlock(player, buyer);
   await player.tap(player.button('Copy code'));
-  await expect(player.text('Copied to the clipboard')).toBeVisible();
+  await player.expectToast('Copied to the clipboard');
   const code = await page.evaluate(() => navigator.clipboard.readText());
   await page.evaluate(() => {
     for (const key of ['entitlement', 'dice.installId']) localStorage.removeItem(key);
@@ -139,6 +139,7 @@ test('axe finds nothing on the way through a purchase', async ({ player, buyer, 
   await expect(checkout.text('Thank you')).toBeVisible();
   await checkout.expectNoAxeViolations();
 
+  await player.expectToast('Thank you! Every skin is yours');
   await expect(player.id('recovery-code')).toBeVisible();
   await player.expectNoAxeViolations();
 });

@@ -29,7 +29,7 @@ test('a free skin applies at once, to the tray and to the next roll', async ({ p
   await player.tap('open-settings');
   await player.tap('open-skins');
   await player.tap('skin-contrast');
-  await expect(player.text('High contrast applied')).toBeVisible();
+  await player.expectToast('High contrast applied');
   await player.back();
   await player.back();
   await expectDiceInSight(player, 0);
@@ -80,9 +80,12 @@ for (const on of [true, false]) {
     await player.add('d6', 'd2');
     await expectDiceInSight(player, 2);
     await player.roll();
-    await player.roll();
-    const { sounds, pulses } = await page.evaluate(() => window.played);
-    expect([sounds > 0, pulses > 0]).toEqual([on, on]);
+    // The sounds may still be loading during the first rolls.
+    await expect(async () => {
+      await player.roll();
+      const { sounds, pulses } = await page.evaluate(() => window.played);
+      expect([sounds > 0, pulses > 0]).toEqual([on, on]);
+    }).toPass();
   });
 }
 

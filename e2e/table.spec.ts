@@ -57,7 +57,7 @@ test('a d100 showing 00 and 0 is drawn as two dice and reads 100', async ({ play
   await expectDiceInSight(player, 2);
 
   const [half] = await diceInSight(player);
-  await player.page.mouse.click(half.x, half.y);
+  await player.tap(half);
   await expectDiceInSight(player, 0);
   await player.tap('undo');
   await expectDiceInSight(player, 2);
@@ -66,7 +66,7 @@ test('a d100 showing 00 and 0 is drawn as two dice and reads 100', async ({ play
 test('a full table refuses another die', async ({ player }) => {
   await player.open();
   await player.add(...many(30, 'd4'), 'd8');
-  await expect(player.text('Table is full (30 dice)')).toBeVisible();
+  await player.expectToast('Table is full (30 dice)');
   await expect(player.id('badge-d4')).toHaveText('30');
   await expect(player.id('badge-d8')).toHaveCount(0);
 });

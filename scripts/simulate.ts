@@ -6,6 +6,7 @@ import { parseNotation } from '../src/dice/notation';
 import type { RandomSource } from '../src/throw/random';
 import { rollDice } from '../src/throw/rollDice';
 import { seededRandom } from '../src/throw/testing/seededRandom';
+import { describeNotationError } from '../src/ui/words/notationError';
 
 const USAGE = 'Usage: npm run -s simulate -- 2d6+1d20 [--rolls 200] [--seed 7]';
 
@@ -33,7 +34,7 @@ async function simulate(): Promise<void> {
   if (values.help) return console.log(USAGE);
   if (positionals.length === 0) throw new Error(USAGE);
   const notation = parseNotation(positionals.join(' '));
-  if (!notation.ok) throw new Error(notation.error);
+  if (!notation.ok) throw new Error(describeNotationError(notation.error));
   const rolls = wholeNumber('rolls', values.rolls, 1);
   const random: RandomSource =
     values.seed === undefined ? randomFillSync : seededRandom(wholeNumber('seed', values.seed, 0));

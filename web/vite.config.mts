@@ -2,6 +2,7 @@ import { fileURLToPath } from 'node:url';
 import { defineConfig } from 'vite';
 import { VitePWA } from 'vite-plugin-pwa';
 import app from '../app.json' with { type: 'json' };
+import { chunkUrl } from './chunkUrl.mts';
 
 const here = (path: string) => fileURLToPath(new URL(path, import.meta.url));
 
@@ -48,6 +49,7 @@ export default defineConfig(({ mode }) => ({
   // CanvasKit names these in a branch that only Node takes.
   worker: { format: 'es', rolldownOptions: { external: ['fs', 'path'] } },
   plugins: [
+    chunkUrl(),
     // An update waits until every tab has closed, so it never interrupts a roll.
     VitePWA({
       injectRegister: false,

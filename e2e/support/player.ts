@@ -1,9 +1,19 @@
 import { expect } from '@playwright/test';
 import axe from 'axe-core';
-
+import { STALLED_MS } from '../../src/tray/tray';
+import { DOUBLE_TAP_MS, DOUBLE_TAP_REACH } from '../../src/ui/doubleTap';
 import { seedSecureRandom } from './seed';
 
-const LONG_PRESS_MS = 900;
+const TOAST = '[data-sonner-toast]';
+
+/** Runs in the page. A toast is gone in seconds, so a test reads this list and not the screen. */
+function listToasts(selector) {
+  window.toasts = new Map();
+  new MutationObserver(() => {
+    for (const toast of document.querySelectorAll(selector))
+      window.toasts.set(toast, toast.innerText);
+  }).observe(document, { childList: true, subtree: true });
+}
 
 /** Uses the app as a person does, and counts the taps. */
 export class Player {
@@ -18,6 +28,7 @@ export class Player {
   async open({ stored = {}, url = this.url } = {}) {
     const context = this.page.context();
     await this.page.addInitScript(seedSecureRandom, context.browser().contexts().indexOf(context));
+    await this.page.addInitScript(listToasts, TOAST);
     await this.page.addInitScript((entries) => {
       if (location.protocol !== 'http:' || Object.keys(entries).length === 0) return;
       if (localStorage.getItem('seeded')) return;
@@ -49,18 +60,74 @@ export class Player {
     return this.page.getByText(text).filter({ visible: true }).first();
   }
 
-  async tap(target) {
-    this.taps++;
-    await (typeof target === 'string' ? this.id(target) : target).click();
+  /** A test ID or a locator, as a locator. */
+  find(target) {
+    return typeof target === 'string' ? this.id(target) : target;
   }
 
-  async longPress(target) {
-    this.taps++;
-    await (typeof target === 'string' ? this.id(target) : target).click({ delay: LONG_PRESS_MS });
+  /** The centre of a control, or a point as it is. */
+  async pointOf(target) {
+    if (target.x !== undefined) return target;
+    let box;
+    await expect(async () => {
+      await this.find(target).scrollIntoViewIfNeeded();
+      expect((box = await this.find(target).boundingBox())).not.toBeNull();
+    }).toPass({ intervals: [50], timeout: 60_000 });
+    return { x: box.x + box.width / 2, y: box.y + box.height / 2 };
   }
 
-  async add(...types) {
-    for (const type of types) await this.tap(`add-${type}`);
+  /** Taps as someone who means each tap does: with a pause before a second on the same spot. */
+  async tapWith(target, press) {
+    this.taps++;
+    const point = await this.pointOf(target);
+    const { x, y, time } = this.lastTap ?? {};
+    if (Math.hypot(point.x - x, point.y - y) < 2 * DOUBLE_TAP_REACH) {
+      await new Promise((resolve) =>
+        setTimeout(resolve, Math.max(0, time + DOUBLE_TAP_MS + 20 - Date.now())),
+      );
+    }
+    await press(point);
+    this.lastTap = { ...point, time: Date.now() };
+  }
+
+  tap(target) {
+    return this.tapWith(target, ({ x, y }) =>
+      target.x === undefined ? this.find(target).click() : this.page.mouse.click(x, y),
+    );
+  }
+
+  /** The two taps are stamped 150 ms apart, so they are a double tap however slow the machine is. */
+  doubleTap(target, between = async () => {}) {
+    return this.tapWith(target, async ({ x, y }) => {
+      const session = await this.page.context().newCDPSession(this.page);
+      const start = Date.now() / 1000;
+      const click = async (timestamp) => {
+        await Promise.all(
+          ['mousePressed', 'mouseReleased'].map((type) =>
+            session.send('Input.dispatchMouseEvent', {
+              type,
+              x,
+              y,
+              timestamp,
+              button: 'left',
+              clickCount: 1,
+            }),
+          ),
+        );
+      };
+      await click(start);
+      await Promise.all([between(), new Promise((resolve) => setTimeout(resolve, 150))]);
+      await click(start + 0.15);
+    });
+  }
+
+  /** Die buttons count every tap, so only the first needs a pause. */
+  async add(first, ...rest) {
+    await this.tap(`add-${first}`);
+    for (const type of rest) {
+      this.lastTap = undefined;
+      await this.tap(`add-${type}`);
+    }
   }
 
   async back() {
@@ -127,8 +194,17 @@ export class Player {
     });
   }
 
-  /** Withholds animation frames, so that a roll stays in the air until the returned function is called. */
+  /** Keeps any roll in the air until the returned function is called, however long that takes. */
   async freezeFrames() {
+    await this.page.evaluate((stalled) => {
+      const { setTimeout } = window;
+      window.setTimeout = (work, ms, ...rest) =>
+        ms === stalled ? 0 : setTimeout(work, ms, ...rest);
+    }, STALLED_MS);
+    return this.stopFrames();
+  }
+
+  async stopFrames() {
     const worker = await this.trayWorker();
     await worker.evaluate(() => {
       const request = self.requestAnimationFrame;
@@ -142,7 +218,23 @@ export class Player {
     return () => worker.evaluate(() => self.thawFrames());
   }
 
-  async expectNoAxeViolations() {
+  async expectToast(text) {
+    const shown = () => this.page.evaluate(() => [...window.toasts.values()]);
+    await expect.poll(shown).toContain(text);
+  }
+
+  /** Only with the page's clock paused can `toasts` be expected to stay. */
+  async expectNoAxeViolations({ toasts = 0 } = {}) {
+    // A toast that is fading has no contrast to measure.
+    await expect(this.page.locator(TOAST)).toHaveCount(toasts);
+    await this.page.evaluate(() =>
+      Promise.all(
+        document
+          .getAnimations()
+          .filter(({ transitionProperty }) => transitionProperty)
+          .map(({ finished }) => finished),
+      ),
+    );
     await this.page.evaluate(axe.source);
     const { violations } = await this.page.evaluate(() => window.axe.run());
     const found = violations.map(({ id, nodes }) => `${id}: ${nodes.map(({ html }) => html)}`);

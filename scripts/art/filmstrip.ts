@@ -10,6 +10,7 @@ import { advance, runThrow, startPlayback } from '../../src/throw/playback';
 import { seededRandom } from '../../src/throw/testing/seededRandom';
 import { planThrow } from '../../src/throw/throw';
 import { colors } from '../../src/ui/theme';
+import { describeNotationError } from '../../src/ui/words/notationError';
 import { inStudio } from './studio';
 
 const USAGE =
@@ -29,7 +30,7 @@ async function filmstrip(): Promise<void> {
   });
   if (positionals.length === 0) throw new Error(USAGE);
   const notation = parseNotation(positionals.join(' '));
-  if (!notation.ok) throw new Error(notation.error);
+  if (!notation.ok) throw new Error(describeNotationError(notation.error));
   if (!/^\d{1,15}$/.test(values.seed)) throw new Error('--seed takes a whole number');
   const skin = skinById(values.skin);
   if (!skin) throw new Error(`--skin takes one of ${SKINS.map(({ id }) => id).join(', ')}`);

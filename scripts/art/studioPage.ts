@@ -3,6 +3,7 @@ import { JsiSkApi } from '@shopify/react-native-skia/lib/module/skia/web/JsiSkia
 import { JsiSkSurface } from '@shopify/react-native-skia/lib/module/skia/web/JsiSkSurface';
 import type { SkiaApi } from '../../src/render/brush';
 import { createRenderer, drawScene } from '../../src/render/renderer';
+import { drawWithoutTray } from '../../src/render/testing/drawWithoutTray';
 import type { Shot } from './studio';
 
 declare const CanvasKitInit: (options?: CanvasKitInitOptions) => Promise<CanvasKit>;
@@ -34,7 +35,7 @@ window.shoot = async ({ width, height, layers, background, type }) => {
     canvas.save();
     canvas.translate(x, y);
     canvas.scale(scene.pixelRatio, scene.pixelRatio);
-    drawScene(renderer, canvas, scene, tray);
+    (tray ? drawScene : drawWithoutTray)(renderer, canvas, scene);
     canvas.restore();
   }
   surface.flush();

@@ -1,6 +1,7 @@
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Text } from '../ui/Text';
 import { colors, radius, space } from '../ui/theme';
+import { Touchable } from '../ui/Touchable';
 import type { BannerProps } from './bannerProps';
 
 /** The slot's height is fixed, so larger text than this would be cut off. */
@@ -12,12 +13,7 @@ export function HouseBanner({
   onOpenPurchase,
 }: Pick<BannerProps, 'interactive' | 'onOpenPurchase'>) {
   return (
-    <Pressable
-      role="button"
-      disabled={!interactive}
-      onPress={onOpenPurchase}
-      style={({ pressed }) => [styles.banner, pressed && styles.pressed]}
-    >
+    <Touchable disabled={!interactive} onPress={onOpenPurchase} style={styles.banner}>
       <View style={styles.words}>
         <Text variant="label" {...oneLine}>
           Every dice skin, no ads
@@ -29,7 +25,7 @@ export function HouseBanner({
       <Text variant="label" color="accent" {...oneLine}>
         Unlock
       </Text>
-    </Pressable>
+    </Touchable>
   );
 }
 
@@ -47,6 +43,5 @@ const styles = StyleSheet.create({
     borderRadius: radius.control,
     userSelect: 'none',
   },
-  pressed: { backgroundColor: colors.pressed },
   words: { flex: 1 },
 });

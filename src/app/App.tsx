@@ -3,7 +3,7 @@ import { ErrorBoundary } from 'react-error-boundary';
 import { StatusBar } from 'react-native';
 import { SafeAreaProvider, initialWindowMetrics } from 'react-native-safe-area-context';
 import { ToastHost } from '../platform/ToastHost';
-import { RootContext } from './context';
+import { StoresContext } from '../ui/stores';
 import { CrashScreen } from './CrashScreen';
 import { createRoot } from './createRoot';
 import { deviceServices } from './deviceServices';
@@ -12,15 +12,16 @@ import { Navigator } from './navigation/Navigator';
 export function App() {
   // The stores live above the error boundary, so a screen that fails takes no data with it.
   const [root] = useState(() => createRoot(deviceServices()));
+  const [stores] = useState(() => Object.values(root.stores));
   const [hasFailed, setHasFailed] = useState(false);
   return (
     <SafeAreaProvider initialMetrics={initialWindowMetrics}>
       <StatusBar barStyle="light-content" />
-      <RootContext value={root}>
+      <StoresContext value={stores}>
         <ErrorBoundary FallbackComponent={CrashScreen} onReset={() => setHasFailed(true)}>
-          <Navigator startAtTable={hasFailed} />
+          <Navigator tray={root.tray} startAtTable={hasFailed} />
         </ErrorBoundary>
-      </RootContext>
+      </StoresContext>
       <ToastHost />
     </SafeAreaProvider>
   );

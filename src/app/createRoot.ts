@@ -7,7 +7,6 @@ import type {
   KeyValueStorage,
   LinkOpener,
   MotionSensor,
-  Sharer,
   SystemState,
   Toaster,
 } from '../platform/services';
@@ -16,19 +15,18 @@ import type { PaymentService } from '../purchase/paymentService';
 import { PurchaseStore } from '../purchase/purchase';
 import { SetsStore } from '../sets/sets';
 import { SettingsStore } from '../settings/settings';
-import { createId } from '../storage/ids';
-import { Saver } from '../storage/persisted';
+import { createIds } from '../storage/ids';
+import type { SaveFailure, Saver } from '../storage/persisted';
 import { TableStore } from '../table/table';
 import type { RandomSource } from '../throw/random';
 import { createFeedback } from '../tray/impacts/feedback';
 import type { HapticsPlayer, SoundPlayer } from '../tray/impacts/players';
-import { createStage } from '../tray/tray';
+import { createTray } from '../tray/tray';
 
 export interface Services {
   storage: KeyValueStorage;
   random: RandomSource;
   toaster: Toaster;
-  sharer: Sharer;
   linkOpener: LinkOpener;
   connectivity: Connectivity;
   /** Missing when no merchant is configured. */
@@ -39,18 +37,30 @@ export interface Services {
   haptics: HapticsPlayer;
 }
 
+const NOT_SAVING: Record<SaveFailure, string> = {
+  storage: 'History is not being saved',
+  newer: 'Update the app: data is not being saved',
+};
+
+/** Play goes on when saving fails, and the user is told once. */
+function createSaver({ storage, random, toaster }: Services): Saver {
+  const told = new Set<SaveFailure>();
+  function onFailure(failure: SaveFailure) {
+    if (!told.has(failure)) toaster.show(NOT_SAVING[failure], 'error');
+    told.add(failure);
+  }
+  return { storage, createId: createIds(random), onFailure };
+}
+
 /** Builds every store once and hands each its services. */
 export function createRoot(services: Services) {
   const { random, toaster } = services;
-  const newId = () => createId(random);
-  const saver = new Saver(services.storage, () =>
-    toaster.show('History is not being saved', 'error'),
-  );
+  const saver = createSaver(services);
   const device = new DeviceStore(services.system, services.motionSensor);
   const entitlement = new EntitlementStore(saver);
-  const settings = new SettingsStore(saver, entitlement);
+  const settings = new SettingsStore(saver, entitlement, toaster);
   const history = new HistoryStore(saver);
-  const sets = new SetsStore(saver, newId);
+  const sets = new SetsStore(saver);
   const tallies = new TalliesStore(saver);
 
   const { onImpacts } = createFeedback({
@@ -65,25 +75,15 @@ export function createRoot(services: Services) {
       },
     },
   });
-  const stage = createStage({ random, onImpacts });
+  const tray = createTray({ random, onImpacts });
   const stores = { device, settings, history, sets, tallies };
-  const table = new TableStore({ ...stores, saver, stage, toaster, createId: newId });
+  const table = new TableStore({ ...stores, saver, tray, toaster });
+  autorun(() => tray.show(table.dice));
 
   const purchase = new PurchaseStore({ ...services, entitlement, saver });
   autorun(() => {
     if (device.inFront) void untracked(() => purchase.resume());
   });
 
-  async function share(text: string): Promise<void> {
-    try {
-      const outcome = await services.sharer.share(text);
-      if (outcome === 'copied') toaster.show('Copied to the clipboard', 'done');
-    } catch {
-      toaster.show("Couldn't share that, try again", 'error');
-    }
-  }
-
-  return { ...stores, table, entitlement, purchase, stage, services, share };
+  return { stores: { ...stores, table, entitlement, purchase }, tray };
 }
-
-export type Root = ReturnType<typeof createRoot>;

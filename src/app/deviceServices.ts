@@ -6,7 +6,6 @@ import { installIdentity } from '../platform/installIdentity';
 import { linkOpener } from '../platform/linkOpener';
 import { hasMotionSensor, needsMotionAccess, requestMotionAccess } from '../platform/motion';
 import { secureRandom } from '../platform/secureRandom';
-import { sharer } from '../platform/sharer';
 import { createSoundPlayer } from '../platform/sound';
 import { storage } from '../platform/storage';
 import { systemState } from '../platform/systemState';
@@ -20,7 +19,6 @@ export function deviceServices(): Services {
     storage,
     random: secureRandom,
     toaster,
-    sharer,
     linkOpener,
     connectivity,
     payments: createHttpPaymentService({

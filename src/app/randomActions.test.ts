@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { DIE_TYPES, countBodies, sidesOf } from '../dice/dieType';
-import { countRolls } from '../fairness/verdict';
+import { sumOf } from '../dice/sum';
 import { valuesShown } from '../tray/testing/tables';
 import { flush, launch } from './testing/testApp';
 
@@ -20,9 +20,56 @@ const ACTIONS = {
   roll: (app) => app.table.roll('tap'),
   flick: (app, n) => app.table.roll('tap', { x: (n % 7) - 3, y: (n % 5) - 2 }),
   shake: (app) => app.table.roll('shake'),
-  rollSet: (app, n) => app.table.rollSet(Array(1 + (n % 15)).fill(pick(DIE_TYPES, n)), 'Set'),
+  rollHandful: (app, n) => app.table.rollHandful(Array(1 + (n % 15)).fill(pick(DIE_TYPES, n))),
+  rollSet({ table, sets }, n) {
+    const set = pick(sets.saved, n);
+    if (set) table.rollHandful(set.dice, { setId: set.id });
+  },
+  saveSet({ sets }, n) {
+    const fields = { name: `Set ${n}`, notation: `${1 + (n % 3)}d6` };
+    sets.save(fields, n % 2 ? pick(sets.saved, n)?.id : undefined);
+  },
+  deleteSet({ sets }, n) {
+    sets.delete(pick(sets.saved, n)?.id);
+  },
+  rollAndCheckName(app) {
+    if (!app.table.canRoll || app.faults.random) return;
+    const { name } = app.roll();
+    const dice = app.table.dice.map(({ type }) => type);
+    if (name) expect(app.sets.saved).toContainEqual(expect.objectContaining({ name, dice }));
+  },
+  slipAndUndo(app, n) {
+    const { table } = app;
+    const faces = () => table.dice.map(({ id, value }) => [id, value]);
+    if (table.rolling || table.dice.length < 2) return;
+    const before = faces();
+    const { id } = pick(table.dice, n);
+    pick([() => table.remove(id), () => table.clear(), () => table.rollHandful(['d8'])], n)();
+    app.land();
+    for (const since of ['hold', 'add', 'returnHeld'].slice(0, (n >> 2) % 4))
+      ACTIONS[since](app, n);
+    table.undo();
+    expect(faces().slice(0, before.length)).toEqual(before);
+  },
+  framesStop: () => jest.runAllTimers(),
+  randomFails: (app, n) => (app.faults.random = n % 4 === 0),
+  kill(app, _, truth) {
+    truth.app = watchRolls(app.relaunch(), truth);
+  },
+  otherTab({ disk, table }, n, truth) {
+    table.finishRoll();
+    const other = watchRolls(launch({ disk, payments: null, seed: 2e6 + truth.throws }), truth);
+    disk.atOnce(() => {
+      for (const tab of [other.table, table]) {
+        tab.rollHandful([pick(DIE_TYPES, n)]);
+        tab.finishRoll();
+      }
+    });
+    // The table that was changed last is the one that the next launch opens.
+    table.returnHeld();
+  },
   land: (app) => app.land(),
-  resize: (app, n) => app.stage.reshape(0.3 + (n % 30) / 10),
+  resize: (app, n) => app.tray.reshape(0.3 + (n % 30) / 10),
   navigate: (app) => app.table.finishRoll(),
   background(app) {
     app.setInFront(false);
@@ -34,8 +81,8 @@ const ACTIONS = {
     truth.app = watchRolls(app.relaunch(), truth);
     expect(truth.app.table.dice).toEqual(app.table.dice);
   },
-  merchant({ services }, n) {
-    services.payments.result = pick(['Authorised', 'Pending', 'Refused', 'unreachable'], n);
+  merchant({ payments }, n) {
+    payments.result = pick(['Authorised', 'Pending', 'Refused', 'unreachable'], n);
   },
   async buy({ purchase }) {
     const close = purchase.open();
@@ -43,31 +90,32 @@ const ACTIONS = {
     await purchase.buy();
     close();
   },
-  refund({ services, entitlement }, _, truth) {
-    services.payments.refund();
+  refund({ payments, entitlement }, _, truth) {
+    payments.refund();
     truth.refunded ||= entitlement.unlocked;
   },
 };
 
 /** Counts the throws that leave the hand, and the dice in them. */
 function watchRolls(app, truth) {
-  const { roll } = app.stage;
-  app.stage.roll = (...args) => {
+  const { throwDice } = app.tray;
+  app.tray.throwDice = (dice, ids, flick) => {
+    const flight = throwDice(dice, ids, flick);
     truth.throws++;
-    truth.thrownDice += app.table.loose.length;
-    roll(...args);
+    truth.thrownDice += ids.length;
+    return flight;
   };
   return app;
 }
 
 function checkInvariants({ app, throws, thrownDice }) {
-  const { table, history, tallies, stage } = app;
+  const { table, history, tallies, tray } = app;
   expect(countBodies(table.dice.map(({ type }) => type))).toBeLessThanOrEqual(30);
 
   const finished = throws - Number(table.rolling);
   expect(new Set(history.rolls.map(({ id }) => id)).size).toBe(Math.min(finished, 50));
   expect(history.rolls).toHaveLength(Math.min(finished, 50));
-  const counted = countRolls(Object.values(tallies.lifetime).flat());
+  const counted = sumOf(Object.values(tallies.lifetime).flat());
   expect(counted).toBe(thrownDice - (table.rolling ? table.loose.length : 0));
 
   const [newest] = history.rolls;
@@ -77,7 +125,7 @@ function checkInvariants({ app, throws, thrownDice }) {
       [],
     );
   }
-  const shown = valuesShown(stage.arrangement());
+  const shown = valuesShown(tray.layout());
   expect(table.dice.map(({ value }, index) => value ?? shown[index])).toEqual(shown);
 }
 
@@ -94,7 +142,7 @@ test('no order of actions breaks the rules', async () => {
         await ACTIONS[name](truth.app, n, truth);
         await flush();
         checkInvariants(truth);
-        if (['land', 'navigate', 'background', 'restart'].includes(name)) {
+        if (['land', 'navigate', 'background', 'restart', 'kill', 'framesStop'].includes(name)) {
           expect(truth.app.table.rolling).toBe(false);
         }
         if (wasUnlocked && !truth.app.entitlement.unlocked) {

@@ -1,15 +1,22 @@
-import { memoryStorage } from '../storage/testing/memoryStorage';
+import { sumOf } from '../dice/sum';
+import { createInstallIdentity } from '../platform/createInstallIdentity';
+import { SavedOrders } from '../purchase/savedOrders';
+import { memoryStorage, saverOn } from '../storage/testing/memoryStorage';
+import paid from './testing/stored/ea71288-paid.json';
+import paying from './testing/stored/ea71288-paying.json';
 import version1 from './testing/stored/v1-every-field.json';
 import basics from './testing/stored/v1-fewest-fields.json';
-import { launch, stored } from './testing/testApp';
+import { flush, launch, stored } from './testing/testApp';
+
+const mapValues = (object, map) =>
+  Object.fromEntries(Object.entries(object).map(([key, value]) => [key, map(value)]));
 
 const diskOf = (fixture, overrides = {}) =>
-  memoryStorage({
-    ...Object.fromEntries(
-      Object.entries(fixture).map(([key, value]) => [key, JSON.stringify(value)]),
-    ),
-    ...overrides,
-  });
+  memoryStorage({ ...mapValues(fixture, JSON.stringify), ...overrides });
+
+const parsed = ({ 'dice.installId': id, ...texts }) => mapValues(texts, JSON.parse);
+
+const EVERY_KEY = { ...parsed(paid), ...parsed(paying) };
 
 /** What the stores hold, by the key that it came from. */
 const contentsOf = (app) => ({
@@ -18,29 +25,139 @@ const contentsOf = (app) => ({
   table: { dice: app.table.dice },
   sets: { saved: app.sets.saved, recent: app.sets.recent },
   tallies: app.tallies.lifetime,
-  entitlement: { unlocked: app.entitlement.unlocked, purchaseRef: app.entitlement.purchaseRef },
+  entitlement: {
+    unlocked: app.entitlement.unlocked,
+    purchaseRef: app.entitlement.purchaseRef,
+    recoveryCode: app.entitlement.recoveryCode,
+  },
+  orders: new SavedOrders(saverOn(app.disk)).all,
 });
+
+/** Each store's own stored value, with every field that it read. */
+const valuesOf = ({ history, settings, table, sets, tallies, entitlement, purchase }) =>
+  mapValues(
+    { history, settings, table, sets, tallies, entitlement, orders: purchase.orders },
+    (store) => store.stored,
+  );
 
 // These fixtures stand for users' devices. Add new ones; never edit them.
 describe.each([
-  ['with none of the optional fields', basics],
-  ['with every field', version1],
-])('version 1 data %s', (_, fixture) => {
-  test.each(Object.keys(fixture))('opens whole: %s', (key) => {
+  ['version 1 with none of the optional fields', basics],
+  ['version 1 with every field', version1],
+  ["a buyer's data from ea71288", parsed(paid)],
+  ['open orders from ea71288', parsed(paying)],
+])('%s', (_, fixture) => {
+  test.each(Object.keys(fixture))('has every field after it is opened and saved: %s', (key) => {
     const disk = diskOf(fixture);
-    const opened = contentsOf(launch({ disk }))[key];
-    const shared = Object.keys(opened).filter((field) => field in fixture[key].data);
-    expect(shared).not.toEqual([]);
-    for (const field of shared) expect(opened[field]).toEqual(fixture[key].data[field]);
+    const value = valuesOf(launch({ disk, payments: null }))[key];
+    expect(value.update((data) => data)).toBe(true);
+    expect(disk.dataOf(key)).toMatchObject(fixture[key].data);
     expect(disk.values.has(`${key}.unreadable`)).toBe(false);
   });
 
   test('is added to by the next roll', () => {
-    const app = launch({ disk: diskOf(fixture) });
+    const app = launch({ disk: diskOf(fixture), payments: null });
+    app.add('d6');
     const roll = app.roll();
-    expect(roll.name).toBe(fixture.table.data.name);
-    expect(app.relaunch().history.rolls).toEqual([roll, ...fixture.history.data.rolls]);
+    expect(app.relaunch().history.rolls).toEqual([roll, ...(fixture.history?.data.rolls ?? [])]);
   });
+});
+
+test('all that ea71288 stored is in use', async () => {
+  const app = launch({ disk: diskOf(EVERY_KEY), payments: null });
+  const { history, table, entitlement, ...others } = mapValues(EVERY_KEY, ({ data }) => data);
+  const { verifiedAt, ...unlock } = entitlement;
+  expect(contentsOf(app)).toMatchObject({
+    ...others,
+    history: { rolls: history.rolls },
+    table: { dice: table.dice },
+    entitlement: unlock,
+  });
+  expect(app.roll()).toMatchObject({ name: 'Five dice', held: history.rolls[0].held });
+  const identity = createInstallIdentity({ read: async () => paid['dice.installId'] });
+  expect(await identity.get()).toBe(paid['dice.installId']);
+});
+
+/** Makes every store write. */
+function writeEveryKey(app) {
+  app.add('d6');
+  app.roll();
+  app.settings.change({ sound: false });
+  const [set] = app.sets.saved;
+  app.sets.save({ name: 'Renamed', notation: 'd4' }, set?.id);
+  app.entitlement.grant({ purchaseRef: 'another' });
+  app.purchase.orders.save({ orderId: 'new', hosted: true, status: 'checkout' });
+}
+
+describe("a newer release's", () => {
+  test('versions are untouched, and the player can still roll and is told', () => {
+    const disk = diskOf(mapValues(EVERY_KEY, (value) => ({ ...value, version: 2 })));
+    const before = new Map(disk.values);
+    const app = launch({ disk, payments: null });
+    writeEveryKey(app);
+    expect([app.history.clear(), app.tallies.reset()]).toEqual([false, false]);
+    expect(disk.values).toEqual(before);
+    expect([app.history.rolls.length, app.sets.saved]).toEqual([1, []]);
+    expect(app.toasts[0]).toBe('Update the app: data is not being saved');
+  });
+
+  test.each([
+    ['', (text) => text],
+    [
+      ' beside damage',
+      (text) => text.replace(/"(verifiedAt|haptics|d2|recent)":/, '"$1":7,"was":'),
+    ],
+  ])('fields%s are kept, at every depth', (_, damage) => {
+    let count = 0;
+    const withNewField = (_, value) =>
+      value?.constructor === Object ? { ...value, later: ++count } : value;
+    const disk = memoryStorage(
+      mapValues(EVERY_KEY, (value) => damage(JSON.stringify(value, withNewField))),
+    );
+    writeEveryKey(launch({ disk, payments: null }));
+    const saved = Object.keys(EVERY_KEY).map((key) => disk.values.get(key));
+    expect(saved.filter((text) => !text.includes('"revision"'))).toEqual([]);
+    expect(new Set(saved.join().match(/"later":\d+/g)).size).toBe(count);
+  });
+});
+
+test('two tabs that act in the same instant lose no roll, count or set', () => {
+  const disk = memoryStorage({ settings: stored({ quickRolls: true }) });
+  const tabs = [1, 2].map((seed) => launch({ disk, seed }));
+  for (let round = 0; round < 25; round++) {
+    disk.atOnce(() =>
+      tabs.forEach(({ table, sets }) => {
+        table.rollHandful(['d6', 'd6']);
+        sets.save({ name: `Set ${round}`, notation: 'd4' });
+      }),
+    );
+  }
+  for (const { history, tallies, sets } of [...tabs, launch({ disk, seed: 3 })]) {
+    expect(new Set(history.rolls.map(({ id }) => id)).size).toBe(50);
+    expect([sumOf(tallies.lifetime.d6), sets.saved.length]).toEqual([100, 50]);
+  }
+});
+
+test('with storage full, nothing is said to be saved', async () => {
+  const app = launch({ disk: diskOf(version1) });
+  await flush();
+  app.disk.full = true;
+  const before = contentsOf(app);
+  expect(app.sets.save({ name: 'Lost', notation: 'd4' })).toEqual({ set: 'not-saved' });
+  expect([app.sets.delete('s1'), app.history.clear(), app.tallies.reset()]).toEqual([
+    false,
+    false,
+    false,
+  ]);
+  expect(contentsOf(app)).toEqual(before);
+
+  app.settings.change({ sound: true });
+  await app.payments.confirm('paid-elsewhere');
+  await app.purchase.restorer.restore();
+  expect(app.toasts.slice(1)).toEqual([
+    'Changed for now, but not saved',
+    'Unlocked, but not saved on this device',
+  ]);
 });
 
 /** Every way to put `wrong` in the place of one part of `value`. */
@@ -92,9 +209,19 @@ test.each(Object.entries({ ...version1, orders: ORDERS }))(
   },
 );
 
+test('no damage to a roll in the air stops the next one', () => {
+  const killed = launch();
+  killed.table.rollHandful(['d20']);
+  for (const text of damagedTexts(JSON.parse(killed.disk.values.get('table')))) {
+    const app = launch({ disk: memoryStorage({ table: text }), seed: 2 });
+    app.add('d6');
+    const roll = app.roll();
+    expect(app.relaunch().history.rolls[0]).toEqual(roll);
+  }
+});
+
 test.each([
   ['cut short', '{"version":1,"data":{"rolls":[{"id"'],
-  ['from a later format', JSON.stringify({ ...basics.history, version: 2 })],
   ['with a wrong total', JSON.stringify(basics.history).replace('"total":22', '"total":23')],
   ['with an impossible face', JSON.stringify(basics.history).replace('"units":0', '"units":1')],
 ])('history %s is reset, and kept under a side key', (_, text) => {

@@ -4,7 +4,9 @@ export const DIE_TYPES = ['d2', 'd4', 'd6', 'd8', 'd10', 'd12', 'd20', 'd100'] a
 export type DieType = (typeof DIE_TYPES)[number];
 
 /** One physical object on the table. A d100 is a `tens` body and a `units` body. */
-export type BodyKind = Exclude<DieType, 'd100'> | 'tens' | 'units';
+export const BODY_KINDS = ['d2', 'd4', 'd6', 'd8', 'd10', 'd12', 'd20', 'tens', 'units'] as const;
+
+export type BodyKind = (typeof BODY_KINDS)[number];
 
 export const MAX_BODIES = 30;
 

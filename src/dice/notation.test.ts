@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import { describeNotationError } from '../ui/words/notationError';
 import { DIE_TYPES, fitsOnTable } from './dieType';
 import { formatNotation, parseNotation } from './notation';
 
@@ -35,7 +36,7 @@ test.each([
   ['6', /^“6” is not dice notation/],
   ['d6+'.repeat(100), /at most 200 characters/],
 ])('says what is wrong with %j', (text, error) => {
-  expect(parseNotation(text)).toEqual({ ok: false, error: expect.stringMatching(error) });
+  expect(describeNotationError(parseNotation(text).error)).toMatch(error);
 });
 
 test('reads back whatever it writes', () => {
@@ -55,7 +56,7 @@ test('answers any text with a legal handful or a one-line error', () => {
     fc.property(text, (input) => {
       const parsed = parseNotation(input);
       if (parsed.ok) expect(parsed.types.length > 0 && fitsOnTable(parsed.types)).toBe(true);
-      else expect(parsed.error).toMatch(/^.+$/);
+      else expect(describeNotationError(parsed.error)).toMatch(/^.+$/);
     }),
     { seed: 1, numRuns: 5000 },
   );

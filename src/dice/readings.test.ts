@@ -1,4 +1,4 @@
-import { formatReadings } from './readings';
+import { formatReadings } from '../ui/words/roll';
 
 const dice = (type, ...values) => values.map((value) => ({ type, value }));
 

@@ -7,21 +7,34 @@ export function naturalOf(die: { type: DieType; value?: number }): 'max' | 'min'
   return die.value === 20 ? 'max' : die.value === 1 ? 'min' : undefined;
 }
 
-/** What players read from a roll besides its sum, as one line. Empty when there is nothing. */
-export function formatReadings(roll: { results: DieResult[]; held?: DieResult[] }): string {
-  const { results, held } = roll;
-  const readings: string[] = [];
-  const d20s = results.filter(({ type }) => type === 'd20').map(({ value }) => value);
-  if (d20s.length === 2) readings.push(`High ${Math.max(...d20s)}`, `Low ${Math.min(...d20s)}`);
+/** Something that players read from a roll besides its sum. */
+export interface Reading {
+  kind: 'high' | 'low' | 'best-three' | 'natural';
+  value: number;
+}
 
-  // Four d6 beside held dice are a re-throw in a game like Yahtzee, not an ability score.
-  if (!held && results.length === 4 && results.every(({ type }) => type === 'd6')) {
-    const lowest = Math.min(...results.map(({ value }) => value));
-    readings.push(`Best three ${totalOf(results) - lowest}`);
+export function readingsOf({
+  results,
+  held,
+}: {
+  results: DieResult[];
+  held?: DieResult[];
+}): Reading[] {
+  const readings: Reading[] = [];
+  const d20s = results.filter(({ type }) => type === 'd20').map(({ value }) => value);
+  if (d20s.length === 2) {
+    readings.push(
+      { kind: 'high', value: Math.max(...d20s) },
+      { kind: 'low', value: Math.min(...d20s) },
+    );
   }
 
-  const naturals = results.map(naturalOf);
-  if (naturals.includes('max')) readings.push('Natural 20');
-  if (naturals.includes('min')) readings.push('Natural 1');
-  return readings.join(' · ');
+  // Four d6 beside held dice are a second throw in a five-dice game, not an ability score.
+  if (!held && results.length === 4 && results.every(({ type }) => type === 'd6')) {
+    const lowest = Math.min(...results.map(({ value }) => value));
+    readings.push({ kind: 'best-three', value: totalOf(results) - lowest });
+  }
+
+  for (const value of [20, 1]) if (d20s.includes(value)) readings.push({ kind: 'natural', value });
+  return readings;
 }

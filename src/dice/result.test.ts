@@ -1,4 +1,4 @@
-import { formatBreakdown, formatValue } from './breakdown';
+import { formatBreakdown, formatValue } from '../ui/words/breakdown';
 import { DIE_TYPES, sidesOf } from './dieType';
 import { labelsOf, resultShowing, resultsOf } from './result';
 

@@ -1,4 +1,5 @@
 import type { DieType } from './dieType';
+import { sumOf } from './sum';
 
 export interface DieResult {
   type: DieType;
@@ -39,7 +40,7 @@ export function labelsOf({ type, value }: DieResult): number[] {
 }
 
 export function totalOf(results: readonly DieResult[]): number {
-  return results.reduce((sum, result) => sum + result.value, 0);
+  return sumOf(results.map(({ value }) => value));
 }
 
 /** The result of a die that shows `value`. */

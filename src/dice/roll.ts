@@ -1,9 +1,10 @@
-import { formatBreakdown } from './breakdown';
-import { formatReadings } from './readings';
 import { type DieResult, totalOf } from './result';
 
-export type Trigger = 'tap' | 'shake';
+export const TRIGGERS = ['tap', 'shake'] as const;
 
+export type Trigger = (typeof TRIGGERS)[number];
+
+/** One entry of History. It may have taken several throws. */
 export interface Roll {
   id: string;
   createdAt: string;
@@ -14,22 +15,10 @@ export interface Roll {
   skinId: string;
   /** The saved set that was thrown. */
   name?: string;
-  /** The dice that sat this throw out. They are no part of `total`. */
+  /** The dice that sat this roll out. They are no part of `total`. */
   held?: DieResult[];
 }
 
 export function combinedTotal({ total, held = [] }: Roll): number {
   return total + totalOf(held);
-}
-
-/** The whole result in words, for a screen reader or to share: `Total 22. d20: 14 · d6: 3, 5` */
-export function describeRoll(roll: Roll): string {
-  return [
-    `Total ${roll.total}`,
-    formatBreakdown(roll.results),
-    formatReadings(roll),
-    roll.held && `${combinedTotal(roll)} with held ${formatBreakdown(roll.held)}`,
-  ]
-    .filter(Boolean)
-    .join('. ');
 }

@@ -6,6 +6,6 @@ export interface TableDie {
   addedAt: number;
   /** The value that the die shows. A die that has not been thrown has none. */
   value?: number;
-  /** A held die waits on the shelf, keeps its value and sits out throws. */
+  /** A held die keeps its value and sits out rolls. */
   held?: boolean;
 }

@@ -1,8 +1,9 @@
 import { z } from 'zod/v3';
 import { DIE_TYPES, type DieType, sidesOf } from '../dice/dieType';
 import type { DieResult } from '../dice/result';
-import type { Format, Persisted, Saver } from '../storage/persisted';
-import { dieTypeSchema, fieldsOf } from '../storage/schemas';
+import type { Format } from '../storage/format';
+import { Persisted, type Saver } from '../storage/persisted';
+import { soundFields, storedObject } from '../storage/schemas';
 
 /** Per die type, how often each value came up: the count of 1 first. */
 export type Tallies = Partial<Record<DieType, number[]>>;
@@ -19,39 +20,43 @@ export function withResults(tallies: Tallies, results: readonly DieResult[]): Ta
   return next;
 }
 
-const schema = z
-  .record(dieTypeSchema, z.array(z.number().int().min(0).max(1e12)))
-  .refine((tallies) => DIE_TYPES.every((type) => countsOf(tallies, type).length === sidesOf(type)));
+const countSchema = z.number().int().min(0).max(1e12);
+
+const schema = storedObject(
+  Object.fromEntries(
+    DIE_TYPES.map((type) => [type, z.array(countSchema).length(sidesOf(type)).optional()]),
+  ),
+);
 
 const FORMAT: Format<Tallies> = {
   key: 'tallies',
-  version: 1,
+  migrations: [],
   schema,
   initial: {},
-  salvage: (data) =>
-    Object.entries(fieldsOf(data)).reduce<Tallies>(
-      (sound, [type, counts]) => ({ ...sound, ...schema.safeParse({ [type]: counts }).data }),
-      {},
-    ),
+  salvage: (data) => soundFields(data, schema),
 };
+
+const NO_COUNTS: Tallies = Object.fromEntries(DIE_TYPES.map((type) => [type, undefined]));
 
 /** Lifetime counts of every die thrown on the table. */
 export class TalliesStore {
   private readonly stored: Persisted<Tallies>;
 
   constructor(saver: Saver) {
-    this.stored = saver.open(FORMAT);
+    this.stored = new Persisted(saver, FORMAT);
   }
 
   get lifetime(): Tallies {
     return this.stored.value;
   }
 
-  record(results: readonly DieResult[]): void {
-    this.stored.update((tallies) => withResults(tallies, results));
+  /** Counts a roll's faces once, however often it is reported. */
+  record(rollId: string, faces: readonly DieResult[]): void {
+    this.stored.update((tallies) => withResults(tallies, faces), rollId);
   }
 
-  reset(): void {
-    this.stored.update(() => ({}));
+  /** Returns false, and keeps the counts, if that cannot be saved. */
+  reset(): boolean {
+    return this.stored.updateIfSaved((tallies) => ({ ...tallies, ...NO_COUNTS }));
   }
 }

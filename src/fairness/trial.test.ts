@@ -29,3 +29,17 @@ test('stops when cancelled, and starts again from nothing', () => {
   trial.start();
   expect(trial.rolled).toBe(0);
 });
+
+test('stops and says so when the random source fails', () => {
+  const toaster = { show: jest.fn() };
+  const trial = new Trial(
+    'd6',
+    () => {
+      throw new Error('No entropy');
+    },
+    toaster,
+  );
+  trial.start();
+  jest.runAllTimers();
+  expect([trial.running, toaster.show.mock.calls.length]).toEqual([false, 1]);
+});

@@ -1,10 +1,11 @@
 import { action, makeObservable, observable, observableRef } from 'mobx';
 import type { DieType } from '../dice/dieType';
 import type { DieResult } from '../dice/result';
+import { sumOf } from '../dice/sum';
+import type { Toaster } from '../platform/services';
 import type { RandomSource } from '../throw/random';
 import { rollDice } from '../throw/rollDice';
 import { type Tallies, countsOf, withResults } from './tallies';
-import { countRolls } from './verdict';
 
 export const TRIAL_ROLLS = 5000;
 
@@ -20,6 +21,7 @@ export class Trial {
   constructor(
     readonly type: DieType,
     private readonly random: RandomSource,
+    private readonly toaster: Toaster,
   ) {
     makeObservable<Trial, 'tallies' | 'runSlice'>(this, {
       running: observable,
@@ -35,7 +37,7 @@ export class Trial {
   }
 
   get rolled(): number {
-    return countRolls(this.counts);
+    return sumOf(this.counts);
   }
 
   start(): void {
@@ -54,8 +56,13 @@ export class Trial {
     const deadline = performance.now() + SLICE_MS;
     const remaining = TRIAL_ROLLS - this.rolled;
     const results: DieResult[] = [];
-    do results.push(...rollDice([this.type], this.random).results);
-    while (results.length < remaining && performance.now() < deadline);
+    try {
+      do results.push(...rollDice([this.type], this.random).results);
+      while (results.length < remaining && performance.now() < deadline);
+    } catch {
+      this.toaster.show("Couldn't roll, try again", 'error');
+      return this.cancel();
+    }
     this.tallies = withResults(this.tallies, results);
     this.running = results.length < remaining;
     if (this.running) this.timer = setTimeout(() => this.runSlice());

@@ -1,6 +1,9 @@
+import fc from 'fast-check';
 import { DIE_TYPES, sidesOf } from '../dice/dieType';
 import { seededRandom } from '../throw/testing/seededRandom';
-import { expectedBand, verdictOf } from './verdict';
+import { STRAY_ODDS, expectedBand, isOutside } from './band';
+import { describeVerdict } from './screens/verdictText';
+import { verdictOf } from './verdict';
 
 /** Yields the counts after each roll of a die whose face is `pick(uniform number)`. */
 function* rolling(sides, rolls, seed, pick = (u) => Math.floor(u * sides)) {
@@ -13,9 +16,9 @@ function* rolling(sides, rolls, seed, pick = (u) => Math.floor(u * sides)) {
   }
 }
 
-test('says nothing of a die with few rolls, however they fell', () => {
+test('waits for enough rolls before it calls a die fair', () => {
   expect(verdictOf([0, 0, 0, 0, 0, 0])).toBe('unrolled');
-  expect(verdictOf([29, 0, 0, 0, 0, 0])).toBe('early');
+  expect(verdictOf([7, 0, 4, 2, 5, 1])).toBe('early');
   expect(verdictOf([30, 0, 0, 0, 0, 0])).toBe('uneven');
   expect(verdictOf([5, 5, 5, 5, 5, 5])).toBe('fair');
 });
@@ -44,13 +47,38 @@ test.each([
   [20, 200],
   [6, 60],
   [2, 1000],
-])("the band holds 99.5% of a fair d%i's counts after %i rolls", (sides, rolls) => {
+])("the band of a d%i after %i rolls leaves out only the binomial's tails", (sides, rolls) => {
   const { low, high } = expectedBand([rolls, ...Array(sides - 1).fill(0)]);
   const p = 1 / sides;
-  let inside = 0;
+  const atMost = [];
   for (let k = 0, chance = (1 - p) ** rolls; k <= high; k++) {
-    if (k >= low) inside += chance;
+    atMost.push((atMost.at(-1) ?? 0) + chance);
     chance *= ((rolls - k) / (k + 1)) * (p / (1 - p));
   }
-  expect(inside).toBeGreaterThan(0.995);
+  const tail = 1 / (2 * sides * STRAY_ODDS);
+  expect(Math.max(atMost[low - 1] ?? 0, 1 - atMost[high])).toBeLessThanOrEqual(tail);
+  expect(Math.min(atMost[low], 1 - atMost[high - 1])).toBeGreaterThan(tail);
+});
+
+test.each([
+  ['d2', [22, 0], /^Unusually uneven,In 22 rolls, 2 faces are outside the band/],
+  ['d20', [...Array(19).fill(42), 0], /^Unusually uneven,In 798 rolls, the 20 came up 0 times/],
+  ['d2', [12, 0], /^Worth watching,In 12 rolls, 2 faces are outside/],
+  ['d20', Array(10).fill([27, 57]).flat(), /^Unusually uneven.*every face is in the band, but/],
+  ['d6', [9, 12, 8, 10, 11, 10], /^Looks fair,In 60 rolls, every face is inside the band/],
+])('a %s with the counts %j is described truly', (type, counts, words) => {
+  expect(describeVerdict(verdictOf(counts), type, counts, expectedBand(counts)).join()).toMatch(
+    words,
+  );
+});
+
+test('never reassures while a face is outside the band', () => {
+  const anyCounts = fc
+    .constantFrom(2, 4, 6, 20)
+    .chain((sides) => fc.array(fc.nat(25), { minLength: sides, maxLength: sides }))
+    .filter((counts) => counts.some((count) => isOutside(count, expectedBand(counts))));
+  fc.assert(
+    fc.property(anyCounts, (counts) => ['strays', 'uneven'].includes(verdictOf(counts))),
+    { seed: 1, numRuns: 500 },
+  );
 });

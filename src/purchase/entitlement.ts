@@ -1,9 +1,10 @@
 import { z } from 'zod/v3';
 import { type Purchase, referenceSchema } from '../../contract/api';
-import type { Format, Persisted, Saver } from '../storage/persisted';
-import { fieldsOf } from '../storage/schemas';
+import type { Format } from '../storage/format';
+import { Persisted, type Saver } from '../storage/persisted';
+import { fieldsOf, storedObject } from '../storage/schemas';
 
-const schema = z.object({
+const schema = storedObject({
   unlocked: z.boolean(),
   purchaseRef: referenceSchema.nullable(),
   verifiedAt: z.string().datetime().nullable(),
@@ -14,13 +15,14 @@ type Entitlement = z.infer<typeof schema>;
 
 const FORMAT: Format<Entitlement> = {
   key: 'entitlement',
-  version: 1,
+  migrations: [],
   schema,
   initial: { unlocked: false, purchaseRef: null, verifiedAt: null, recoveryCode: null },
   // A damaged date must not cost a buyer the unlock.
   salvage(data) {
-    const { unlocked, purchaseRef, verifiedAt, recoveryCode } = fieldsOf(data);
+    const { unlocked, purchaseRef, verifiedAt, recoveryCode, ...others } = fieldsOf(data);
     return {
+      ...others,
       unlocked: unlocked === true,
       purchaseRef: schema.shape.purchaseRef.catch(null).parse(purchaseRef),
       verifiedAt: schema.shape.verifiedAt.catch(null).parse(verifiedAt),
@@ -33,7 +35,7 @@ export class EntitlementStore {
   private readonly stored: Persisted<Entitlement>;
 
   constructor(saver: Saver) {
-    this.stored = saver.open(FORMAT);
+    this.stored = new Persisted(saver, FORMAT);
   }
 
   get unlocked(): boolean {
@@ -51,21 +53,23 @@ export class EntitlementStore {
 
   /** Returns whether it was saved. The merchant tells a code only to its buyer, so it is kept. */
   grant({ purchaseRef, recoveryCode }: Purchase): boolean {
-    return this.stored.update((held) => ({
+    return this.stored.update((stored) => ({
+      ...stored,
       unlocked: true,
       purchaseRef,
       verifiedAt: new Date().toISOString(),
-      recoveryCode: recoveryCode ?? (held.purchaseRef === purchaseRef ? held.recoveryCode : null),
+      recoveryCode:
+        recoveryCode ?? (stored.purchaseRef === purchaseRef ? stored.recoveryCode : null),
     }));
   }
 
-  /** Locks again only if the purchase that is held is among those refunded. */
+  /** Locks again only if the purchase that is stored is among those refunded. */
   revoke(refunded: readonly string[]): void {
     if (!this.unlocked || refunded.length === 0) return;
-    this.stored.update((held) =>
-      refunded.some((ref) => ref === held.purchaseRef)
-        ? { ...held, unlocked: false, verifiedAt: new Date().toISOString() }
-        : held,
+    this.stored.update((stored) =>
+      refunded.some((ref) => ref === stored.purchaseRef)
+        ? { ...stored, unlocked: false, verifiedAt: new Date().toISOString() }
+        : stored,
     );
   }
 }

@@ -19,6 +19,7 @@ export type Notice = keyof typeof NOTICES;
 export const TOASTS = {
   unlocked: 'Thank you! Every skin is yours',
   restored: 'Purchase restored',
+  unsaved: 'Unlocked, but not saved on this device',
   refunded: 'Your purchase was refunded',
 } as const;
 

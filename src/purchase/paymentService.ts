@@ -13,6 +13,6 @@ export interface PaymentService {
   createOrder(): Promise<Answer<OrderReply>>;
   /** Safe to repeat: an order is paid at most once. */
   confirm(orderId: string): Promise<Answer<ConfirmReply>>;
-  /** Looks up this install's purchase or, given a recovery code, takes a share of another's. */
+  /** Looks up this install's purchase or, given a recovery code, adds this install to that purchase. */
   restore(recoveryCode?: string): Promise<Answer<RestoreReply>>;
 }

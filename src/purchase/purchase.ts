@@ -75,7 +75,7 @@ export class PurchaseStore {
     return this.orders.all.some(({ status }) => status === 'processing');
   }
 
-  /** Buy would only ask after a payment that is on its way. */
+  /** Whether Buy would only check on a payment that is being processed. */
   get buyOnlyChecks(): boolean {
     return this.underWay?.status === 'processing';
   }
@@ -150,7 +150,7 @@ export class PurchaseStore {
     }
   }
 
-  /** Asks after checkouts that the buyer may be on. A declined card can be retried on the page. */
+  /** Checks on the checkouts that the buyer may have open. A declined card can be retried on the page. */
   async poll(): Promise<void> {
     const { visit } = this;
     if (!visit?.online) return;
@@ -176,19 +176,19 @@ export class PurchaseStore {
     await Promise.all(orders.map(({ orderId }) => this.check(orderId)));
   }
 
-  /** One question at a time for each order, so that answers cannot cross. */
+  /** One request at a time for each order, so that answers cannot arrive out of order. */
   private async check(orderId: string): Promise<void> {
     const check =
       this.checks.get(orderId) ??
       this.deps.payments?.confirm(orderId).then((answer) => {
         this.checks.delete(orderId);
-        this.hear(orderId, answer);
+        this.handleAnswer(orderId, answer);
       });
     if (check) this.checks.set(orderId, check);
     await check;
   }
 
-  private hear(orderId: string, { reply, failure }: Answer<ConfirmReply>): void {
+  private handleAnswer(orderId: string, { reply, failure }: Answer<ConfirmReply>): void {
     if (reply?.resultCode === 'Authorised') return this.unlock(reply);
     const order = this.orders.find(orderId);
     if (!order) return;
@@ -221,9 +221,11 @@ export class PurchaseStore {
 
   private unlock(purchase: Purchase): void {
     const { entitlement, toaster } = this.deps;
-    if (!entitlement.unlocked) toaster.show(TOASTS.unlocked, 'done');
-    // If the unlock could not be saved, the order is what wins it back at the next launch.
-    if (entitlement.grant(purchase)) this.orders.clear();
+    const isNews = !entitlement.unlocked;
+    const saved = entitlement.grant(purchase);
+    if (isNews) toaster.show(saved ? TOASTS.unlocked : TOASTS.unsaved, saved ? 'done' : 'error');
+    // An unlock that could not be saved is found again at the next launch, through its order.
+    if (saved) this.orders.clear();
   }
 
   private change(changes: Partial<Visit>): void {

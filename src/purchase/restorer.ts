@@ -13,16 +13,16 @@ export class Restorer {
     private readonly toaster: Toaster,
   ) {}
 
-  /** Tells the user how it went, but for `not-found`, where a recovery code is the next step. */
+  /** Tells the user how it went, except for `not-found`, where a recovery code is the next step. */
   async restore(): Promise<'done' | 'not-found'> {
     const answer = await this.payments?.restore();
     if (!answer || answer.failure === 'unreachable') {
       this.toaster.show(answer ? NOTICES.unreachable : NOTICES.unavailable, 'error');
       return 'done';
     }
-    if (answer.reply) this.apply(answer.reply);
+    const saved = !answer.reply || this.apply(answer.reply);
     if (!this.entitlement.unlocked) return 'not-found';
-    this.toaster.show(TOASTS.restored, 'done');
+    this.announce(saved);
     return 'done';
   }
 
@@ -36,8 +36,7 @@ export class Restorer {
     if (failure === 'unreachable') return NOTICES.unreachable;
     if (failure === 'code_used_up' || failure === 'code_refunded') return CODE_ERRORS[failure];
     if (!reply?.purchase) return CODE_ERRORS.unknown_code;
-    this.entitlement.grant(reply.purchase);
-    this.toaster.show(TOASTS.restored, 'done');
+    this.announce(this.entitlement.grant(reply.purchase));
     return undefined;
   }
 
@@ -48,10 +47,16 @@ export class Restorer {
     if (answer?.reply) this.apply(answer.reply);
   }
 
-  private apply({ purchase, refunded }: RestoreReply): void {
+  /** Returns false if a purchase could not be saved. */
+  private apply({ purchase, refunded }: RestoreReply): boolean {
+    if (purchase) return this.entitlement.grant(purchase);
     const wasUnlocked = this.entitlement.unlocked;
-    if (purchase) this.entitlement.grant(purchase);
-    else this.entitlement.revoke(refunded);
+    this.entitlement.revoke(refunded);
     if (wasUnlocked && !this.entitlement.unlocked) this.toaster.show(TOASTS.refunded);
+    return true;
+  }
+
+  private announce(saved: boolean): void {
+    this.toaster.show(saved ? TOASTS.restored : TOASTS.unsaved, saved ? 'done' : 'error');
   }
 }

@@ -1,12 +1,13 @@
 import { z } from 'zod/v3';
 import { referenceSchema } from '../../contract/api';
-import type { Format, Persisted, Saver } from '../storage/persisted';
-import { soundEntries } from '../storage/schemas';
+import type { Format } from '../storage/format';
+import { Persisted, type Saver } from '../storage/persisted';
+import { soundEntries, storedObject } from '../storage/schemas';
 
-/** Each is asked after at every launch. Restore finds a payment for one that has dropped off. */
+/** The merchant is asked about each at every launch. Restore finds a payment for an older one. */
 const MAX_ORDERS = 10;
 
-const savedOrder = z.object({
+const savedOrder = storedObject({
   orderId: referenceSchema,
   /** Paid on a checkout page. Otherwise confirming it is what takes the payment. */
   hosted: z.boolean(),
@@ -18,7 +19,7 @@ export type SavedOrder = z.infer<typeof savedOrder>;
 
 const FORMAT: Format<SavedOrder[]> = {
   key: 'orders',
-  version: 1,
+  migrations: [],
   schema: z.array(savedOrder).max(MAX_ORDERS),
   initial: [],
   salvage: (data) => soundEntries(data, savedOrder).slice(-MAX_ORDERS),
@@ -29,7 +30,7 @@ export class SavedOrders {
   private readonly stored: Persisted<SavedOrder[]>;
 
   constructor(saver: Saver) {
-    this.stored = saver.open(FORMAT);
+    this.stored = new Persisted(saver, FORMAT);
   }
 
   get all(): readonly SavedOrder[] {

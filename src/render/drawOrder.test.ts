@@ -1,8 +1,8 @@
+import { BODY_KINDS } from '../dice/dieType';
 import { fitCamera } from './camera';
 import { createDrawOrder, sortBackToFront } from './drawOrder';
 import { depthOfHit } from './hitTest';
 import { placeBodies } from './placement';
-import { KINDS } from './testing/kinds';
 import { stillLife } from './testing/stillLife';
 import { scenesOfThrow } from './testing/tumbling';
 
@@ -37,7 +37,7 @@ function audit(scenes) {
 }
 
 test('where dice overlap in crowded throws, the one that a ray meets first is drawn last', () => {
-  const kinds = Array(3).fill(KINDS).flat();
+  const kinds = Array(3).fill(BODY_KINDS).flat();
   const { shared, wrong, wrongByHeight } = audit(
     Array.from({ length: 24 }, (_, seed) => scenesOfThrow(kinds, seed + 1)).flat(),
   );

@@ -1,8 +1,8 @@
+import { BODY_KINDS } from '../dice/dieType';
 import { fromAxisAngle, multiply } from '../physics/quaternion';
 import { vec3 } from '../physics/vector';
 import { modelOf, readLabel } from '../throw/dieModel';
 import { readPose, writePose } from '../throw/pose';
-import { KINDS } from './testing/kinds';
 import { CHALK, closeUp, pointsWhere } from './testing/raster';
 import { blotsOf, readInk } from './testing/readInk';
 import { stillLife } from './testing/stillLife';
@@ -24,7 +24,7 @@ function printed(kind, label) {
 
 const labelsOf = (kind) => modelOf(kind).labels.map(({ label }) => label);
 
-test.each(KINDS.filter((kind) => kind !== 'd4'))(
+test.each(BODY_KINDS.filter((kind) => kind !== 'd4'))(
   'on every face of the %s, the one bright numeral is the label that is reported',
   (kind) => {
     for (const label of labelsOf(kind)) {

@@ -1,9 +1,9 @@
+import { BODY_KINDS } from '../dice/dieType';
 import { rotate } from '../physics/quaternion';
 import { add } from '../physics/vector';
 import { readPose } from '../throw/pose';
 import { fitCamera, project } from './camera';
 import { placeBodies } from './placement';
-import { KINDS } from './testing/kinds';
 import { scenesOfThrow } from './testing/tumbling';
 
 const VIEWS = [
@@ -15,8 +15,9 @@ const VIEWS = [
 ];
 
 describe.each(VIEWS)('in a %i × %i view', (width, height) => {
-  const throws = [['d20'], KINDS.slice(0, 5), Array(3).fill(KINDS).flat()].flatMap((kinds) =>
-    [1, 2, 3].map((seed) => scenesOfThrow(kinds, seed, { width, height, interval: 0.05 })),
+  const throws = [['d20'], BODY_KINDS.slice(0, 5), Array(3).fill(BODY_KINDS).flat()].flatMap(
+    (kinds) =>
+      [1, 2, 3].map((seed) => scenesOfThrow(kinds, seed, { width, height, interval: 0.05 })),
   );
 
   function placed(scene) {

@@ -1,3 +1,4 @@
+import { BODY_KINDS } from '../dice/dieType';
 import { SKINS } from '../skins/skins';
 import { CEILING } from '../throw/floor';
 import { writePose } from '../throw/pose';
@@ -7,7 +8,6 @@ import { plugShaderLeak } from './canvasKitLeak';
 import { PAIR_LETTERS } from './glyphs';
 import { hitTest } from './hitTest';
 import { createRenderer, disposeRenderer, drawScene, warmUp } from './renderer';
-import { KINDS } from './testing/kinds';
 import {
   CHALK,
   CanvasKit,
@@ -30,7 +30,7 @@ function likeness(a, b) {
   return shared / (a.size + b.size - shared);
 }
 
-test.each(KINDS)(
+test.each(BODY_KINDS)(
   'a tumbling %s is drawn whole, with no holes, where the hit test finds it',
   (kind) => {
     const next = wordsFrom(seededRandom(3));
@@ -117,7 +117,7 @@ test('each pair of a d100 has a tag of its own shape, whatever its colour', () =
     const scene = stillLife([{ kind: 'tens', label: 0 }], 460, 2.3, CHALK);
     scene.bodies[0].pair = pair;
     const [{ viewX, viewY, zoom }] = placementsOf(scene);
-    const [x, y] = [viewX, viewY].map((centre) => Math.round(centre + 0.325 * zoom) - 9);
+    const [x, y] = [viewX, viewY - 0.335 * zoom].map((centre) => Math.round(centre) - 9);
     const picture = render(scene, { x, y, width: 18, height: 18, tray: false });
     return keysOf(pointsWhere(picture, ([red]) => red < 100));
   });
@@ -139,6 +139,41 @@ test('both dice of a pair carry the same tag', () => {
   expect(onLeft / tint.length).toBeCloseTo(0.5, 1);
 });
 
+test.each([
+  ['large', 2.3],
+  ['as small as thirty on the smallest phone', 5.6],
+])('a tag hides no upward numeral of dice that touch and are drawn %s', (_, half) => {
+  const isInk = ([red, green, blue]) => Math.min(red, green, blue) > 230;
+  for (let bearing = 0; bearing < 6.2; bearing += 0.5) {
+    // The first die's tip, where its tag is, points at the second.
+    const [x, y] = [-0.98 * Math.sin(bearing), 0.98 * Math.cos(bearing)];
+    const dice = [
+      { kind: 'tens', label: 80, heading: bearing },
+      { kind: 'units', label: 8, x, y, heading: bearing },
+    ];
+    const scene = stillLife(dice, 300, half, CHALK);
+    const bare = closeUp(scene, 1.6);
+    for (const body of scene.bodies) body.pair = 1;
+    const tagged = closeUp(scene, 1.6);
+    const numerals = pointsWhere(bare, isInk);
+    expect(numerals.length).toBeGreaterThan(0);
+    expect(numerals.filter((point) => !isInk(tagged.at(point.x, point.y)))).toEqual([]);
+  }
+});
+
+test('a held die has a ring all round it', () => {
+  const scene = stillLife([{ kind: 'd6', label: 1 }], 200, 2.3, CHALK);
+  const isBrass = ([red, , blue, alpha]) => alpha === 255 && red - blue > 100;
+  expect(pointsWhere(closeUp(scene, 1), isBrass)).toEqual([]);
+  scene.bodies[0].ringed = true;
+  const picture = closeUp(scene, 1);
+  const eighthOf = ({ x, y }) =>
+    Math.floor(
+      (4 * Math.atan2(y + 0.5 - picture.height / 2, x + 0.5 - picture.width / 2)) / Math.PI,
+    );
+  expect(new Set(pointsWhere(picture, isBrass).map(eighthOf)).size).toBe(8);
+});
+
 describe("CanvasKit's heap", () => {
   beforeAll(() => plugShaderLeak(CanvasKit));
 
@@ -149,7 +184,7 @@ describe("CanvasKit's heap", () => {
     return pointer;
   }
 
-  const scenes = scenesOfThrow(Array(3).fill(KINDS).flat(), 1).map((scene) => ({
+  const scenes = scenesOfThrow(Array(3).fill(BODY_KINDS).flat(), 1).map((scene) => ({
     ...scene,
     shelfEdge: 3,
     bodies: scene.bodies.map((body, index) => ({ ...body, pair: index % 15 })),

@@ -2,9 +2,9 @@ import type { SkCanvas } from '@shopify/react-native-skia';
 import type { BodyKind } from '../dice/dieType';
 import type { Skin } from '../skins/skins';
 import { type Brush, type SkiaApi, createBrush, disposeBrush, effectOf, fill } from './brush';
-import { RIM_WIDTH, fitCamera } from './camera';
+import { type Camera, RIM_WIDTH, fitCamera } from './camera';
 import { type BodyShaders, createBodyShaders, drawDie, drawShadow } from './drawDice';
-import { drawFlourish, drawTags } from './drawMarks';
+import { drawFlourish, drawRing, drawTags } from './drawMarks';
 import { type DrawOrder, createDrawOrder, sortBackToFront } from './drawOrder';
 import { drawFloor, drawRim } from './drawTray';
 import { type Placement, placeBodies } from './placement';
@@ -32,31 +32,54 @@ export function createRenderer(skia: SkiaApi): Renderer {
   };
 }
 
-/** Draws in points, and leaves the corners outside the rim clear. Icons go without the `tray`. */
-export function drawScene(renderer: Renderer, canvas: SkCanvas, scene: Scene, tray = true): void {
-  const { brush, placements, order } = renderer;
-  const { width, height, pixelRatio, skin, flourishes } = scene;
+/** Draws in points, and leaves the corners outside the rim clear. */
+export function drawScene(renderer: Renderer, canvas: SkCanvas, scene: Scene): void {
+  const { width, height } = scene;
   if (!(width > 2 * RIM_WIDTH && height > 2 * RIM_WIDTH)) return;
   const camera = fitCamera(width, height, scene.bounds);
-  const count = placeBodies(scene, camera, placements);
-  sortBackToFront(order, placements, count, camera);
+  const count = placeBodies(scene, camera, renderer.placements);
+  drawFloor(renderer.brush, canvas, scene, camera);
+  drawUnderDice(renderer, canvas, scene, camera, count);
+  drawRim(renderer.brush, canvas, scene, camera);
+  drawDice(renderer, canvas, scene, camera, count);
+}
 
-  if (tray) drawFloor(brush, canvas, scene, camera);
+/** The shadows, rings and flourishes of the renderer's first `count` placements. */
+export function drawUnderDice(
+  renderer: Renderer,
+  canvas: SkCanvas,
+  { bodies, skin, flourishes, pixelRatio }: Scene,
+  camera: Camera,
+  count: number,
+): void {
+  const { brush, placements } = renderer;
   for (let index = 0; index < count; index++) {
     const placement = placements[index]!;
     drawShadow(brush, canvas, shadersOf(renderer, placement.kind, skin), placement, camera);
+    if (bodies[placement.body]!.ringed) drawRing(brush, canvas, placement, pixelRatio);
     for (let each = 0; each < flourishes.length; each++) {
       const flourish = flourishes[each]!;
       if (flourish.body === placement.body)
         drawFlourish(brush, canvas, flourish, placement, pixelRatio);
     }
   }
-  if (tray) drawRim(brush, canvas, scene, camera);
+}
+
+export function drawDice(
+  renderer: Renderer,
+  canvas: SkCanvas,
+  scene: Scene,
+  camera: Camera,
+  count: number,
+): void {
+  const { brush, placements, order } = renderer;
+  sortBackToFront(order, placements, count, camera);
   for (let place = 0; place < count; place++) {
     const placement = placements[order.sorted[place]!]!;
-    drawDie(brush, canvas, renderer.shaders[placement.kind]!, placement, camera, pixelRatio);
+    const shaders = shadersOf(renderer, placement.kind, scene.skin);
+    drawDie(brush, canvas, shaders, placement, camera, scene.pixelRatio);
   }
-  drawTags(brush, canvas, scene, placements, count);
+  drawTags(brush, canvas, scene, placements, count, camera);
 }
 
 /**

@@ -15,6 +15,8 @@ export interface SceneBody {
   pair: number | null;
   /** 1 at full size, down to 0 for a die that is arriving or leaving. */
   scale: number;
+  /** Whether a ring on the felt marks it as held. */
+  ringed?: boolean;
 }
 
 /** The brief mark around a natural 20 (`max`) or a natural 1 (`min`). */

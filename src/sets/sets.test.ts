@@ -24,16 +24,16 @@ test('sets are saved, edited, reordered and deleted, and outlast a restart', () 
 
 test('each bad field gets its own error, and nothing is saved', () => {
   expect(sets.save({ name: ' ', notation: '3d7' })).toEqual({
-    name: 'Give the set a name',
-    notation: expect.stringContaining('no d7'),
+    name: 'empty',
+    notation: { kind: 'unknown-die', text: 'd7' },
   });
-  expect(sets.save({ name: 'x'.repeat(41), notation: 'd6' }).name).toContain('at most 40');
+  expect(sets.save({ name: 'x'.repeat(41), notation: 'd6' }).name).toBe('too-long');
   expect(sets.saved).toEqual([]);
 });
 
 test('a 51st set is refused, and the 50 can still be edited', () => {
   for (let n = 0; n < 50; n++) sets.save({ name: `Set ${n}`, notation: 'd6' });
-  expect(sets.save({ name: 'One more', notation: 'd6' }).name).toContain('room for 50');
+  expect(sets.save({ name: 'One more', notation: 'd6' })).toEqual({ set: 'no-room' });
   expect(sets.save({ name: 'Renamed', notation: 'd6' }, sets.saved[0].id)).toBeUndefined();
   expect(sets.saved).toHaveLength(50);
 });

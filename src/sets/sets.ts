@@ -1,61 +1,45 @@
-import { z } from 'zod/v3';
 import type { DieType } from '../dice/dieType';
-import { formatNotation, parseNotation } from '../dice/notation';
-import type { Format, Persisted, Saver } from '../storage/persisted';
-import {
-  MAX_NAME_LENGTH,
-  fieldsOf,
-  handfulSchema,
-  idSchema,
-  nameSchema,
-  soundEntries,
-} from '../storage/schemas';
+import { type NotationError, formatNotation, parseNotation } from '../dice/notation';
+import { Persisted, type Saver } from '../storage/persisted';
+import { MAX_NAME_LENGTH } from '../storage/schemas';
+import { MAX_RECENT, SETS_FORMAT, type SavedSet, type StoredSets } from './format';
 
-const MAX_SETS = 50;
-const MAX_RECENT = 5;
+export const MAX_SETS = 50;
 
-const setSchema = z.object({ id: idSchema, name: nameSchema, dice: handfulSchema });
-
-export type SavedSet = z.infer<typeof setSchema>;
-
-/** The set editor's fields as typed, or what is wrong with each. */
+/** The set editor's fields, as typed. */
 export interface SetFields {
   name: string;
   notation: string;
 }
 
-interface StoredSets {
-  saved: SavedSet[];
-  /** Newest first. */
-  recent: DieType[][];
+/** Why a set was not saved. */
+export interface SetErrors {
+  name?: 'empty' | 'too-long';
+  notation?: NotationError;
+  set?: 'no-room' | 'not-saved';
 }
 
-const FORMAT: Format<StoredSets> = {
-  key: 'sets',
-  version: 1,
-  schema: z.object({
-    saved: z.array(setSchema).max(MAX_SETS),
-    recent: z.array(handfulSchema).max(MAX_RECENT),
-  }),
-  initial: { saved: [], recent: [] },
-  salvage: (data) => ({
-    saved: soundEntries(fieldsOf(data).saved, setSchema).slice(0, MAX_SETS),
-    recent: soundEntries(fieldsOf(data).recent, handfulSchema).slice(0, MAX_RECENT),
-  }),
-};
-
-function isAmong(handfuls: readonly DieType[][], dice: readonly DieType[]): boolean {
-  return handfuls.map(formatNotation).includes(formatNotation(dice));
+/** How a table or a roll refers to a saved set: by its ID where that is known, or else its name. */
+export interface SetReference {
+  setId?: string;
+  name?: string;
 }
 
+const isSame = (a: readonly DieType[], b: readonly DieType[]) =>
+  formatNotation(a) === formatNotation(b);
+
+const unsavedRecent = ({ saved, recent }: StoredSets) =>
+  recent.filter((dice) => !saved.some((set) => isSame(set.dice, dice)));
+
+const isListed = ({ saved, recent }: StoredSets, dice: readonly DieType[]) =>
+  [...recent, ...saved.map((set) => set.dice)].some((each) => isSame(each, dice));
+
+/** A change to the saved sets is made only if it reaches storage. */
 export class SetsStore {
   private readonly stored: Persisted<StoredSets>;
 
-  constructor(
-    saver: Saver,
-    private readonly createId: () => string,
-  ) {
-    this.stored = saver.open(FORMAT);
+  constructor(private readonly saver: Saver) {
+    this.stored = new Persisted(saver, SETS_FORMAT);
   }
 
   get saved(): readonly SavedSet[] {
@@ -64,47 +48,52 @@ export class SetsStore {
 
   /** Recent handfuls that no saved set already holds. */
   get recent(): readonly DieType[][] {
-    const named = this.saved.map(({ dice }) => dice);
-    return this.stored.value.recent.filter((dice) => !isAmong(named, dice));
+    return unsavedRecent(this.stored.value);
+  }
+
+  /** The set that is referred to, if it still exists and has exactly these dice. */
+  find({ setId, name }: SetReference, dice: readonly DieType[]): SavedSet | undefined {
+    return this.saved.find(
+      (set) => (setId ? set.id === setId : set.name === name) && isSame(set.dice, dice),
+    );
   }
 
   /** A handful that is already listed keeps its place, so that no chip moves under a finger. */
   noteHandful(dice: DieType[]): void {
-    if (isAmong([...this.recent, ...this.saved.map((set) => set.dice)], dice)) return;
-    this.stored.update((sets) => ({
-      ...sets,
-      recent: [dice, ...this.recent].slice(0, MAX_RECENT),
-    }));
+    if (isListed(this.stored.value, dice)) return;
+    this.stored.update((sets) =>
+      isListed(sets, dice)
+        ? sets
+        : { ...sets, recent: [dice, ...unsavedRecent(sets)].slice(0, MAX_RECENT) },
+    );
   }
 
   /** Saves a new set, or changes the one with `id`. Returns the errors when it does neither. */
-  save(fields: SetFields, id = this.createId()): Partial<SetFields> | undefined {
+  save(fields: SetFields, id = this.saver.createId()): SetErrors | undefined {
     const name = fields.name.replace(/\s+/g, ' ').trim();
     const parsed = parseNotation(fields.notation);
-    const isNew = !this.saved.some((set) => set.id === id);
-    const errors: Partial<SetFields> = parsed.ok ? {} : { notation: parsed.error };
-    if (name === '') errors.name = 'Give the set a name';
-    if (name.length > MAX_NAME_LENGTH) {
-      errors.name = `A name can be at most ${MAX_NAME_LENGTH} characters long`;
-    }
-    if (isNew && this.saved.length >= MAX_SETS) {
-      errors.name = `There is room for ${MAX_SETS} sets. Delete one first`;
-    }
-    if (errors.name || !parsed.ok) return errors;
+    const isNewTo = (saved: readonly SavedSet[]) => !saved.some((set) => set.id === id);
+    const errors: SetErrors = parsed.ok ? {} : { notation: parsed.error };
+    if (name === '') errors.name = 'empty';
+    if (name.length > MAX_NAME_LENGTH) errors.name = 'too-long';
+    if (isNewTo(this.saved) && this.saved.length >= MAX_SETS) errors.set = 'no-room';
+    if (errors.name || errors.set || !parsed.ok) return errors;
 
     const set = { id, name, dice: parsed.types };
-    this.changeSaved((saved) =>
-      isNew ? [...saved, set] : saved.map((each) => (each.id === id ? set : each)),
+    const done = this.changeSaved((saved) =>
+      isNewTo(saved)
+        ? [...saved, set]
+        : saved.map((each) => (each.id === id ? { ...each, ...set } : each)),
     );
-    return undefined;
+    return done ? undefined : { set: 'not-saved' };
   }
 
-  delete(id: string): void {
-    this.changeSaved((saved) => saved.filter((set) => set.id !== id));
+  delete(id: string): boolean {
+    return this.changeSaved((saved) => saved.filter((set) => set.id !== id));
   }
 
-  move(id: string, places: number): void {
-    this.changeSaved((saved) => {
+  move(id: string, places: number): boolean {
+    return this.changeSaved((saved) => {
       const from = saved.findIndex((set) => set.id === id);
       const others = saved.filter((set) => set.id !== id);
       others.splice(Math.max(0, from + places), 0, ...saved.filter((set) => set.id === id));
@@ -112,7 +101,7 @@ export class SetsStore {
     });
   }
 
-  private changeSaved(change: (saved: SavedSet[]) => SavedSet[]): void {
-    this.stored.update((sets) => ({ ...sets, saved: change(sets.saved) }));
+  private changeSaved(change: (saved: SavedSet[]) => SavedSet[]): boolean {
+    return this.stored.updateIfSaved((sets) => ({ ...sets, saved: change(sets.saved) }));
   }
 }

@@ -1,9 +1,11 @@
 import { z } from 'zod/v3';
+import type { Toaster } from '../platform/services';
 import { CLASSIC, type Skin, skinById } from '../skins/skins';
-import type { Format, Persisted, Saver } from '../storage/persisted';
-import { fieldsOf, idSchema } from '../storage/schemas';
+import type { Format } from '../storage/format';
+import { Persisted, type Saver } from '../storage/persisted';
+import { idSchema, soundFields, storedObject } from '../storage/schemas';
 
-const schema = z.object({
+const schema = storedObject({
   sound: z.boolean().default(true),
   haptics: z.boolean().default(true),
   shakeEnabled: z.boolean().default(true),
@@ -17,15 +19,10 @@ export type Settings = z.infer<typeof schema>;
 
 const FORMAT: Format<Settings> = {
   key: 'settings',
-  version: 1,
+  migrations: [],
   schema,
   initial: schema.parse({}),
-  salvage(data) {
-    const sound = Object.entries(fieldsOf(data)).filter(
-      ([name, value]) => schema.safeParse({ [name]: value }).success,
-    );
-    return schema.parse(Object.fromEntries(sound));
-  },
+  salvage: (data) => soundFields(data, schema),
 };
 
 export class SettingsStore {
@@ -34,8 +31,9 @@ export class SettingsStore {
   constructor(
     saver: Saver,
     private readonly entitlement: { readonly unlocked: boolean },
+    private readonly toaster: Toaster,
   ) {
-    this.stored = saver.open(FORMAT);
+    this.stored = new Persisted(saver, FORMAT);
   }
 
   get values(): Readonly<Settings> {
@@ -52,7 +50,10 @@ export class SettingsStore {
     return !skin.free && !this.entitlement.unlocked;
   }
 
-  change(changes: Partial<Settings>): void {
-    this.stored.update((settings) => ({ ...settings, ...changes }));
+  /** Returns whether it was saved. If not, the user is told, and it holds until the app closes. */
+  change(changes: Partial<Settings>): boolean {
+    const saved = this.stored.update((settings) => ({ ...settings, ...changes }));
+    if (!saved) this.toaster.show('Changed for now, but not saved', 'error');
+    return saved;
   }
 }

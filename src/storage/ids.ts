@@ -1,8 +1,14 @@
 import type { RandomSource } from '../throw/random';
 
-/** 64 random bits, so that IDs made in two tabs or two launches never meet. */
-export function createId(random: RandomSource): string {
-  const words = new Uint32Array(2);
-  random(words);
-  return Array.from(words, (word) => word.toString(16).padStart(8, '0')).join('');
+/** Returns a source of IDs that no other tab or launch makes: the time, random bits and a count. */
+export function createIds(random: RandomSource): () => string {
+  const bits = new Uint32Array(1);
+  try {
+    random(bits);
+  } catch {
+    // The time will do. A device with no random numbers can still open History and lay out dice.
+  }
+  const launch = `${Date.now().toString(36)}-${bits[0]!.toString(36)}`;
+  let count = 0;
+  return () => `${launch}-${(count++).toString(36)}`;
 }

@@ -1,101 +1,133 @@
 import { action, makeObservable, observableRef } from 'mobx';
-import { z } from 'zod/v3';
 import type { KeyValueStorage } from '../platform/services';
+import { type Format, type Stored, decode, nothingStored } from './format';
 
-/** How one kind of data is stored: under its own key, as JSON of `{version, data}`. */
-export interface Format<T> {
-  key: string;
-  version: number;
-  schema: z.ZodType<T, z.ZodTypeDef, unknown>;
-  initial: T;
-  /** Rescues the sound parts of data that fails the schema. Without it, `initial` is used. */
-  salvage?: (data: unknown) => T;
+/** Storage is full or blocked, or the key holds a newer release's data. */
+export type SaveFailure = 'storage' | 'newer';
+
+/** What every stored value shares. */
+export interface Saver {
+  storage: KeyValueStorage;
+  createId(): string;
+  onFailure(failure: SaveFailure): void;
 }
 
-/** Several times the longest value the app writes. Anything longer is damage and is not parsed. */
-const MAX_STORED_LENGTH = 500_000;
-
-const envelope = z.object({ version: z.number(), data: z.unknown() });
-
-function unwrap(text: string, version: number): unknown {
-  if (text.length > MAX_STORED_LENGTH) return undefined;
-  try {
-    const stored = envelope.parse(JSON.parse(text));
-    return stored.version === version ? stored.data : undefined;
-  } catch {
-    return undefined;
-  }
+interface Change<T> {
+  id: string;
+  apply: (data: T) => T;
+  /** The lowest revision that it has been applied to. */
+  revision: number;
 }
 
-/** An observable value that is saved on every change and follows other browser tabs. */
+/** How many of its latest changes a stored value lists. */
+const LISTED_CHANGES = 20;
+
+/**
+ * An observable value that is saved on every change and follows other browser tabs.
+ *
+ * Browser storage has no lock, so of two writes in the same instant one is lost. Each write
+ * therefore lists the changes that it includes, and a tab makes again any of its own that are missing.
+ */
 export class Persisted<T> {
-  value: T;
-  /** The text last read or written, which tells another tab's change from our own. */
+  private stored: Stored<T>;
+  /** The text last read or written, which tells another tab's write from our own. */
   private text: string | undefined;
+  private isNewer = false;
+  private own: Change<T>[] = [];
 
   constructor(
     private readonly saver: Saver,
     private readonly format: Format<T>,
   ) {
-    this.value = format.initial;
-    this.refresh();
-    makeObservable(this, { value: observableRef, refresh: action, update: action });
+    this.stored = nothingStored(format);
+    this.read();
+    makeObservable<this, 'stored' | 'follow'>(this, {
+      stored: observableRef,
+      follow: action,
+      update: action,
+      updateIfSaved: action,
+    });
+    saver.storage.onExternalChange((key) => {
+      if (key === format.key) this.follow();
+    });
+  }
+
+  get value(): T {
+    return this.stored.data;
   }
 
   /**
-   * Applies a change to the newest stored value, so that no other tab's work is overwritten.
-   * Returns whether it reached storage; it holds in memory either way.
+   * Changes the newest stored value, and returns whether that reached storage. It holds in memory
+   * either way. `apply` may run again later, so it must do nothing else. Changes that are given
+   * the same `id` are made once, whichever tabs or launches ask for them.
    */
-  update(change: (value: T) => T): boolean {
-    this.refresh();
-    this.value = change(this.value);
-    const text = JSON.stringify({ version: this.format.version, data: this.value });
-    const saved = this.saver.write(this.format.key, text);
-    if (saved) this.text = text;
+  update(apply: (data: T) => T, id = this.saver.createId()): boolean {
+    this.read();
+    this.make({ id, apply, revision: this.stored.revision });
+    return this.write();
+  }
+
+  /** Like `update`, but a change that cannot be saved is not made at all. */
+  updateIfSaved(apply: (data: T) => T): boolean {
+    this.read();
+    const { stored, own } = this;
+    const saved = this.update(apply);
+    if (!saved) Object.assign(this, { stored, own });
     return saved;
   }
 
-  refresh(): void {
-    const text = this.saver.read(this.format.key);
-    if (text === undefined || text === this.text) return;
-    this.text = text;
-    const { key, version, schema, salvage, initial } = this.format;
-    const data = unwrap(text, version);
-    const parsed = schema.safeParse(data);
-    if (!parsed.success) this.saver.write(`${key}.unreadable`, text);
-    this.value = parsed.success ? parsed.data : (salvage?.(data) ?? initial);
+  private follow(): void {
+    if (this.read()) this.write();
+  }
+
+  /** Returns false if the value includes the change already. */
+  private make({ id, apply, revision }: Change<T>): boolean {
+    const { stored } = this;
+    const change = { id, apply, revision: Math.min(revision, stored.revision) };
+    this.own = [...this.own, change].slice(-LISTED_CHANGES);
+    if (stored.changes.includes(id)) return false;
+    this.stored = {
+      ...stored,
+      data: apply(stored.data),
+      revision: stored.revision + 1,
+      changes: [...stored.changes, id].slice(-LISTED_CHANGES),
+    };
+    return true;
+  }
+
+  /** Takes in what another tab wrote. Returns whether it lacked a change of ours. */
+  private read(): boolean {
+    const text = this.saver.storage.get(this.format.key);
+    if (text === undefined || text === this.text) return false;
+    const { stored, condition } = decode(this.format, text);
+    if (condition === 'damaged') {
+      succeeds(() => this.saver.storage.set(`${this.format.key}.unreadable`, text));
+    }
+    // Older changes have left the list, and a value with no list says nothing of any.
+    const checkable = this.own.filter(
+      ({ revision }) => stored.changes.length > 0 && stored.revision - revision < LISTED_CHANGES,
+    );
+    Object.assign(this, { text, stored, isNewer: condition === 'newer', own: [] });
+    return checkable.filter((change) => this.make(change)).length > 0;
+  }
+
+  private write(): boolean {
+    const save = () => {
+      const text = JSON.stringify(this.stored);
+      this.saver.storage.set(this.format.key, text);
+      this.text = text;
+    };
+    const saved = !this.isNewer && succeeds(save);
+    if (!saved) this.saver.onFailure(this.isNewer ? 'newer' : 'storage');
+    return saved;
   }
 }
 
-/** The stores' one way to storage. A failed write never throws, and the user is told once. */
-export class Saver {
-  private hasFailed = false;
-
-  constructor(
-    private readonly storage: KeyValueStorage,
-    private readonly onFirstFailure: () => void,
-  ) {}
-
-  open<T>(format: Format<T>): Persisted<T> {
-    const persisted = new Persisted(this, format);
-    this.storage.onExternalChange((key) => {
-      if (key === format.key) persisted.refresh();
-    });
-    return persisted;
-  }
-
-  read(key: string): string | undefined {
-    return this.storage.get(key);
-  }
-
-  write(key: string, text: string): boolean {
-    try {
-      this.storage.set(key, text);
-      return true;
-    } catch {
-      if (!this.hasFailed) this.onFirstFailure();
-      this.hasFailed = true;
-      return false;
-    }
+function succeeds(work: () => void): boolean {
+  try {
+    work();
+    return true;
+  } catch {
+    return false;
   }
 }

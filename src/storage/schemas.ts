@@ -1,7 +1,13 @@
 import { z } from 'zod/v3';
-import { DIE_TYPES, fitsOnTable } from '../dice/dieType';
+import { DIE_TYPES, MAX_BODIES, fitsOnTable, sidesOf } from '../dice/dieType';
+import { type DieResult, resultShowing } from '../dice/result';
 
 export const MAX_NAME_LENGTH = 40;
+
+/** An object that keeps the fields that it does not know, which a newer release may have added. */
+export function storedObject<Shape extends z.ZodRawShape>(shape: Shape): z.ZodObject<Shape> {
+  return z.object(shape).passthrough() as z.ZodObject<Shape>;
+}
 
 export const idSchema = z.string().min(1).max(100);
 
@@ -10,6 +16,22 @@ export const nameSchema = z.string().min(1).max(MAX_NAME_LENGTH);
 export const dieTypeSchema = z.enum(DIE_TYPES);
 
 export const handfulSchema = z.array(dieTypeSchema).min(1).refine(fitsOnTable);
+
+function isPossible(stored: Partial<DieResult> | null): boolean {
+  const { type, value = 0, tens, units } = stored ?? {};
+  if (!type || !DIE_TYPES.includes(type)) return false;
+  if (!Number.isInteger(value) || value < 1 || value > sidesOf(type)) return false;
+  const shown = resultShowing(type, value);
+  return tens === shown.tens && units === shown.units;
+}
+
+/** A full History has 1,500 results, and a schema for each would take most of the time to open it. */
+export const resultsSchema = z.custom<DieResult[]>(
+  (list) =>
+    Array.isArray(list) && list.length > 0 && list.length <= MAX_BODIES && list.every(isPossible),
+);
+
+export const resultSchema = z.custom<DieResult>(isPossible);
 
 /** The entries of a damaged list that are still sound. */
 export function soundEntries<T>(list: unknown, schema: z.ZodType<T, z.ZodTypeDef, unknown>): T[] {
@@ -23,4 +45,12 @@ export function soundEntries<T>(list: unknown, schema: z.ZodType<T, z.ZodTypeDef
 /** The fields of a damaged object, or none when it is no object. */
 export function fieldsOf(data: unknown): Record<string, unknown> {
   return z.record(z.unknown()).catch({}).parse(data);
+}
+
+/** A damaged object without the fields that fail `schema`, in which every field is optional. */
+export function soundFields<T>(data: unknown, schema: z.ZodType<T, z.ZodTypeDef, unknown>): T {
+  const sound = Object.entries(fieldsOf(data)).filter(
+    ([name, value]) => schema.safeParse({ [name]: value }).success,
+  );
+  return schema.parse(Object.fromEntries(sound));
 }

@@ -24,12 +24,12 @@ describe('the limit', () => {
     expect(table.dice).toHaveLength(16);
   });
 
-  test('held dice count, also against a set', () => {
+  test('held dice count', () => {
     app.add('d6');
     app.roll();
     table.hold(table.dice[0].id);
-    table.rollSet(many(30, 'd4'));
-    expect(types(table.dice)).toEqual(['d6']);
+    app.add(...many(30, 'd4'));
+    expect(table.countOf('d4')).toBe(29);
     expect(app.toasts).toEqual(['Table is full (30 dice)']);
   });
 });
@@ -51,7 +51,7 @@ describe('a roll', () => {
     table.removeNewest('d20');
     table.clear();
     table.undo();
-    table.rollSet(['d8']);
+    table.rollHandful(['d8']);
     table.roll('shake');
     expect(table.dice).toBe(before);
     app.land();
@@ -139,11 +139,26 @@ describe('a held die', () => {
     expect(table.dice[0].value).toBe(value);
   });
 
-  test('survives a restart and a set', () => {
-    const { table: reopened } = app.relaunch();
-    expect(reopened.dice).toEqual(table.dice);
-    reopened.rollSet(['d4']);
-    expect([reopened.held, types(reopened.loose)]).toEqual([table.held, ['d4']]);
+  test('survives a restart, and the rest are no recent handful then either', () => {
+    const reopened = app.relaunch();
+    expect(reopened.table.dice).toEqual(table.dice);
+    reopened.roll();
+    expect(reopened.sets.recent).toEqual(app.sets.recent);
+  });
+
+  test('is replaced by a set, like any other die', () => {
+    table.rollHandful(['d20', 'd6', 'd6']);
+    app.land();
+    expect([types(table.lastRoll.results), table.held]).toEqual([['d20', 'd6', 'd6'], []]);
+  });
+
+  test('is counted with the last roll only until it is returned', () => {
+    app.roll();
+    table.hold(table.dice[1].id);
+    expect(table.keepsHeldDice).toBe(true);
+    table.returnHeld();
+    table.hold(table.dice[2].id);
+    expect(table.keepsHeldDice).toBe(false);
   });
 
   test('returns on a tap', () => {
@@ -164,11 +179,138 @@ describe('a held die', () => {
   });
 });
 
-test("a set's name goes with its rolls until the dice are changed", () => {
-  table.rollSet(many(8, 'd6'), 'Fireball');
-  app.land();
-  app.roll();
+describe('Undo', () => {
+  const faces = (dice) => dice.map(({ id, value, held }) => [id, value, Boolean(held)]);
+  let whole;
+  beforeEach(() => {
+    app.add(...many(8, 'd8'));
+    app.roll();
+    whole = table.dice;
+  });
+
+  test.each([[['d20']], [['d8', 'd8']], [many(9, 'd8')]])(
+    'brings back the dice and faces that a set of %j replaced, and leaves History alone',
+    (set) => {
+      for (let tap = 0; tap < 2; tap++) {
+        table.rollHandful(set);
+        app.land();
+      }
+      table.undo();
+      expect(faces(table.dice)).toEqual(faces(whole));
+      expect([app.history.rolls.length, table.canUndo]).toEqual([3, false]);
+    },
+  );
+
+  test('brings back held dice that their own set threw again', () => {
+    table.hold(whole[0].id);
+    const before = table.dice;
+    table.rollHandful(many(8, 'd8'));
+    app.land();
+    table.undo();
+    expect(faces(table.dice)).toEqual(faces(before));
+  });
+
+  test('brings back a removed die, and keeps what was held and added since', () => {
+    table.tap(whole[3].id);
+    table.hold(whole[0].id);
+    app.add('d4');
+    table.undo();
+    expect(values(table.dice)).toEqual([...values(whole), undefined]);
+    expect(table.held).toHaveLength(1);
+  });
+
+  test('makes room on a full table by taking off the newest dice', () => {
+    table.clear();
+    app.add(...many(21, 'd4'), 'd100', 'd6');
+    table.undo();
+    expect(types(table.dice)).toEqual([...many(8, 'd8'), ...many(21, 'd4')]);
+  });
+});
+
+describe("a set's name", () => {
+  let id;
+  beforeEach(() => {
+    for (const name of ['Lightning', 'Fireball']) app.sets.save({ name, notation: '8d6' });
+    id = app.sets.saved[1].id;
+    table.rollHandful(many(8, 'd6'), { setId: id });
+    app.land();
+  });
+
+  test.each([
+    ['nothing changes', () => {}, 'Fireball'],
+    ['a die is held', () => table.hold(table.dice[0].id), 'Fireball'],
+    ['a removal is undone', () => (table.clear(), table.undo()), 'Fireball'],
+    ['it is renamed', () => app.sets.save({ name: 'Blast', notation: '8d6' }, id), 'Blast'],
+    [
+      'its dice are edited',
+      () => app.sets.save({ name: 'Fireball', notation: '9d6' }, id),
+      undefined,
+    ],
+    ['it is deleted', () => app.sets.delete(id), undefined],
+    ['a die is added', () => app.add('d6'), undefined],
+    [
+      'the same dice are built by hand',
+      () => (table.clear(), app.add(...many(8, 'd6'))),
+      undefined,
+    ],
+  ])('on the next roll, when %s', (_, change, name) => {
+    change();
+    expect(app.relaunch().roll().name).toBe(name);
+  });
+});
+
+describe('a roll that is cut short', () => {
+  const summary = ({ history, tallies, table }) => [
+    history.rolls.map(({ results }) => results),
+    tallies.lifetime,
+    values(table.dice),
+    table.status,
+  ];
+  let expected;
+  beforeEach(() => {
+    const watched = launch();
+    for (const each of [watched, app]) each.table.rollHandful(['d20', 'd100', 'd2', 'd6']);
+    watched.land();
+    expected = summary(watched);
+  });
+
+  test('by a kill is finished at the next launch, and only then', () => {
+    const reopened = app.relaunch();
+    expect(summary(reopened)).toEqual(expected);
+    expect(summary(reopened.relaunch()).slice(0, 3)).toEqual(expected.slice(0, 3));
+  });
+
+  test('by a second tab is recorded once', () => {
+    launch({ disk: app.disk, seed: 2 });
+    app.land();
+    expect(summary(app)).toEqual(expected);
+  });
+
+  test('by frames that stop finishes by itself', () => {
+    jest.runAllTimers();
+    expect(summary(app)).toEqual(expected);
+  });
+});
+
+test('when the random source fails, nothing is rolled, the player is told, and the table works on', () => {
+  app.faults.random = true;
   app.add('d6');
-  app.roll();
-  expect(app.history.rolls.map(({ name }) => name)).toEqual([undefined, 'Fireball', 'Fireball']);
+  table.roll('tap');
+  expect([table.status, app.history.rolls, app.toasts]).toEqual([
+    'idle',
+    [],
+    ["Couldn't roll, try again"],
+  ]);
+  app.faults.random = false;
+  expect(app.roll().results).toHaveLength(1);
+});
+
+test('a result that equals the last one is counted as a streak', () => {
+  app.add('d2');
+  const rolls = Array.from({ length: 20 }, () => [app.roll().total, table.streak]);
+  const expected = rolls.map(
+    ([total], at) => at - rolls.slice(0, at).findLastIndex(([each]) => each !== total),
+  );
+  expect(rolls.map(([, streak]) => streak)).toEqual(expected);
+  expect(Math.max(...expected)).toBeGreaterThan(1);
 });

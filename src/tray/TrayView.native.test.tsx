@@ -6,7 +6,8 @@ import { seededRandom } from '../throw/testing/seededRandom';
 import { HOLD_MS } from './input/gesture';
 import { countingSkia } from './testing/countingSkia';
 import { tableOf } from './testing/tables';
-import { createStage } from './tray';
+import { throwLoose } from './testing/throwLoose';
+import { createTray } from './tray';
 
 jest.unmock('./host/TrayCanvas');
 jest.mock('react-native-worklets', () => {
@@ -19,7 +20,7 @@ const views = { setJsiProperty: jest.fn(), requestRedraw: jest.fn() };
 NativeModules.RNSkiaModule = {
   install: () => Boolean(Object.assign(global, { SkiaApi: Skia, SkiaViewApi: views })),
 };
-const { Tray } = require('./TrayView');
+const { TrayView } = require('./TrayView');
 
 const NO_HIGHLIGHTS = [];
 const wait = (ms) => act(() => jest.advanceTimersByTimeAsync(ms));
@@ -33,25 +34,28 @@ function touch(handler, x, y, identifier = 0) {
   return act(() => screen.root.props[`onResponder${handler}`]({ nativeEvent }));
 }
 
-let stage;
-const [onTapDie, onHoldDie, onFlick, onRender, onSettled] = Array.from({ length: 5 }, () =>
+let tray;
+const [onTapDie, onHoldDie, onFlick, onRender, onLanded] = Array.from({ length: 5 }, () =>
   jest.fn(),
 );
 
+const view = (touchable) => (
+  <Profiler id="tray" onRender={onRender}>
+    <TrayView
+      {...{ tray, touchable, onTapDie, onHoldDie, onFlick }}
+      skin={CLASSIC}
+      reduceMotion={false}
+      highlights={NO_HIGHLIGHTS}
+      marks={{}}
+    />
+  </Profiler>
+);
+
 beforeEach(async () => {
-  stage = createStage({ random: seededRandom(3), onImpacts() {} });
-  await render(
-    <Profiler id="tray" onRender={onRender}>
-      <Tray
-        {...{ stage, onTapDie, onHoldDie, onFlick }}
-        skin={CLASSIC}
-        reduceMotion={false}
-        highlights={NO_HIGHLIGHTS}
-      />
-    </Profiler>,
-  );
+  tray = createTray({ random: seededRandom(3), onImpacts() {} });
+  await render(view(true));
   await layOut(400, 400);
-  stage.show(tableOf(['d20']));
+  tray.show(tableOf(['d20']));
   await wait(1000);
   for (const mock of [onRender, ...Object.values(views)]) mock.mockClear();
 });
@@ -62,31 +66,31 @@ afterEach(async () => {
 });
 
 test("a roll is drawn on Skia's view with no React render, and leaves no timer", async () => {
-  stage.roll({ unseen: false }, onSettled);
-  expect(onSettled).not.toHaveBeenCalled();
+  throwLoose(tray, tableOf(['d20']), false, onLanded);
+  expect(onLanded).not.toHaveBeenCalled();
   await wait(5000);
   const [{ props }] = screen.container.queryAll(({ type }) => type === 'SkiaPictureView');
   expect(views.setJsiProperty.mock.calls.length).toBeGreaterThan(30);
   expect(views.setJsiProperty.mock.lastCall.slice(0, 2)).toEqual([+props.nativeID, 'picture']);
-  expect(onSettled).toHaveBeenCalledTimes(1);
+  expect(onLanded).toHaveBeenCalledTimes(1);
   expect(onRender).not.toHaveBeenCalled();
   expect(jest.getTimerCount()).toBe(0);
 });
 
 test('a roll is reported once when the tray goes in the middle of it', async () => {
-  stage.roll({ unseen: false }, onSettled);
+  throwLoose(tray, tableOf(['d20']), false, onLanded);
   await wait(300);
   await screen.rerender(<></>);
-  expect(onSettled).toHaveBeenCalledTimes(1);
+  expect(onLanded).toHaveBeenCalledTimes(1);
   await wait(5000);
-  expect(onSettled).toHaveBeenCalledTimes(1);
+  expect(onLanded).toHaveBeenCalledTimes(1);
 });
 
 test('being hidden moves no die', async () => {
-  const before = stage.arrangement();
+  const before = tray.layout();
   await layOut(0, 0);
   await layOut(400, 400);
-  expect(stage.arrangement()).toBe(before);
+  expect(tray.layout()).toBe(before);
 });
 
 test('a tap and a long press find the die under the finger', async () => {
@@ -100,9 +104,9 @@ test('a tap and a long press find the die under the finger', async () => {
 });
 
 test('a touch that began during a roll takes no die when the roll ends', async () => {
-  stage.roll({ unseen: false }, onSettled);
+  await screen.rerender(view(false));
   await touch('Grant', 200, 200);
-  stage.finish();
+  await screen.rerender(view(true));
   await touch('End', 200, 200);
   expect(onTapDie).not.toHaveBeenCalled();
 });

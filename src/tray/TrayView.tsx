@@ -8,31 +8,38 @@ import {
 } from 'react-native';
 import { RIM_WIDTH, feltAspect } from '../render/camera';
 import type { Skin } from '../skins/skins';
+import { acceptTap } from '../ui/doubleTap';
 import { colors } from '../ui/theme';
-import type { FrameLoop, Highlight } from './host/command';
+import type { Highlight, Marks } from './animation/animator';
+import type { FrameLoop } from './host/loop';
 import { TrayCanvas } from './host/TrayCanvas';
 import { dieAt } from './input/dieAt';
 import { useGestures } from './input/useGestures';
 import type { Flick } from './thrower';
-import type { ViewableStage } from './tray';
+import type { Tray } from './tray';
 
 interface Props {
-  stage: ViewableStage;
+  tray: Tray;
   skin: Skin;
   reduceMotion: boolean;
   /** The last roll's flourishes. They play once a roll, when this becomes a new array. */
   highlights: readonly Highlight[];
+  marks: Marks;
+  /** False while dice are rolling: only a die that is at rest can be touched. */
+  touchable: boolean;
   onTapDie(dieId: string): void;
   onHoldDie(dieId: string): void;
   onFlick(flick: Flick): void;
 }
 
-/** Shows a stage's dice and takes gestures on them. It fills its parent and renders no frames. */
-export function Tray({
-  stage,
+/** Shows a tray's dice and takes gestures on them. It fills its parent and renders no frames. */
+export function TrayView({
+  tray,
   skin,
   reduceMotion,
   highlights,
+  marks,
+  touchable,
   onTapDie,
   onHoldDie,
   onFlick,
@@ -42,18 +49,18 @@ export function Tray({
   const { scale: pixelRatio } = useWindowDimensions();
 
   useEffect(() => {
-    loop?.send({ type: 'look', look: { ...size, pixelRatio, skin, reduceMotion } });
+    loop?.send({ type: 'options', options: { ...size, pixelRatio, skin, reduceMotion } });
   }, [loop, size, pixelRatio, skin, reduceMotion]);
-  useEffect(() => loop && stage.attach((cue) => loop.send({ type: 'cue', cue })), [loop, stage]);
+  useEffect(() => loop?.send({ type: 'mark', marks }), [loop, marks]);
+  useEffect(() => loop && tray.attach(loop.send), [loop, tray]);
   useEffect(() => loop?.send({ type: 'highlight', highlights }), [loop, highlights]);
 
   const gestures = useGestures(
     size.width,
-    // Only a die that can be seen at rest can be touched.
-    (x, y) => (loop && !stage.isRolling() ? dieAt(stage.arrangement(), size, x, y) : undefined),
+    (x, y) => (loop && touchable ? dieAt(tray.layout(), size, x, y) : undefined),
     {
       onPress: (dieId) => loop?.send({ type: 'press', dieId }),
-      onTap: onTapDie,
+      onTap: (dieId, touch) => acceptTap(touch) && onTapDie(dieId),
       onHold: onHoldDie,
       onFlick,
     },
@@ -64,13 +71,13 @@ export function Tray({
     // A hidden screen measures 0 × 0, and comes back as it was.
     if (width === 0 || height === 0) return;
     setSize({ width, height });
-    stage.reshape(feltAspect(width, height));
+    tray.reshape(feltAspect(width, height));
   }
 
   return (
     <View style={styles.tray} onLayout={measure} {...gestures}>
       <View style={styles.standIn} />
-      <TrayCanvas onReport={stage.report} onLoop={setLoop} />
+      <TrayCanvas onReport={tray.report} onLoop={setLoop} />
     </View>
   );
 }

@@ -1,5 +1,8 @@
-import type { DieResult } from '../dice/result';
+import type { DieType } from '../dice/dieType';
+import { type DieResult, resultsOf } from '../dice/result';
 import type { TableDie } from '../dice/tableDie';
+import { runThrow } from '../throw/playback';
+import type { Throw } from '../throw/throw';
 
 /** A swipe's velocity in view widths a second: x to the right, y up the screen. */
 export interface Flick {
@@ -7,21 +10,33 @@ export interface Flick {
   y: number;
 }
 
-export interface RollOptions {
-  flick?: Flick;
-  /** Runs the same simulation without showing it, then shows the settled dice. */
-  unseen: boolean;
+/** A throw of particular dice. It is plain data, and always gives the same results. */
+export interface DiceThrow {
+  /** In the order of the plan's bodies. */
+  dice: { id: string; type: DieType }[];
+  plan: Throw;
 }
 
-/** Where the dice physically are. The stores see dice and results; poses stay behind this. */
-export interface Stage {
-  /**
-   * Brings the tray in line with `dice`. New dice drop in showing their `value`, or their highest
-   * face; missing dice leave; held dice move to the shelf. No other die turns.
-   */
-  show(dice: readonly TableDie[]): void;
-  /** Throws every shown die that is not held. Calls back exactly once, a result per thrown die. */
-  roll(options: RollOptions, onSettled: (results: DieResult[]) => void): void;
-  /** Completes a roll in progress before it returns, with the result it would have had. */
+export type ResultsById = ReadonlyMap<string, DieResult>;
+
+/** A throw whose random numbers have been drawn. */
+export interface Flight extends DiceThrow {
+  /** Lets the dice go. `onLanded` is called exactly once: at once if the throw is `unseen`. */
+  start(unseen: boolean, onLanded: (results: ResultsById) => void): void;
+  /** Lands the dice now, with the results that they would have had. */
   finish(): void;
+}
+
+/** All that the table asks of the tray. */
+export interface Thrower {
+  /** Prepares a throw of those of `dice` that have these IDs. No other die changes its face. */
+  throwDice(dice: readonly TableDie[], ids: readonly string[], flick?: Flick): Flight;
+}
+
+export function resultsById({ dice, plan }: DiceThrow, outcome = runThrow(plan)): ResultsById {
+  const results = resultsOf(
+    dice.map(({ type }) => type),
+    outcome.labels,
+  );
+  return new Map(dice.map(({ id }, index) => [id, results[index]!]));
 }

@@ -10,126 +10,152 @@ import {
   tableOf,
   valuesShown,
 } from './testing/tables';
-import { createStage } from './tray';
+import { rolled, throwLoose } from './testing/throwLoose';
+import { resultsById } from './thrower';
+import { STALLED_MS, createTray } from './tray';
 
-const SEEN = { unseen: false };
 const TYPES = ['d6', 'd100', 'd20'];
+
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
 
 function setUp({ table = tableOf(TYPES), seed = 1, aspect = 0.9, attached = true } = {}) {
   const random = jest.fn(seededRandom(seed));
   const onImpacts = jest.fn();
-  const onSettled = jest.fn();
-  const stage = createStage({ random, onImpacts });
-  const cues = [];
-  stage.show(table);
-  stage.reshape(aspect);
-  const detach = attached && stage.attach((cue) => cues.push(cue));
+  const onLanded = jest.fn();
+  const tray = createTray({ random, onImpacts });
+  const updates = [];
+  tray.show(table);
+  tray.reshape(aspect);
+  const detach = attached && tray.attach((update) => updates.push(update));
   /** Does what the view does when it has played a throw. */
-  const playOut = ({ rollId, plan } = cues.findLast(({ type }) => type === 'throw')) =>
-    stage.report({ type: 'settled', rollId, outcome: runThrow(plan) });
-  const values = () => onSettled.mock.lastCall[0].map(({ value }) => value);
-  return { stage, table, cues, detach, playOut, values, random, onImpacts, onSettled };
+  const playOut = ({ throwId, plan } = updates.findLast(({ type }) => type === 'throw')) =>
+    tray.report({ type: 'landed', throwId, outcome: runThrow(plan) });
+  const start = (unseen = false) => throwLoose(tray, table, unseen, onLanded);
+  const values = () => table.map((die) => (onLanded.mock.lastCall[0].get(die.id) ?? die).value);
+  return { tray, table, updates, detach, start, playOut, values, random, onImpacts, onLanded };
 }
 
-describe('a roll', () => {
-  test('is reported once the view has played it, with the values that the dice show', () => {
-    const { stage, playOut, values, onSettled } = setUp();
-    stage.roll(SEEN, onSettled);
-    expect(onSettled).not.toHaveBeenCalled();
+describe('a throw', () => {
+  test('gives each ID the value that its die shows, once the view has played it', () => {
+    const { tray, start, playOut, values, onLanded } = setUp();
+    start();
+    expect(onLanded).not.toHaveBeenCalled();
     playOut();
-    expect(onSettled.mock.lastCall[0].map(({ type }) => type)).toEqual(TYPES);
-    expect(valuesShown(stage.arrangement())).toEqual(values());
+    expect(valuesShown(tray.layout())).toEqual(values());
+    expect(jest.getTimerCount()).toBe(0);
+  });
+
+  test('takes only the dice that it is asked for, in any order, and moves no other', () => {
+    const { tray, table, onLanded } = setUp({ table: tableOf(['d4', 'd100', 'd8', 'd20']) });
+    const dice = rolled(tray, table);
+    const before = tray.layout().dice;
+    tray.throwDice(dice, ['die3', 'die1']).start(true, onLanded);
+    const [results] = onLanded.mock.lastCall;
+    expect([...results].map(([id, { type }]) => `${id} ${type}`)).toEqual([
+      'die1 d100',
+      'die3 d20',
+    ]);
+    expect(tray.layout().dice.map((die, at) => die === before[at])).toEqual([
+      true,
+      false,
+      true,
+      false,
+    ]);
+    expect(valuesShown(tray.layout())).toEqual(
+      dice.map((die) => (results.get(die.id) ?? die).value),
+    );
   });
 
   test.each([
-    ['it is finished early', ({ stage }) => stage.finish()],
+    ['it is finished early', (_, flight) => flight.finish()],
     ['its view goes', ({ detach }) => detach()],
-    ['another view takes over', ({ stage }) => stage.attach(() => {})],
-    ['another roll starts', ({ stage }) => stage.roll(SEEN, () => {})],
+    ['another view takes over', ({ tray }) => tray.attach(() => {})],
+    ['its view stops drawing', () => jest.advanceTimersByTime(STALLED_MS)],
   ])('has the same result, exactly once, when %s', (_, interrupt) => {
     const watched = setUp();
-    watched.stage.roll(SEEN, watched.onSettled);
+    watched.start();
     watched.playOut();
 
     const interrupted = setUp();
-    interrupted.stage.roll(SEEN, interrupted.onSettled);
-    const cue = interrupted.cues.at(-1);
-    interrupt(interrupted);
-    expect(interrupted.onSettled.mock.calls).toEqual(watched.onSettled.mock.calls);
-    interrupted.playOut(cue);
-    interrupted.stage.finish();
-    expect(interrupted.onSettled).toHaveBeenCalledTimes(1);
+    const flight = interrupted.start();
+    const update = interrupted.updates.at(-1);
+    interrupt(interrupted, flight);
+    expect(interrupted.values()).toEqual(watched.values());
+    interrupted.playOut(update);
+    flight.finish();
+    jest.runAllTimers();
+    expect(interrupted.onLanded).toHaveBeenCalledTimes(1);
   });
 
-  test('is the same simulation unseen, or with no view, and is then reported at once', () => {
+  test('is the same unseen, with no view, or replayed from its JSON', () => {
     const [watched, quick, blind] = [setUp(), setUp(), setUp({ attached: false })];
-    watched.stage.roll(SEEN, watched.onSettled);
+    const saved = JSON.stringify(watched.start());
     watched.playOut();
-    quick.stage.roll({ unseen: true }, quick.onSettled);
-    blind.stage.roll(SEEN, blind.onSettled);
-    expect(quick.onSettled.mock.calls).toEqual(watched.onSettled.mock.calls);
-    expect(blind.stage.arrangement()).toEqual(watched.stage.arrangement());
-    expect(quick.cues.map(({ type }) => type)).toEqual(['cut', 'cut']);
+    quick.start(true);
+    blind.start();
+    expect(quick.values()).toEqual(watched.values());
+    expect(blind.tray.layout()).toEqual(watched.tray.layout());
+    expect([resultsById(JSON.parse(saved))]).toEqual(watched.onLanded.mock.lastCall);
+    expect(quick.updates.map(({ animated }) => animated)).toEqual([false, false]);
   });
 
   test('is not ended by the late report of an earlier one', () => {
-    const { stage, cues, playOut, onSettled } = setUp();
-    stage.roll(SEEN, () => {});
-    const earlier = cues.at(-1);
-    stage.finish();
-    stage.roll(SEEN, onSettled);
+    const { updates, start, playOut, onLanded } = setUp();
+    const flight = start();
+    const earlier = updates.at(-1);
+    flight.finish();
+    start();
     playOut(earlier);
-    expect(onSettled).not.toHaveBeenCalled();
+    flight.finish();
+    expect(onLanded).toHaveBeenCalledTimes(1);
   });
 
   test('goes on when a replaced view detaches late', () => {
-    const { stage, detach, onSettled } = setUp();
-    stage.attach(() => {});
-    stage.roll(SEEN, onSettled);
+    const { tray, start, detach, onLanded } = setUp();
+    tray.attach(() => {});
+    start();
     detach();
-    expect(onSettled).not.toHaveBeenCalled();
+    expect(onLanded).not.toHaveBeenCalled();
   });
 
   test('draws its random numbers when it is asked for, and at no other time', () => {
-    const { stage, table, playOut, random, onSettled } = setUp();
-    stage.show(table.slice(1));
+    const { tray, table, start, playOut, random } = setUp();
+    tray.show(table.slice(1));
     expect(random).not.toHaveBeenCalled();
-    stage.roll({ unseen: false, flick: { x: 2, y: 0 } }, onSettled);
+    start();
     expect(random).toHaveBeenCalled();
     random.mockClear();
     playOut();
     expect(random).not.toHaveBeenCalled();
   });
 
-  test('throws only loose dice, and ends with all in view and true', () => {
+  test('ends with every die in view and true, held ones included', () => {
+    const throwable = anyTable.filter((table) => table.some(({ held }) => !held));
     fc.assert(
-      fc.property(anyTable, anyAspect, fc.nat(), (table, aspect, seed) => {
-        const { stage, values, onSettled } = setUp({ table, aspect, seed });
-        stage.roll({ unseen: true }, onSettled);
-        const thrown = values();
-        expect(thrown).toHaveLength(table.filter(({ held }) => !held).length);
-        expect(valuesShown(stage.arrangement())).toEqual(
-          table.map(({ held, value }) => (held ? value : thrown.shift())),
-        );
+      fc.property(throwable, anyAspect, fc.nat(), (table, aspect, seed) => {
+        const { tray, start, values } = setUp({ table, aspect, seed });
+        start(true);
+        expect(valuesShown(tray.layout())).toEqual(values());
         // A resting die may press this far into a wall.
-        expect(strays(stage.arrangement(), 0.03)).toEqual([]);
+        expect(strays(tray.layout(), 0.03)).toEqual([]);
       }),
       { seed: 4, numRuns: 25 },
     );
   });
 
   test('passes on what is heard, and is silent when finished in the background', () => {
-    const { stage, onImpacts, onSettled } = setUp();
+    const { tray, start, onImpacts } = setUp();
     const impacts = [{ surface: 'wall', coin: false, strength: 0.5 }];
-    stage.roll(SEEN, onSettled);
-    stage.report({ type: 'impacts', impacts });
-    stage.finish();
+    const flight = start();
+    tray.report({ type: 'impacts', impacts });
+    flight.finish();
     expect(onImpacts.mock.calls).toEqual([[impacts]]);
   });
 
   test('sends the view nothing but plain data', () => {
-    const { stage, cues, playOut, onSettled } = setUp();
-    stage.roll(SEEN, onSettled);
+    const { updates, start, playOut } = setUp();
+    start();
     playOut();
     const unsigned = (value) => (value === 0 ? 0 : value);
     const copy = (value) =>
@@ -138,54 +164,49 @@ describe('a roll', () => {
         : value?.constructor === Object
           ? Object.fromEntries(Object.entries(value).map(([key, each]) => [key, copy(each)]))
           : unsigned(value);
-    expect(JSON.parse(JSON.stringify(cues))).toEqual(copy(cues));
+    expect(JSON.parse(JSON.stringify(updates))).toEqual(copy(updates));
   });
 });
 
-describe('editing after a roll', () => {
-  function rolled(types) {
+describe('editing after a throw', () => {
+  function afterThrow(types) {
     const parts = setUp({ table: tableOf(types) });
-    parts.stage.roll({ unseen: true }, parts.onSettled);
-    const table = parts.table.map((die, index) => ({ ...die, value: parts.values()[index] }));
-    return { ...parts, table, landed: parts.stage.arrangement() };
+    return { ...parts, table: rolled(parts.tray, parts.table), landed: parts.tray.layout() };
   }
 
-  test('showing the rolled values changes nothing', () => {
-    const { stage, table, cues } = rolled(TYPES);
-    cues.length = 0;
-    stage.show(table);
-    expect(cues).toEqual([]);
+  test('neither showing the new values nor holding a die changes anything', () => {
+    const { tray, table, updates } = afterThrow(TYPES);
+    updates.length = 0;
+    tray.show(table);
+    tray.show([{ ...table[0], held: true }, ...table.slice(1)]);
+    expect(updates).toEqual([]);
   });
 
-  test('an added die touches and turns none of the rolled ones', () => {
-    const { stage, table, landed } = rolled(many(28, 'd8'));
-    stage.show([...table, ...tableOf(['d100'], 'new')]);
-    expect(stage.arrangement().dice.slice(0, 28)).toEqual(landed.dice);
-    expect(overlaps(stage.arrangement(), ({ dieId }) => dieId === 'new0')).toEqual([]);
+  test('removing dice neither moves nor resizes the rest', () => {
+    const { tray, table, landed } = afterThrow(many(20, 'd6'));
+    tray.show(table.slice(17));
+    expect(tray.layout()).toEqual({ ...landed, dice: landed.dice.slice(17) });
   });
 
-  test('Undo puts removed and cleared dice back exactly where they lay', () => {
-    const { stage, table, landed } = rolled(many(12, 'd12'));
-    for (const left of [
-      table.slice(1),
-      table.slice(2),
-      [],
-      table.slice(2),
-      table.slice(1),
-      table,
-    ]) {
-      stage.show(left);
-    }
-    expect(stage.arrangement()).toEqual(landed);
+  test('an added die touches and turns none of the thrown ones', () => {
+    const { tray, table, landed } = afterThrow(many(28, 'd8'));
+    tray.show([...table, ...tableOf(['d100'], 'new')]);
+    expect(tray.layout().dice.slice(0, 28)).toEqual(landed.dice);
+    expect(overlaps(tray.layout(), ({ dieId }) => dieId === 'new0')).toEqual([]);
   });
 
-  test('a table that comes during a roll waits for its result', () => {
-    const { stage, table, playOut, values, onSettled } = setUp();
-    stage.roll(SEEN, onSettled);
-    stage.show(table.slice(1));
-    playOut();
-    expect(values()).toHaveLength(3);
-    expect(valuesShown(stage.arrangement())).toEqual(values().slice(1));
+  test('dice that come back lie exactly where they lay', () => {
+    const { tray, table, landed } = afterThrow(many(12, 'd12'));
+    for (const gone of [1, 2, 12, 2, 1, 0]) tray.show(table.slice(gone));
+    expect(tray.layout().dice).toEqual(landed.dice);
+  });
+
+  test('a die that comes back goes elsewhere if its spot was taken', () => {
+    const { tray, table } = afterThrow(many(15, 'd12'));
+    const added = tableOf(many(15, 'd6'), 'new');
+    for (const dice of [[], added, [...table, ...added]]) tray.show(dice);
+    expect(overlaps(tray.layout(), ({ kind }) => kind === 'd6')).toEqual([]);
+    expect(valuesShown(tray.layout()).slice(0, 15)).toEqual(table.map(({ value }) => value));
   });
 });
 
@@ -193,27 +214,29 @@ describe('a change of shape', () => {
   const aspectOf = ({ space }) => space.halfWidth / space.halfDepth;
 
   test('moves nothing when it is slight', () => {
-    const { stage, cues } = setUp();
-    cues.length = 0;
-    stage.reshape(1);
-    expect(cues).toEqual([]);
+    const { tray, updates } = setUp();
+    updates.length = 0;
+    tray.reshape(1);
+    expect(updates).toEqual([]);
   });
 
   test('spreads resting dice over the new shape, on the same faces', () => {
-    const { stage, values, onSettled } = setUp({ table: tableOf(many(20, 'd10')) });
-    stage.roll({ unseen: true }, onSettled);
-    stage.reshape(2);
-    expect(aspectOf(stage.arrangement())).toBeCloseTo(2);
-    expect(valuesShown(stage.arrangement())).toEqual(values());
+    const { tray, table } = setUp({ table: tableOf(many(20, 'd10')) });
+    const dice = rolled(tray, table);
+    tray.show(dice);
+    tray.reshape(2);
+    expect(aspectOf(tray.layout())).toBeCloseTo(2);
+    expect(valuesShown(tray.layout())).toEqual(dice.map(({ value }) => value));
   });
 
-  test('leaves a roll and its result alone', () => {
+  test('leaves a throw and its result alone', () => {
     const [steady, turned] = [setUp(), setUp()];
-    for (const { stage, onSettled } of [steady, turned]) stage.roll(SEEN, onSettled);
-    turned.stage.reshape(2);
-    expect(turned.cues).toEqual(steady.cues);
+    for (const { start } of [steady, turned]) start();
+    turned.tray.reshape(2);
+    expect(turned.updates).toEqual(steady.updates);
     for (const { playOut } of [steady, turned]) playOut();
     expect(turned.values()).toEqual(steady.values());
-    expect(aspectOf(turned.stage.arrangement())).toBeCloseTo(2);
+    turned.tray.show(turned.table.map((die, at) => ({ ...die, value: turned.values()[at] })));
+    expect(aspectOf(turned.tray.layout())).toBeCloseTo(2);
   });
 });

@@ -1,164 +1,135 @@
-import { MAX_BODIES, bodyKindsOf } from '../dice/dieType';
-import { type DieResult, resultsOf } from '../dice/result';
 import type { TableDie } from '../dice/tableDie';
 import type { Impact } from '../throw/impact';
 import { type Outcome, runThrow } from '../throw/playback';
 import type { RandomSource } from '../throw/random';
-import { type Throw, planThrow } from '../throw/throw';
-import { arrangeTidily, inTableOrder, rearrange, shownDice, shows } from './layout/arrange';
-import { type Arrangement, bodiesOf } from './layout/layout';
-import { fitSpace } from './layout/space';
-import type { RollOptions, Stage } from './thrower';
+import { planThrow } from '../throw/throw';
+import { CAP_SECONDS } from '../throw/tuning';
+import { arrangeForThrow, arrangeTidily, rearrange, vacatedSpots } from './layout/arrange';
+import { type Layout, type PlacedDie, bodiesOf, withPoses } from './layout/layout';
+import type { Report, Update } from './messages';
+import { type Flick, type Flight, type Thrower, resultsById } from './thrower';
 
-/** What the stage asks of its view. A `cut` shows an arrangement at once, a `move` animates to it. */
-export type Cue =
-  | { type: 'cut' | 'move'; arrangement: Arrangement }
-  | { type: 'throw'; arrangement: Arrangement; plan: Throw; rollId: number };
-
-/** What the view tells the stage. */
-export type Report =
-  { type: 'impacts'; impacts: Impact[] } | { type: 'settled'; rollId: number; outcome: Outcome };
-
-/** The stage as the tray sees it. */
-export interface ViewableStage extends Stage {
-  /** Where the dice rest, or rested before the roll in progress. */
-  arrangement(): Arrangement;
-  isRolling(): boolean;
-  /** Sends every cue to `view` until the returned function is called, which finishes any roll. */
-  attach(view: (cue: Cue) => void): () => void;
+/** Knows where each die lies. Which dice there are, their values and their holds are the table's. */
+export interface Tray extends Thrower {
+  /** New dice drop in and missing ones leave. No other die moves or turns. */
+  show(dice: readonly TableDie[]): void;
+  /** Where the dice rest, or rested before the throw that is in the air. */
+  layout(): Layout;
+  /** Sends every update to `view` until the returned function is called. */
+  attach(view: (update: Update) => void): () => void;
   report(report: Report): void;
   /** Sets the width over depth of the felt on the screen. */
   reshape(aspect: number): void;
 }
 
-interface StageServices {
+interface TrayServices {
   random: RandomSource;
   onImpacts(impacts: readonly Impact[]): void;
 }
 
-interface RollInProgress {
-  id: number;
-  plan: Throw;
-  onSettled(results: DieResult[]): void;
-}
+/** A view that has not landed a throw by now has stopped drawing, and the rest is run without it. */
+export const STALLED_MS = (CAP_SECONDS + 0.5) * 1000;
 
 /** Dice are laid out afresh when the view's aspect changes by more than this factor. */
 const RESHAPE_FACTOR = 1.35;
 
-/** All that is heard of a roll that nobody watches. */
+/** All that is heard of a throw that nobody watches. */
 const UNSEEN_LANDING: Impact = { surface: 'felt', coin: false, strength: 0.7 };
 
-export function createStage({ random, onImpacts }: StageServices): ViewableStage {
+export function createTray({ random, onImpacts }: TrayServices): Tray {
+  let table: readonly TableDie[] = [];
   let aspect = 1;
   let measured = false;
-  /** The aspect that the dice were last spread for. */
-  let spreadFor = aspect;
-  let current = arrangeTidily([], aspect);
-  /** The arrangements before the latest edits, so that Undo puts every die back where it lay. */
-  let past: Arrangement[] = [];
-  let view: ((cue: Cue) => void) | undefined;
-  let rolling: RollInProgress | undefined;
-  let rollCount = 0;
-  /** A table that came during a roll, and waits for its end. */
-  let waiting: readonly TableDie[] | undefined;
+  let laidOutFor = aspect;
+  let layout = arrangeTidily([], aspect);
+  let vacated: PlacedDie[] = [];
+  let view: ((update: Update) => void) | undefined;
+  let throwCount = 0;
+  /** The throw whose landing the view has yet to report. */
+  let awaited: { throwId: number; land(outcome?: Outcome): void } | undefined;
 
-  function present(type: 'cut' | 'move', arrangement: Arrangement) {
-    current = arrangement;
-    view?.({ type, arrangement });
+  function present(next: Layout, animated: boolean) {
+    layout = next;
+    view?.({ type: 'layout', layout, animated });
   }
 
-  function show(table: readonly TableDie[]) {
-    waiting = rolling && table;
-    if (rolling) return;
-    const dice = shownDice(table, current);
-    if (shows(current, dice)) return;
-    const next = past.find((each) => shows(each, dice)) ?? rearrange(current, dice, aspect);
-    past = [current, ...past].slice(0, MAX_BODIES);
-    present('move', next);
+  function layOutAfresh(animated: boolean) {
+    laidOutFor = aspect;
+    vacated = [];
+    present(arrangeTidily(table, aspect), animated);
   }
 
-  function roll({ flick, unseen }: RollOptions, onSettled: RollInProgress['onSettled']) {
-    finish();
-    const thrown = current.dice.filter((die) => !die.held);
-    if (thrown.length === 0) return onSettled([]);
-    const { space, shelved } = fitSpace(current.dice, [], aspect);
-    const bodies = bodiesOf(thrown).map(({ kind, pose }) => ({ kind, from: pose }));
-    const plan = planThrow({ bodies, floor: space, flick }, random);
-
-    current = { space, dice: inTableOrder(current.dice, [...thrown, ...shelved]) };
-    past = [];
-    spreadFor = aspect;
-    rolling = { id: ++rollCount, plan, onSettled };
-    if (view && !unseen)
-      return view({ type: 'throw', arrangement: current, plan, rollId: rolling.id });
-    onImpacts([UNSEEN_LANDING]);
-    finish();
+  function show(dice: readonly TableDie[]) {
+    table = dice;
+    if (awaited) return;
+    if (Math.max(aspect / laidOutFor, laidOutFor / aspect) > RESHAPE_FACTOR) {
+      return layOutAfresh(true);
+    }
+    const next = rearrange(layout, dice, aspect, vacated);
+    if (next === layout) return;
+    vacated = vacatedSpots(layout, next, vacated);
+    present(next, true);
   }
 
-  function finish() {
-    if (rolling) settle(rolling, runThrow(rolling.plan));
+  function throwDice(all: readonly TableDie[], ids: readonly string[], flick?: Flick): Flight {
+    show(all);
+    const { ready, thrown, resting } = arrangeForThrow(layout, all, ids, aspect);
+    const request = {
+      bodies: bodiesOf(thrown).map(({ kind, pose }) => ({ kind, from: pose })),
+      resting: bodiesOf(resting).map(({ kind, pose }) => ({ kind, pose })),
+      floor: ready.space,
+      flick,
+    };
+    const plan = planThrow(request, random);
+    const dice = thrown.map(({ id, type }) => ({ id, type }));
+    const throwId = ++throwCount;
+
+    const start: Flight['start'] = (unseen, onLanded) => {
+      function land(outcome = runThrow(plan)) {
+        clearTimeout(stalled);
+        awaited = undefined;
+        present(withPoses(ready, thrown, outcome.poses), false);
+        onLanded(resultsById({ dice, plan }, outcome));
+      }
+      const stalled = setTimeout(() => landIfAwaited(throwId), STALLED_MS);
+      awaited = { throwId, land };
+      layout = ready;
+      laidOutFor = aspect;
+      vacated = [];
+      if (view && !unseen) return view({ type: 'throw', layout, dice, plan, throwId });
+      onImpacts([UNSEEN_LANDING]);
+      land();
+    };
+    return { dice, plan, start, finish: () => landIfAwaited(throwId) };
   }
 
-  function settle({ onSettled }: RollInProgress, { labels, poses }: Outcome) {
-    rolling = undefined;
-    const thrown = current.dice.filter((die) => !die.held);
-    const results = resultsOf(
-      thrown.map(({ type }) => type),
-      labels,
-    );
-    let body = 0;
-    const landed = thrown.map((die, index) => ({
-      ...die,
-      value: results[index]!.value,
-      poses: bodyKindsOf(die.type).map(() => poses[body++]!),
-    }));
-    const held = current.dice.filter((die) => die.held);
-    present('cut', {
-      space: current.space,
-      dice: inTableOrder(current.dice, [...landed, ...held]),
-    });
-    respreadIfReshaped();
-    onSettled(results);
-    if (waiting) show(waiting);
-  }
-
-  function respreadIfReshaped() {
-    if (Math.max(aspect / spreadFor, spreadFor / aspect) > RESHAPE_FACTOR) respread('move');
-  }
-
-  function respread(type: 'cut' | 'move') {
-    spreadFor = aspect;
-    past = [];
-    present(type, arrangeTidily(current.dice, aspect));
+  function landIfAwaited(throwId: number, outcome?: Outcome) {
+    if (awaited?.throwId === throwId) awaited.land(outcome);
   }
 
   return {
     show,
-    roll,
-    finish,
-    arrangement: () => current,
-    isRolling: () => rolling !== undefined,
+    throwDice,
+    layout: () => layout,
     attach(newView) {
-      finish();
       view = newView;
-      present('cut', current);
+      present(layout, false);
+      awaited?.land();
       return () => {
         if (view !== newView) return;
         view = undefined;
-        finish();
+        awaited?.land();
       };
     },
     report(report) {
       if (report.type === 'impacts') onImpacts(report.impacts);
-      else if (rolling?.id === report.rollId) settle(rolling, report.outcome);
+      else landIfAwaited(report.throwId, report.outcome);
     },
     reshape(newAspect) {
       aspect = newAspect;
-      const first = !measured;
+      if (measured || awaited) show(table);
+      else layOutAfresh(false);
       measured = true;
-      if (rolling) return;
-      if (first) respread('cut');
-      else respreadIfReshaped();
     },
   };
 }

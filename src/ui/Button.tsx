@@ -4,7 +4,7 @@ import { Text } from './Text';
 import { type TextVariant, colors, radius, space } from './theme';
 import { Touchable, type TouchableProps } from './Touchable';
 
-const LOOKS = {
+const KINDS = {
   primary: { ground: 'accent', pressed: 'accentPressed', ink: 'onAccent' },
   secondary: { ground: 'raised', pressed: 'pressed', ink: 'text' },
   danger: { ground: 'raised', pressed: 'pressed', ink: 'danger' },
@@ -12,7 +12,7 @@ const LOOKS = {
 
 interface Props extends TouchableProps {
   label: string;
-  kind?: keyof typeof LOOKS;
+  kind?: keyof typeof KINDS;
   icon?: Icon;
   textVariant?: TextVariant;
   maxScale?: number;
@@ -27,7 +27,7 @@ export function Button({
   style,
   ...props
 }: Props) {
-  const { ground, pressed, ink } = LOOKS[kind];
+  const { ground, pressed, ink } = KINDS[kind];
   return (
     <Touchable
       {...props}

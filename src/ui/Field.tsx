@@ -1,4 +1,4 @@
-import { useId } from 'react';
+import { type ReactNode, useId } from 'react';
 import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 import { Announcement } from './Announcement';
 import { Text } from './Text';
@@ -8,7 +8,7 @@ import { useTypography } from './typography';
 interface Props extends TextInputProps {
   label: string;
   /** Shown under the field while there is no error. */
-  hint?: string;
+  hint?: ReactNode;
   error?: string;
 }
 
@@ -22,7 +22,7 @@ export function Field({ label, hint, error, ...props }: Props) {
       <TextInput
         aria-label={label}
         aria-invalid={error !== undefined}
-        aria-describedby={note && noteId}
+        aria-describedby={note ? noteId : undefined}
         keyboardAppearance="dark"
         placeholderTextColor={colors.outline}
         selectionColor={colors.accent}

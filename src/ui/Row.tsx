@@ -6,8 +6,8 @@ import { colors, space } from './theme';
 import { Touchable, type TouchableProps } from './Touchable';
 
 export interface RowProps extends TouchableProps {
-  title: string;
-  detail?: string;
+  title: ReactNode;
+  detail?: ReactNode;
   leading?: ReactNode;
   /** A row that can be pressed ends in a chevron unless this is given. */
   trailing?: ReactNode;

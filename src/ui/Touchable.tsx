@@ -1,4 +1,11 @@
-import { Pressable, type PressableProps, StyleSheet, type ViewProps } from 'react-native';
+import {
+  type GestureResponderEvent,
+  Pressable,
+  type PressableProps,
+  StyleSheet,
+  type ViewProps,
+} from 'react-native';
+import { acceptTap } from './doubleTap';
 import { type Color, TOUCH_TARGET, colors } from './theme';
 
 export interface TouchableProps extends Omit<PressableProps, 'style'> {
@@ -6,10 +13,23 @@ export interface TouchableProps extends Omit<PressableProps, 'style'> {
   pressedColor?: Color;
   /** Unavailable for a moment. Unlike `disabled`, it keeps the keyboard's focus. */
   busy?: boolean;
+  /** Acts on both halves of a double tap, as a die button or a stepper does. */
+  countsTaps?: boolean;
 }
 
 /** The base of every control: large enough for a thumb, and visibly pressed or disabled. */
-export function Touchable({ style, pressedColor = 'pressed', busy, ...props }: TouchableProps) {
+export function Touchable({
+  style,
+  pressedColor = 'pressed',
+  busy,
+  countsTaps,
+  ...props
+}: TouchableProps) {
+  function onPress(event: GestureResponderEvent) {
+    const { pageX: x, pageY: y, timestamp = event.timeStamp } = event.nativeEvent;
+    // A press by keyboard or screen reader has no place, and is never a slip of the finger.
+    if (!(x || y) || acceptTap({ x, y, time: timestamp }, countsTaps)) props.onPress?.(event);
+  }
   return (
     <Pressable
       role="button"
@@ -17,7 +37,7 @@ export function Touchable({ style, pressedColor = 'pressed', busy, ...props }: T
       {...props}
       // An explicit false would override `aria-disabled`.
       disabled={props.disabled || undefined}
-      onPress={busy ? undefined : props.onPress}
+      onPress={busy ? undefined : onPress}
       style={({ pressed }) => [
         styles.target,
         style,

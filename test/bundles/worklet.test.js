@@ -5,7 +5,8 @@ import { seededRandom } from '../../src/throw/testing/seededRandom';
 import { countingSkia } from '../../src/tray/testing/countingSkia';
 import { PHONE } from '../../src/tray/testing/rig';
 import { tableOf } from '../../src/tray/testing/tables';
-import { createStage } from '../../src/tray/tray';
+import { throwLoose } from '../../src/tray/testing/throwLoose';
+import { createTray } from '../../src/tray/tray';
 import { startRuntimes } from './workletRuntimes';
 
 const VIEW_ID = 1001;
@@ -40,31 +41,34 @@ function launch(platform) {
 test.each(PLATFORMS)("the %s bundle's worklet rolls dice in a runtime of its own", (platform) => {
   const { js, imported, runToRest, counts, setJsiProperty } = launch(platform);
   const onImpacts = jest.fn();
-  const onSettled = jest.fn();
-  const stage = imported('createStage')({ random: seededRandom(SEED), onImpacts });
-  const loop = imported('startLoopOnUi')(VIEW_ID, stage.report);
+  const onLanded = jest.fn();
+  const tray = imported('createTray')({ random: seededRandom(SEED), onImpacts });
+  const loop = imported('startLoopOnUi')(VIEW_ID, tray.report);
   // Only objects made in the JS thread's own realm count there as plain.
   const plain = (value) => js.JSON.parse(JSON.stringify(value));
-  loop.send(plain({ type: 'look', look: PHONE }));
-  stage.attach((cue) => loop.send(Object.assign(plain({ type: 'cue' }), { cue })));
-  stage.show(plain(tableOf(DIE_TYPES)));
+  loop.send(plain({ type: 'options', options: PHONE }));
+  tray.attach(loop.send);
+  const dice = plain(tableOf(DIE_TYPES));
+  tray.show(dice);
   runToRest();
 
   onImpacts.mockClear();
   setJsiProperty.mockClear();
-  stage.roll({ unseen: false }, onSettled);
-  expect(onSettled).not.toHaveBeenCalled();
+  throwLoose(tray, dice, false, onLanded);
+  expect(onLanded).not.toHaveBeenCalled();
   const frames = runToRest();
 
-  const source = createStage({ random: seededRandom(SEED), onImpacts() {} });
-  source.show(tableOf(DIE_TYPES));
-  source.roll({ unseen: true }, (results) => expect(onSettled.mock.calls).toEqual([[results]]));
-  expect(JSON.stringify(stage.arrangement())).toBe(JSON.stringify(source.arrangement()));
+  const source = createTray({ random: seededRandom(SEED), onImpacts() {} });
+  throwLoose(source, tableOf(DIE_TYPES), true, (results) =>
+    expect(onLanded.mock.calls.map(([each]) => [...each])).toEqual([[...results]]),
+  );
+  expect(JSON.stringify(tray.layout())).toBe(JSON.stringify(source.layout()));
   expect(onImpacts.mock.calls.flat(2).length).toBeGreaterThan(10);
   expect(frames).toBeGreaterThan(30);
   expect(setJsiProperty).toHaveBeenCalledTimes(frames);
   expect(setJsiProperty).toHaveBeenLastCalledWith(VIEW_ID, 'picture', expect.anything());
 
+  loop.send(plain({ type: 'mark', marks: { die0: { held: true } } }));
   loop.send(plain({ type: 'highlight', highlights: [{ dieId: 'die6', kind: 'max' }] }));
   expect(runToRest()).toBeGreaterThan(30);
   loop.stop();

@@ -3,6 +3,7 @@ import { AppRegistry, Dimensions, NativeModules } from 'react-native';
 import { App } from '../../src/app/App';
 import { aboveAndNext, during, sample, shake } from '../../src/platform/shake/testing/waveforms';
 import { storage } from '../../src/platform/storage';
+import { DOUBLE_TAP_MS } from '../../src/ui/doubleTap';
 
 const { Accelerometer } = NativeModules;
 const ROLL_MS = 5000;
@@ -13,7 +14,7 @@ const wait = (ms) => act(() => jest.advanceTimersByTimeAsync(ms));
 async function tap(...names) {
   for (const name of names) {
     await fireEvent.press(screen.queryByTestId(name) ?? screen.getByText(name));
-    await wait(100);
+    await wait(DOUBLE_TAP_MS);
   }
 }
 
@@ -72,9 +73,29 @@ test('a roll shows its total, and is in History after a restart', async () => {
 
   await restart();
   await tap('open-history');
-  expect(screen.getByTestId('history-row')).toHaveTextContent(/2d6\+1d20/);
+  expect(screen.getByTestId('history-row')).toHaveTextContent(/2d6\+\u200B1d20/);
   await tap('history-row');
   expect(screen.getAllByTestId('die-result')).toHaveLength(3);
+});
+
+test("a double tap is one tap, going by a phone's touch events", async () => {
+  await tap('add-d6');
+  for (const timestamp of [1000, 1200]) {
+    await fireEvent.press(screen.getByTestId('roll'), {
+      nativeEvent: { pageX: 300, pageY: 700, timestamp },
+    });
+  }
+  expect(savedRolls()).toHaveLength(1);
+});
+
+test('the breakdown can break only between dice', async () => {
+  await tap('add-d6', 'add-d6', 'add-d100', 'roll');
+  const pieces = screen.getByTestId('breakdown').props.children.split(' \u200B');
+  expect(pieces.map((piece) => piece.replace(/\d+/g, '0').replaceAll('\u00A0', '_'))).toEqual([
+    'd0:_0_(0+0)_·',
+    'd0:_0,',
+    '0',
+  ]);
 });
 
 test('a shake rolls, and the sensor stops when Table is left', async () => {

@@ -1,12 +1,12 @@
 import { DarkTheme, NavigationContainer, type Theme } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { type ComponentType, type ReactNode, Suspense } from 'react';
 import { displayName } from '../../../app.json';
 import { TableScreen } from '../../table/screens/TableScreen';
+import type { Tray } from '../../tray/tray';
 import { colors } from '../../ui/theme';
 import { linking } from './linking';
-import { OTHER_ROUTES, type OtherRoute, type Routes, type ScreenProps } from './routes';
-import { preloadOtherScreens, useOtherScreens } from './useOtherScreens';
+import { OtherScreen, preloadOtherScreens } from './OtherScreen';
+import { OTHER_ROUTES, type Routes } from './routes';
 
 const Stack = createNativeStackNavigator<Routes>();
 
@@ -16,15 +16,8 @@ const documentTitle = { formatter: () => displayName };
 
 const AT_TABLE = { routes: [{ name: 'Table' }] };
 
-function OtherScreen<Name extends OtherRoute>(props: ScreenProps<Name>) {
-  const Screen: ComponentType<ScreenProps<Name>> = useOtherScreens()[props.route.name as Name];
-  return <Screen {...props} />;
-}
-
-const awaited = ({ children }: { children: ReactNode }) => <Suspense>{children}</Suspense>;
-
 /** `startAtTable` ignores the browser's address, which may name the screen that just failed. */
-export function Navigator({ startAtTable }: { startAtTable: boolean }) {
+export function Navigator({ tray, startAtTable }: { tray: Tray; startAtTable: boolean }) {
   return (
     <NavigationContainer
       theme={theme}
@@ -34,9 +27,9 @@ export function Navigator({ startAtTable }: { startAtTable: boolean }) {
       onReady={preloadOtherScreens}
     >
       <Stack.Navigator screenOptions={{ headerShown: false }}>
-        <Stack.Screen name="Table" component={TableScreen} />
+        <Stack.Screen name="Table">{() => <TableScreen tray={tray} />}</Stack.Screen>
         {OTHER_ROUTES.map((name) => (
-          <Stack.Screen key={name} name={name} component={OtherScreen} layout={awaited} />
+          <Stack.Screen key={name} name={name} component={OtherScreen} />
         ))}
       </Stack.Navigator>
     </NavigationContainer>

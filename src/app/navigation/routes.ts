@@ -1,12 +1,12 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { SetEditorParams } from '../../sets/screens/SetEditorScreen';
 
 export type Routes = {
   Table: undefined;
   History: undefined;
   RollDetail: { id: string };
   Sets: undefined;
-  /** `id` edits a saved set; `notation` starts a new one from those dice. */
-  SetEditor: { id?: string; notation?: string } | undefined;
+  SetEditor: SetEditorParams | undefined;
   Settings: undefined;
   Skins: undefined;
   Purchase: undefined;

@@ -4,9 +4,12 @@ import { runThrow } from '../../throw/playback';
 import { seededRandom } from '../../throw/testing/seededRandom';
 import { createRoot } from '../createRoot';
 
+// A throw that is left in the air would otherwise land by itself, after its test has ended.
+beforeEach(() => jest.useFakeTimers({ doNotFake: ['setImmediate', 'nextTick', 'performance'] }));
+
 export const stored = (data) => JSON.stringify({ version: 1, data });
 
-/** The app's real stores and stage on stand-in services. A watched roll ends at `land()`. */
+/** The app's real stores and tray on stand-in services. A watched throw ends at `land()`. */
 export function launch({
   disk = memoryStorage(),
   payments = new LocalPaymentService(),
@@ -15,11 +18,15 @@ export function launch({
 } = {}) {
   const toasts = [];
   const system = {};
-  const root = createRoot({
+  const faults = { random: false };
+  const random = seededRandom(seed);
+  const { stores, tray } = createRoot({
     storage: disk.openTab(),
-    random: seededRandom(seed),
+    random(words) {
+      if (faults.random) throw new Error('No entropy');
+      random(words);
+    },
     toaster: { show: (message) => toasts.push(message) },
-    sharer: { share: async () => 'shared' },
     linkOpener: { open: async () => {} },
     connectivity: { watch: (listener) => (listener(true), () => {}) },
     payments,
@@ -34,25 +41,30 @@ export function launch({
   });
 
   let thrown;
-  root.stage.attach((cue) => {
-    if (cue.type === 'throw') thrown = cue;
+  tray.attach((update) => {
+    if (update.type === 'throw') thrown = update;
   });
   const land = () =>
     thrown &&
-    root.stage.report({ type: 'settled', rollId: thrown.rollId, outcome: runThrow(thrown.plan) });
+    tray.report({ type: 'landed', throwId: thrown.throwId, outcome: runThrow(thrown.plan) });
+  const { table } = stores;
 
   return {
-    ...root,
+    ...stores,
     ...system,
+    tray,
     disk,
+    payments,
     toasts,
+    faults,
     land,
-    add: (...types) => types.forEach((type) => root.table.add(type)),
+    add: (...types) => types.forEach((type) => table.add(type)),
     roll() {
-      root.table.roll('tap');
+      table.roll('tap');
       land();
-      return root.table.lastRoll;
+      return table.lastRoll;
     },
+    /** Kills the app, with no chance to tidy up, and starts it again. */
     relaunch() {
       disk.closeTabs();
       return launch({ disk, payments, seed: seed + 1, ...overrides });

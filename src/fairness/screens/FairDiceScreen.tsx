@@ -1,26 +1,27 @@
 import { observer } from 'mobx-react-lite';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useRoot } from '../../app/context';
 import { DIE_TYPES, type DieType } from '../../dice/dieType';
+import { sumOf } from '../../dice/sum';
+import { toaster } from '../../platform/toaster';
 import { Button } from '../../ui/Button';
 import { Choice } from '../../ui/Choice';
 import { Heading } from '../../ui/Heading';
 import { Page } from '../../ui/Page';
+import { useStore } from '../../ui/stores';
 import { Text } from '../../ui/Text';
 import { space } from '../../ui/theme';
 import { useConfirmation } from '../../ui/useConfirmation';
-import { countsOf } from '../tallies';
-import { countRolls } from '../verdict';
+import { TalliesStore, countsOf } from '../tallies';
 import { Findings } from './Findings';
 import { TrialPanel } from './TrialPanel';
 
 const OPTIONS = DIE_TYPES.map((type) => ({ value: type, label: type }));
 
 export const FairDiceScreen = observer(() => {
-  const { tallies } = useRoot();
+  const tallies = useStore(TalliesStore);
   const { ask, dialog } = useConfirmation();
-  const rollsOf = (type: DieType) => countRolls(countsOf(tallies.lifetime, type));
+  const rollsOf = (type: DieType) => sumOf(countsOf(tallies.lifetime, type));
   const mostRolled = DIE_TYPES.reduce<DieType>((a, b) => (rollsOf(b) > rollsOf(a) ? b : a), 'd20');
   const [type, setType] = useState(mostRolled);
 
@@ -29,7 +30,7 @@ export const FairDiceScreen = observer(() => {
       title: 'Reset the counts?',
       message: 'The lifetime counts of all your dice go back to zero. History is kept.',
       action: 'Reset',
-      onConfirm: () => tallies.reset(),
+      onConfirm: () => tallies.reset() || toaster.show("Couldn't reset the counts", 'error'),
     });
 
   return (

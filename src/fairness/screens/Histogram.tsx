@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Path, Rect } from 'react-native-svg';
 import { Text } from '../../ui/Text';
 import { colors, space } from '../../ui/theme';
-import { expectedBand } from '../verdict';
+import { type Band, isOutside } from '../band';
 
 const HEIGHT = 140;
 
@@ -13,21 +13,22 @@ const BAR_WIDTH = 0.66;
 const MOST_LABELS = 12;
 
 /** One bar a face, against the band in which a fair die's counts are expected. */
-export function Histogram({ counts }: { counts: readonly number[] }) {
-  const { low, mean, high } = expectedBand(counts);
+export function Histogram({ counts, band }: { counts: readonly number[]; band: Band }) {
+  const { low, mean, high } = band;
   const sides = counts.length;
   const top = Math.max(high, ...counts) * 1.05;
   const y = (count: number) => HEIGHT * (1 - count / top);
   const bars = counts.map(
     (count, face) => `M${face + (1 - BAR_WIDTH) / 2} ${HEIGHT}V${y(count)}h${BAR_WIDTH}V${HEIGHT}z`,
   );
+  const barsThatAre = (outside: boolean) =>
+    bars.filter((_, face) => isOutside(counts[face]!, band) === outside).join('');
   const step = sides > MOST_LABELS ? sides / 10 : 1;
   const labels = Array.from({ length: sides / step }, (_, index) => (index + 1) * step);
-  const spoken = counts.map((count, face) => `${face + 1}: ${count}`).join(', ');
 
   return (
     <View style={styles.figure}>
-      <View accessible role="img" aria-label={`Times that each face came up. ${spoken}`}>
+      <View accessible role="img" aria-label="A bar for each face, against the expected band">
         <Svg
           height={HEIGHT}
           width="100%"
@@ -35,7 +36,8 @@ export function Histogram({ counts }: { counts: readonly number[] }) {
           preserveAspectRatio="none"
         >
           <Rect y={y(high)} width={sides} height={y(low) - y(high)} fill={colors.felt} />
-          <Path d={bars.join('')} fill={colors.accent} />
+          <Path d={barsThatAre(false)} fill={colors.accent} />
+          <Path d={barsThatAre(true)} fill={colors.danger} />
           <Rect
             y={y(high)}
             width={sides}
@@ -60,7 +62,7 @@ export function Histogram({ counts }: { counts: readonly number[] }) {
         </View>
       </View>
       <Text variant="caption" color="muted">
-        {`The green band is where a fair face is expected: ${low} to ${high} times. Now and then one strays outside it.`}
+        {`The green band is where a fair face is expected: ${low.toLocaleString()} to ${high.toLocaleString()} times.`}
       </Text>
     </View>
   );

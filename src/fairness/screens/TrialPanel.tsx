@@ -1,18 +1,20 @@
 import { observer } from 'mobx-react-lite';
 import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useRoot } from '../../app/context';
 import type { DieType } from '../../dice/dieType';
+import { secureRandom } from '../../platform/secureRandom';
+import { toaster } from '../../platform/toaster';
 import { Announcement } from '../../ui/Announcement';
 import { Button } from '../../ui/Button';
 import { Text } from '../../ui/Text';
 import { colors } from '../../ui/theme';
+import { expectedBand } from '../band';
 import { TRIAL_ROLLS, Trial } from '../trial';
 import { Findings } from './Findings';
+import { Histogram } from './Histogram';
 
 export const TrialPanel = observer(({ type }: { type: DieType }) => {
-  const { random } = useRoot().services;
-  const [trial] = useState(() => new Trial(type, random));
+  const [trial] = useState(() => new Trial(type, secureRandom, toaster));
   useEffect(() => () => trial.cancel(), [trial]);
   const { running, rolled } = trial;
   return (
@@ -38,7 +40,10 @@ export const TrialPanel = observer(({ type }: { type: DieType }) => {
           <View style={[styles.done, { width: `${(100 * rolled) / TRIAL_ROLLS}%` }]} />
         </View>
       )}
-      {rolled > 0 && <Findings type={type} counts={trial.counts} />}
+      {rolled > 0 && running && (
+        <Histogram counts={trial.counts} band={expectedBand(trial.counts)} />
+      )}
+      {rolled > 0 && !running && <Findings type={type} counts={trial.counts} />}
       <Announcement text={rolled === TRIAL_ROLLS ? 'The test is finished' : undefined} />
     </>
   );

@@ -1,15 +1,23 @@
 import { StyleSheet, View } from 'react-native';
-import { formatBreakdown } from '../../dice/breakdown';
-import { formatReadings } from '../../dice/readings';
 import { type Roll, combinedTotal } from '../../dice/roll';
 import { Text } from '../../ui/Text';
 import { colors, space } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
-import { formatTime, titleOf } from './rollText';
+import { formatBreakdown } from '../../ui/words/breakdown';
+import { formatReadings } from '../../ui/words/roll';
+import { wrapBetweenDice } from '../../ui/wrapBetweenDice';
+import { formatTime } from './rollText';
+import { RollTitle } from './RollTitle';
 
-export function HistoryRow({ roll, onPress }: { roll: Roll; onPress: () => void }) {
+interface Props {
+  roll: Roll;
+  today: number;
+  onPress: () => void;
+}
+
+export function HistoryRow({ roll, today, onPress }: Props) {
   const notes = [
-    formatTime(roll.createdAt),
+    formatTime(roll.createdAt, new Date(today)),
     roll.trigger === 'shake' && 'Shake',
     formatReadings(roll),
     roll.held && `${combinedTotal(roll)} with held`,
@@ -17,8 +25,8 @@ export function HistoryRow({ roll, onPress }: { roll: Roll; onPress: () => void 
   return (
     <Touchable testID="history-row" onPress={onPress} style={styles.row}>
       <View style={styles.text}>
-        <Text variant="label">{titleOf(roll)}</Text>
-        <Text>{formatBreakdown(roll.results)}</Text>
+        <RollTitle roll={roll} />
+        <Text>{wrapBetweenDice(formatBreakdown(roll.results))}</Text>
         <Text variant="caption" color="muted">
           {notes.filter(Boolean).join(' · ')}
         </Text>

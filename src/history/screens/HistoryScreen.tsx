@@ -1,21 +1,27 @@
+import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import { observer } from 'mobx-react-lite';
-import { useRoot } from '../../app/context';
-import type { ScreenProps } from '../../app/navigation/routes';
+import { share } from '../../platform/share';
+import { toaster } from '../../platform/toaster';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { IconButton } from '../../ui/IconButton';
 import { Chart, Dices, Share } from '../../ui/icons';
 import { Page } from '../../ui/Page';
+import { useStore } from '../../ui/stores';
 import { useConfirmation } from '../../ui/useConfirmation';
-import { MAX_ROLLS } from '../history';
+import { MAX_ROLLS } from '../format';
+import { HistoryStore } from '../history';
 import { HistoryRow } from './HistoryRow';
 import { shareText } from './rollText';
+import { useToday } from './useToday';
 
-export const HistoryScreen = observer(({ navigation }: ScreenProps<'History'>) => {
-  const { history, share } = useRoot();
+export const HistoryScreen = observer(() => {
+  const navigation = useNavigation();
+  const history = useStore(HistoryStore);
   const { ask, dialog } = useConfirmation();
   const { rolls } = history;
+  const today = useToday();
 
   if (rolls.length === 0) {
     return (
@@ -34,7 +40,7 @@ export const HistoryScreen = observer(({ navigation }: ScreenProps<'History'>) =
       title: 'Clear history?',
       message: 'Every roll in the list is deleted. This cannot be undone.',
       action: 'Clear',
-      onConfirm: () => history.clear(),
+      onConfirm: () => history.clear() || toaster.show("Couldn't clear History", 'error'),
     });
 
   return (
@@ -60,6 +66,7 @@ export const HistoryScreen = observer(({ navigation }: ScreenProps<'History'>) =
         renderItem={({ item }) => (
           <HistoryRow
             roll={item}
+            today={today}
             onPress={() => navigation.navigate('RollDetail', { id: item.id })}
           />
         )}

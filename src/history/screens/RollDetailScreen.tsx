@@ -1,11 +1,9 @@
+import { useNavigation } from '@react-navigation/native';
 import { observer } from 'mobx-react-lite';
 import { StyleSheet, View } from 'react-native';
-import { useRoot } from '../../app/context';
-import type { ScreenProps } from '../../app/navigation/routes';
-import { formatTens, largestFirst } from '../../dice/breakdown';
-import { formatReadings } from '../../dice/readings';
 import type { DieResult } from '../../dice/result';
-import { combinedTotal } from '../../dice/roll';
+import { type Roll, combinedTotal } from '../../dice/roll';
+import { share } from '../../platform/share';
 import { skinById } from '../../skins/skins';
 import { Button } from '../../ui/Button';
 import { DieIcon } from '../../ui/DieIcon';
@@ -15,15 +13,28 @@ import { IconButton } from '../../ui/IconButton';
 import { Bookmark, Dices, Share } from '../../ui/icons';
 import { Page } from '../../ui/Page';
 import { Row } from '../../ui/Row';
+import { useStore } from '../../ui/stores';
 import { Text } from '../../ui/Text';
 import { space } from '../../ui/theme';
-import { formatTime, notationOf, shareText, titleOf } from './rollText';
+import { formatTens, largestFirst } from '../../ui/words/breakdown';
+import { formatReadings } from '../../ui/words/roll';
+import { HistoryStore } from '../history';
+import { formatTime, notationOf, shareText } from './rollText';
+import { RollTitle } from './RollTitle';
+import { useToday } from './useToday';
 
 const TITLE = 'Roll detail';
 
-export const RollDetailScreen = observer(({ navigation, route }: ScreenProps<'RollDetail'>) => {
-  const { history, table, share } = useRoot();
-  const roll = history.rolls.find(({ id }) => id === route.params.id);
+interface Props {
+  rollId: string;
+  onRollAgain: (roll: Roll) => void;
+}
+
+export const RollDetailScreen = observer(({ rollId, onRollAgain }: Props) => {
+  const navigation = useNavigation();
+  const history = useStore(HistoryStore);
+  const today = useToday();
+  const roll = history.rolls.find(({ id }) => id === rollId);
   if (!roll) {
     return (
       <Page title={TITLE}>
@@ -32,16 +43,9 @@ export const RollDetailScreen = observer(({ navigation, route }: ScreenProps<'Ro
     );
   }
 
-  const rollAgain = () => {
-    navigation.popTo('Table');
-    table.rollSet(
-      roll.results.map(({ type }) => type),
-      roll.name,
-    );
-  };
   const readings = formatReadings(roll);
   const facts = [
-    formatTime(roll.createdAt),
+    formatTime(roll.createdAt, new Date(today)),
     `Rolled by ${roll.trigger}`,
     skinById(roll.skinId)?.name,
   ];
@@ -59,15 +63,13 @@ export const RollDetailScreen = observer(({ navigation, route }: ScreenProps<'Ro
           <IconButton icon={Share} label="Share roll" onPress={() => share(shareText([roll]))} />
         </>
       }
-      footer={<Button label="Roll again" kind="primary" onPress={rollAgain} />}
+      footer={<Button label="Roll again" kind="primary" onPress={() => onRollAgain(roll)} />}
     >
       <View style={styles.summary}>
         <Text variant="hero" centered>
           {roll.total}
         </Text>
-        <Text variant="label" centered>
-          {titleOf(roll)}
-        </Text>
+        <RollTitle roll={roll} centered />
         {readings !== '' && (
           <Text color="accent" centered>
             {readings}

@@ -1,8 +1,9 @@
 import { formatNotation } from '../../dice/notation';
-import { type Roll, describeRoll } from '../../dice/roll';
+import type { Roll } from '../../dice/roll';
+import { describeRoll } from '../../ui/words/roll';
 
 /** The time in the user's locale and zone, with the date when it is not today. */
-export function formatTime(createdAt: string, now = new Date()): string {
+export function formatTime(createdAt: string, now: Date): string {
   const date = new Date(createdAt);
   const isToday = date.toDateString() === now.toDateString();
   const year = date.getFullYear() === now.getFullYear() ? undefined : 'numeric';
@@ -24,18 +25,14 @@ export function notationOf(roll: Roll): string {
   return formatNotation(roll.results.map(({ type }) => type));
 }
 
-/** `Fireball · 8d6`, or the notation alone. */
-export function titleOf(roll: Roll): string {
-  return roll.name === undefined ? notationOf(roll) : `${roll.name} · ${notationOf(roll)}`;
-}
-
 /** One line a roll. Shared text outlives the day, so it always carries the date. */
 export function shareText(rolls: readonly Roll[]): string {
   const format = new Intl.DateTimeFormat(undefined, { dateStyle: 'medium', timeStyle: 'short' });
   return rolls
-    .map(
-      (roll) =>
-        `${format.format(new Date(roll.createdAt))} · ${titleOf(roll)} · ${describeRoll(roll)}`,
+    .map((roll) =>
+      [format.format(new Date(roll.createdAt)), roll.name, notationOf(roll), describeRoll(roll)]
+        .filter(Boolean)
+        .join(' · '),
     )
     .join('\n');
 }

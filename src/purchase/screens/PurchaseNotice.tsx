@@ -10,7 +10,7 @@ import { colors, space } from '../../ui/theme';
 import { NOTICES, type Notice } from '../messages';
 
 /** Each notice's icon, and what to do next. One with no icon is a wait, and shows a spinner. */
-const LOOKS: Record<Notice, { icon?: Icon; advice?: string }> = {
+const DETAILS: Record<Notice, { icon?: Icon; advice?: string }> = {
   pricing: {},
   paying: {},
   unavailable: { icon: Warning },
@@ -29,7 +29,7 @@ interface Props {
 }
 
 function Line({ notice, onRetry }: Props & { notice: Notice }) {
-  const { icon: Glyph, advice } = LOOKS[notice];
+  const { icon: Glyph, advice } = DETAILS[notice];
   const isFault = Glyph === Warning;
   return (
     <View testID="purchase-notice" style={styles.line}>

@@ -3,10 +3,13 @@ import { observer } from 'mobx-react-lite';
 import { useCallback, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { formatPrice } from '../../../contract/price';
-import { useRoot } from '../../app/context';
+import { DeviceStore } from '../../platform/device';
 import { Button } from '../../ui/Button';
 import { Page } from '../../ui/Page';
+import { useStore } from '../../ui/stores';
 import { space } from '../../ui/theme';
+import { EntitlementStore } from '../entitlement';
+import { PurchaseStore } from '../purchase';
 import { Pitch } from './Pitch';
 import { PurchaseNotice } from './PurchaseNotice';
 import { Restore } from './Restore';
@@ -15,7 +18,7 @@ import { Restore } from './Restore';
 const POLL_MS = 2000;
 
 const Actions = observer(function Actions() {
-  const { purchase } = useRoot();
+  const purchase = useStore(PurchaseStore);
   const navigation = useNavigation();
   const { notice, price } = purchase;
   const offer = price ? `Buy for ${formatPrice(price)}` : 'Buy';
@@ -41,7 +44,9 @@ const Actions = observer(function Actions() {
 });
 
 export const PurchaseScreen = observer(function PurchaseScreen() {
-  const { purchase, entitlement, device } = useRoot();
+  const purchase = useStore(PurchaseStore);
+  const entitlement = useStore(EntitlementStore);
+  const device = useStore(DeviceStore);
   const { unlocked } = entitlement;
   const navigation = useNavigation();
   const isFocused = useIsFocused();

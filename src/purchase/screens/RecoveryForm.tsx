@@ -1,13 +1,14 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useRoot } from '../../app/context';
 import { Button } from '../../ui/Button';
 import { Dialog } from '../../ui/Dialog';
 import { Field } from '../../ui/Field';
+import { useStore } from '../../ui/stores';
 import { space } from '../../ui/theme';
+import { PurchaseStore } from '../purchase';
 
 export function RecoveryForm({ onClose }: { onClose: () => void }) {
-  const { purchase } = useRoot();
+  const purchase = useStore(PurchaseStore);
   const [typed, setTyped] = useState('');
   const [error, setError] = useState<string>();
   const [checking, setChecking] = useState(false);

@@ -2,14 +2,17 @@ import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { observer } from 'mobx-react-lite';
 import { useState } from 'react';
 import { ActivityIndicator } from 'react-native';
-import { useRoot } from '../../app/context';
 import { Row } from '../../ui/Row';
+import { useStore } from '../../ui/stores';
 import { colors } from '../../ui/theme';
+import { EntitlementStore } from '../entitlement';
+import { PurchaseStore } from '../purchase';
 import { RecoveryForm } from './RecoveryForm';
 
 /** The Restore purchase button, which asks for a recovery code when its lookup finds nothing. */
 export const Restore = observer(function Restore() {
-  const { purchase, entitlement } = useRoot();
+  const purchase = useStore(PurchaseStore);
+  const entitlement = useStore(EntitlementStore);
   const [looking, setLooking] = useState(false);
   const [asksForCode, setAsksForCode] = useState(false);
 

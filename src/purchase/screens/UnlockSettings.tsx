@@ -2,20 +2,22 @@ import { useNavigation } from '@react-navigation/native';
 import { observer } from 'mobx-react-lite';
 import { Platform, StyleSheet, View } from 'react-native';
 import { CODE_INSTALLS } from '../../../contract/recoveryCode';
-import { useRoot } from '../../app/context';
+import { share } from '../../platform/share';
 import { Button } from '../../ui/Button';
 import { Heading } from '../../ui/Heading';
 import { Check, Share } from '../../ui/icons';
 import { Row } from '../../ui/Row';
+import { useStore } from '../../ui/stores';
 import { Text } from '../../ui/Text';
 import { colors, space } from '../../ui/theme';
+import { EntitlementStore } from '../entitlement';
 import { NOTICES } from '../messages';
+import { PurchaseStore } from '../purchase';
 import { Restore } from './Restore';
 
 const TITLE = 'Remove ads / unlock';
 
 function RecoveryCode({ code }: { code: string }) {
-  const root = useRoot();
   return (
     <View style={styles.recovery}>
       <Text>Recovery code</Text>
@@ -29,7 +31,7 @@ function RecoveryCode({ code }: { code: string }) {
       <Button
         label={Platform.OS === 'web' ? 'Copy code' : 'Save or copy code'}
         icon={Share}
-        onPress={() => void root.share(code)}
+        onPress={() => void share(code)}
         style={styles.share}
       />
     </View>
@@ -38,7 +40,8 @@ function RecoveryCode({ code }: { code: string }) {
 
 /** The purchase's section of Settings. */
 export const UnlockSettings = observer(function UnlockSettings() {
-  const { entitlement, purchase } = useRoot();
+  const entitlement = useStore(EntitlementStore);
+  const purchase = useStore(PurchaseStore);
   const navigation = useNavigation();
   return (
     <>

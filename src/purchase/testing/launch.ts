@@ -1,4 +1,4 @@
-import { Saver } from '../../storage/persisted';
+import { saverOn } from '../../storage/testing/memoryStorage';
 import { EntitlementStore } from '../entitlement';
 import { PurchaseStore } from '../purchase';
 
@@ -7,7 +7,7 @@ export const settle = () => new Promise(setImmediate);
 /** One run of the app on `disk`, with what it showed and opened kept for the test to read. */
 export function launch(disk, payments, { online = true } = {}) {
   disk.closeTabs();
-  const saver = new Saver(disk.openTab(), () => {});
+  const saver = saverOn(disk);
   const toasts = [];
   const watchers = new Set();
   const entitlement = new EntitlementStore(saver);

@@ -3,6 +3,7 @@ import { CLASSIC } from '../../skins/skins';
 import { fitCamera } from '../camera';
 import { placeBodies } from '../placement';
 import { createRenderer, drawScene } from '../renderer';
+import { drawWithoutTray } from './drawWithoutTray';
 
 export const { CanvasKit } = globalThis;
 export const Skia = JsiSkApi(CanvasKit);
@@ -41,7 +42,7 @@ export function render(scene, { tray = true, ...crop } = {}) {
   return rasterise(width, height, (canvas) => {
     canvas.translate(-x, -y);
     canvas.scale(scene.pixelRatio, scene.pixelRatio);
-    drawScene(renderer, canvas, scene, tray);
+    (tray ? drawScene : drawWithoutTray)(renderer, canvas, scene);
   });
 }
 

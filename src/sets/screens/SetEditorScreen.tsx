@@ -1,20 +1,38 @@
-import { usePreventRemove } from '@react-navigation/native';
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useRoot } from '../../app/context';
-import type { ScreenProps } from '../../app/navigation/routes';
 import { formatNotation, parseNotation } from '../../dice/notation';
+import { toaster } from '../../platform/toaster';
+import { MAX_NAME_LENGTH } from '../../storage/schemas';
 import { Button } from '../../ui/Button';
 import { Field } from '../../ui/Field';
 import { IconButton } from '../../ui/IconButton';
 import { Trash } from '../../ui/icons';
 import { Page } from '../../ui/Page';
+import { useStore } from '../../ui/stores';
+import { Text } from '../../ui/Text';
 import { space } from '../../ui/theme';
 import { useConfirmation } from '../../ui/useConfirmation';
-import type { SetFields } from '../sets';
+import { describeNotationError } from '../../ui/words/notationError';
+import { wrapBetweenDice } from '../../ui/wrapBetweenDice';
+import { MAX_SETS, type SetErrors, type SetFields, SetsStore } from '../sets';
 
-export function SetEditorScreen({ navigation, route }: ScreenProps<'SetEditor'>) {
-  const { sets, services } = useRoot();
+/** `id` edits a saved set; `notation` starts a new one from those dice. */
+export interface SetEditorParams {
+  id?: string;
+  notation?: string;
+}
+
+const MESSAGES = {
+  empty: 'Give the set a name',
+  'too-long': `A name can be at most ${MAX_NAME_LENGTH} characters long`,
+  'no-room': `There is room for ${MAX_SETS} sets. Delete one first`,
+  'not-saved': 'This set was not saved. Storage is full or blocked, or the app needs an update.',
+};
+
+export function SetEditorScreen({ route }: { route: { params?: SetEditorParams } }) {
+  const navigation = useNavigation();
+  const sets = useStore(SetsStore);
   const { ask, dialog } = useConfirmation();
   const [original] = useState(() => sets.saved.find(({ id }) => id === route.params?.id));
   const initial = {
@@ -22,7 +40,7 @@ export function SetEditorScreen({ navigation, route }: ScreenProps<'SetEditor'>)
     notation: original ? formatNotation(original.dice) : (route.params?.notation ?? ''),
   };
   const [fields, setFields] = useState<SetFields>(initial);
-  const [errors, setErrors] = useState<Partial<SetFields>>({});
+  const [errors, setErrors] = useState<SetErrors>({});
   const [finished, setFinished] = useState(false);
 
   const edited = fields.name !== initial.name || fields.notation !== initial.notation;
@@ -40,7 +58,7 @@ export function SetEditorScreen({ navigation, route }: ScreenProps<'SetEditor'>)
   }, [finished, navigation]);
 
   const finish = (message: string) => {
-    services.toaster.show(message, 'done');
+    toaster.show(message, 'done');
     setFinished(true);
   };
   const save = () => {
@@ -55,13 +73,17 @@ export function SetEditorScreen({ navigation, route }: ScreenProps<'SetEditor'>)
       message: `“${name}” leaves the table's row of sets. Its rolls stay in History.`,
       action: 'Delete',
       onConfirm() {
-        sets.delete(id);
-        finish('Set deleted');
+        if (sets.delete(id)) finish('Set deleted');
+        else toaster.show("Couldn't delete the set", 'error');
       },
     });
+  const messages = {
+    name: errors.name && MESSAGES[errors.name],
+    notation: errors.notation && describeNotationError(errors.notation),
+  };
   const bind = (field: keyof SetFields) => ({
     value: fields[field],
-    error: errors[field],
+    error: messages[field],
     onSubmitEditing: save,
     onChangeText(text: string) {
       setFields((previous) => ({ ...previous, [field]: text }));
@@ -83,14 +105,29 @@ export function SetEditorScreen({ navigation, route }: ScreenProps<'SetEditor'>)
           />
         )
       }
-      footer={<Button label="Save" kind="primary" onPress={save} />}
+      footer={
+        <>
+          {errors.set && (
+            <Text role="alert" variant="caption" color="danger">
+              {MESSAGES[errors.set]}
+            </Text>
+          )}
+          <Button label="Save" kind="primary" onPress={save} />
+        </>
+      }
     >
       <View style={styles.form}>
         <Field label="Name" placeholder="Fireball" autoFocus={!original} {...bind('name')} />
         <Field
           label="Dice"
           placeholder="8d6"
-          hint={parsed.ok ? `Rolls ${formatNotation(parsed.types)}` : 'Like 8d6, d20 + 2d6 or d%'}
+          hint={
+            parsed.ok ? (
+              <>Rolls {wrapBetweenDice(formatNotation(parsed.types))}</>
+            ) : (
+              'Like 8d6, d20 + 2d6 or d%'
+            )
+          }
           autoCapitalize="none"
           autoCorrect={false}
           spellCheck={false}

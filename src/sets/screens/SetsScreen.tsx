@@ -1,8 +1,8 @@
+import { useNavigation } from '@react-navigation/native';
 import { observer } from 'mobx-react-lite';
 import { StyleSheet, View } from 'react-native';
-import { useRoot } from '../../app/context';
-import type { ScreenProps } from '../../app/navigation/routes';
 import { formatNotation } from '../../dice/notation';
+import { toaster } from '../../platform/toaster';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { Heading } from '../../ui/Heading';
@@ -10,12 +10,18 @@ import { IconButton } from '../../ui/IconButton';
 import { ArrowDown, ArrowUp, Bookmark, Plus } from '../../ui/icons';
 import { Page } from '../../ui/Page';
 import { Row } from '../../ui/Row';
+import { useStore } from '../../ui/stores';
 import { Text } from '../../ui/Text';
 import { colors, space } from '../../ui/theme';
+import { wrapBetweenDice } from '../../ui/wrapBetweenDice';
+import { SetsStore } from '../sets';
 
-export const SetsScreen = observer(({ navigation }: ScreenProps<'Sets'>) => {
-  const { sets } = useRoot();
+export const SetsScreen = observer(() => {
+  const navigation = useNavigation();
+  const sets = useStore(SetsStore);
   const { saved, recent } = sets;
+  const move = (id: string, places: number) =>
+    sets.move(id, places) || toaster.show("Couldn't save the new order", 'error');
   return (
     <Page
       title="Sets"
@@ -40,7 +46,7 @@ export const SetsScreen = observer(({ navigation }: ScreenProps<'Sets'>) => {
           <Row
             testID="set-row"
             title={name}
-            detail={formatNotation(dice)}
+            detail={wrapBetweenDice(formatNotation(dice))}
             aria-label={`Edit ${name} ${formatNotation(dice)}`}
             onPress={() => navigation.navigate('SetEditor', { id })}
             style={styles.name}
@@ -49,13 +55,13 @@ export const SetsScreen = observer(({ navigation }: ScreenProps<'Sets'>) => {
             icon={ArrowUp}
             label={`Move ${name} up`}
             disabled={index === 0}
-            onPress={() => sets.move(id, -1)}
+            onPress={() => move(id, -1)}
           />
           <IconButton
             icon={ArrowDown}
             label={`Move ${name} down`}
             disabled={index === saved.length - 1}
-            onPress={() => sets.move(id, 1)}
+            onPress={() => move(id, 1)}
           />
         </View>
       ))}
@@ -63,7 +69,7 @@ export const SetsScreen = observer(({ navigation }: ScreenProps<'Sets'>) => {
       {recent.map(formatNotation).map((notation) => (
         <Row
           key={notation}
-          title={notation}
+          title={wrapBetweenDice(notation)}
           aria-label={`${notation}: save as a set`}
           trailing={
             <Text variant="label" color="accent">

@@ -1,16 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
 import { observer } from 'mobx-react-lite';
 import { useAdPrivacyOptions } from '../../ads/useAdPrivacyOptions';
-import { useRoot } from '../../app/context';
 import { config } from '../../platform/config';
+import { linkOpener } from '../../platform/linkOpener';
+import { toaster } from '../../platform/toaster';
+import { EntitlementStore } from '../../purchase/entitlement';
 import { Row } from '../../ui/Row';
+import { useStore } from '../../ui/stores';
 
 export const AboutSettings = observer(() => {
-  const { entitlement, services } = useRoot();
+  const entitlement = useStore(EntitlementStore);
   const navigation = useNavigation();
   const showAdPrivacyOptions = useAdPrivacyOptions(!entitlement.unlocked);
-  const reportFailure = () => services.toaster.show("Couldn't open that, try again", 'error');
-  const open = (url: string) => services.linkOpener.open(url).catch(reportFailure);
+  const reportFailure = () => toaster.show("Couldn't open that, try again", 'error');
+  const open = (url: string) => linkOpener.open(url).catch(reportFailure);
   const { privacyPolicyUrl, reportAdUrl } = config;
   return (
     <>

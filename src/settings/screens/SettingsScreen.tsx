@@ -1,16 +1,18 @@
+import { useNavigation } from '@react-navigation/native';
 import { observer } from 'mobx-react-lite';
-import { useRoot } from '../../app/context';
-import type { ScreenProps } from '../../app/navigation/routes';
 import { UnlockSettings } from '../../purchase/screens/UnlockSettings';
 import { Heading } from '../../ui/Heading';
 import { Page } from '../../ui/Page';
 import { Row } from '../../ui/Row';
+import { useStore } from '../../ui/stores';
 import { SwitchRow } from '../../ui/SwitchRow';
+import { SettingsStore } from '../settings';
 import { AboutSettings } from './AboutSettings';
 import { ShakeSettings } from './ShakeSettings';
 
-export const SettingsScreen = observer(({ navigation }: ScreenProps<'Settings'>) => {
-  const { settings } = useRoot();
+export const SettingsScreen = observer(() => {
+  const navigation = useNavigation();
+  const settings = useStore(SettingsStore);
   const bind = (name: 'sound' | 'haptics' | 'quickRolls' | 'keepAwake') => ({
     value: settings.values[name],
     onChange: (value: boolean) => settings.change({ [name]: value }),

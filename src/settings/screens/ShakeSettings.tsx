@@ -1,10 +1,13 @@
 import { observer } from 'mobx-react-lite';
 import { StyleSheet, View } from 'react-native';
-import { useRoot } from '../../app/context';
+import { DeviceStore } from '../../platform/device';
+import { toaster } from '../../platform/toaster';
 import { Choice } from '../../ui/Choice';
+import { useStore } from '../../ui/stores';
 import { SwitchRow } from '../../ui/SwitchRow';
 import { Text } from '../../ui/Text';
 import { colors, space } from '../../ui/theme';
+import { SettingsStore } from '../settings';
 
 const SENSITIVITIES = [
   { value: 'low', label: 'Low' },
@@ -13,12 +16,13 @@ const SENSITIVITIES = [
 ] as const;
 
 export const ShakeSettings = observer(() => {
-  const { settings, device, services } = useRoot();
+  const settings = useStore(SettingsStore);
+  const device = useStore(DeviceStore);
   if (device.sensor === 'missing') return null;
 
   const turn = async (on: boolean) => {
     if (on && device.sensor === 'withheld' && !(await device.askForSensor())) {
-      services.toaster.show('Shake needs access to motion', 'error');
+      toaster.show('Shake needs access to motion', 'error');
     } else {
       settings.change({ shakeEnabled: on });
     }

@@ -1,29 +1,31 @@
+import { useNavigation } from '@react-navigation/native';
 import { observer } from 'mobx-react-lite';
 import { Image, StyleSheet, View, useWindowDimensions } from 'react-native';
-import { useRoot } from '../../app/context';
-import type { ScreenProps } from '../../app/navigation/routes';
+import { toaster } from '../../platform/toaster';
 import { previewOf } from '../../skins/previews';
 import { SKINS, type Skin } from '../../skins/skins';
 import { Check, Lock } from '../../ui/icons';
 import { imageSource } from '../../ui/imageSource';
 import { Page } from '../../ui/Page';
+import { useStore } from '../../ui/stores';
 import { Text } from '../../ui/Text';
 import { useTextScale } from '../../ui/textScale';
 import { PAGE_WIDTH, colors, radius, space } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
+import { SettingsStore } from '../settings';
 
 /** The least width of a tile at normal text size. */
 const TILE_WIDTH = 150;
 
-export const SkinsScreen = observer(({ navigation }: ScreenProps<'Skins'>) => {
-  const { settings, services } = useRoot();
+export const SkinsScreen = observer(() => {
+  const navigation = useNavigation();
+  const settings = useStore(SettingsStore);
   const room = Math.min(useWindowDimensions().width, PAGE_WIDTH) / useTextScale();
   const columns = Math.min(3, Math.max(1, Math.floor(room / TILE_WIDTH)));
 
   const choose = (skin: Skin) => {
     if (settings.isLocked(skin)) return navigation.navigate('Purchase');
-    settings.change({ selectedSkinId: skin.id });
-    services.toaster.show(`${skin.name} applied`, 'done');
+    if (settings.change({ selectedSkinId: skin.id })) toaster.show(`${skin.name} applied`, 'done');
   };
 
   return (

@@ -1,9 +1,10 @@
 import { observer } from 'mobx-react-lite';
 import { StyleSheet, View } from 'react-native';
-import { useRoot } from '../../app/context';
 import { DIE_TYPES } from '../../dice/dieType';
 import { Button } from '../../ui/Button';
+import { useStore } from '../../ui/stores';
 import { TOUCH_TARGET, space } from '../../ui/theme';
+import { TableStore } from '../table';
 import { DieButton } from './DieButton';
 import { useTableLayout } from './useTableLayout';
 
@@ -11,7 +12,7 @@ const ROWS = [DIE_TYPES.slice(0, 4), DIE_TYPES.slice(4)];
 
 /** The die buttons, with Clear and Roll beside them or, where there is height to spare, below. */
 export const Controls = observer(() => {
-  const { table } = useRoot();
+  const table = useStore(TableStore);
   const { compact, roomy } = useTableLayout();
   const height = compact ? 48 : roomy ? 76 : 60;
   return (

@@ -1,18 +1,19 @@
 import { observer } from 'mobx-react-lite';
 import { StyleSheet } from 'react-native';
-import { useRoot } from '../../app/context';
 import { Button } from '../../ui/Button';
 import { Dialog } from '../../ui/Dialog';
 import { DieIcon } from '../../ui/DieIcon';
 import { IconButton } from '../../ui/IconButton';
 import { Trash } from '../../ui/icons';
 import { Row } from '../../ui/Row';
+import { useStore } from '../../ui/stores';
 import { Text } from '../../ui/Text';
 import { space } from '../../ui/theme';
+import { TableStore } from '../table';
 
 /** Every die as a row of buttons: what a tap and a long-press in the tray do, without the tray. */
 export const DiceDialog = observer(({ onClose }: { onClose: () => void }) => {
-  const { table } = useRoot();
+  const table = useStore(TableStore);
   return (
     <Dialog
       title="Dice on the table"

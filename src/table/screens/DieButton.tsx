@@ -1,11 +1,12 @@
 import { observer } from 'mobx-react-lite';
 import { StyleSheet, View } from 'react-native';
-import { useRoot } from '../../app/context';
 import type { DieType } from '../../dice/dieType';
 import { DieIcon } from '../../ui/DieIcon';
+import { useStore } from '../../ui/stores';
 import { Text } from '../../ui/Text';
 import { colors, radius } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
+import { TableStore } from '../table';
 
 const REMOVE_KEYS = ['Backspace', 'Delete', '-'];
 
@@ -13,7 +14,7 @@ const REMOVE_KEYS = ['Backspace', 'Delete', '-'];
 const LABEL_ROOM = 24;
 
 export const DieButton = observer(({ type, height }: { type: DieType; height: number }) => {
-  const { table } = useRoot();
+  const table = useStore(TableStore);
   const count = table.countOf(type);
   const removeOne = () => table.removeNewest(type);
   return (
@@ -23,6 +24,7 @@ export const DieButton = observer(({ type, height }: { type: DieType; height: nu
       accessibilityActions={count > 0 ? [{ name: 'longpress', label: `Remove a ${type}` }] : []}
       onAccessibilityAction={removeOne}
       onKeyDown={({ nativeEvent }) => REMOVE_KEYS.includes(nativeEvent.key) && removeOne()}
+      countsTaps
       onPress={() => table.add(type)}
       onLongPress={removeOne}
       style={[styles.button, { height }]}

@@ -2,17 +2,18 @@ import { observer } from 'mobx-react-lite';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { displayName } from '../../../app.json';
-import { useRoot } from '../../app/context';
+import { useStore } from '../../ui/stores';
 import { Text } from '../../ui/Text';
 import { space } from '../../ui/theme';
 import { useTypography } from '../../ui/typography';
+import { TableStore } from '../table';
 import { Breakdown } from './Breakdown';
 import { Total } from './Total';
 import { useTableLayout } from './useTableLayout';
 
 /** The header and the result. Its height never changes, so nothing below it moves. */
 export const Readout = observer(({ actions }: { actions: ReactNode }) => {
-  const { table } = useRoot();
+  const table = useStore(TableStore);
   const { compact, sideBySide, roomy } = useTableLayout();
   const size = compact ? 'total' : 'hero';
   const height = useTypography(size).lineHeight;

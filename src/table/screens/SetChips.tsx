@@ -1,19 +1,24 @@
 import { useNavigation } from '@react-navigation/native';
 import { observer } from 'mobx-react-lite';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { useRoot } from '../../app/context';
 import { formatNotation } from '../../dice/notation';
+import { SetsStore } from '../../sets/sets';
 import { IconButton } from '../../ui/IconButton';
 import { Bookmark } from '../../ui/icons';
+import { useStore } from '../../ui/stores';
 import { space } from '../../ui/theme';
+import { TableStore } from '../table';
 import { Chip } from './Chip';
 
 /** Saved sets, then recent handfuls. A first-time user has none and sees no row. */
 export const SetChips = observer(() => {
-  const { sets, table } = useRoot();
+  const sets = useStore(SetsStore);
+  const table = useStore(TableStore);
   const navigation = useNavigation();
   const anyHeld = table.held.length > 0;
-  if (sets.saved.length + sets.recent.length === 0 && !anyHeld) return null;
+  // The row must be there before a die is held, or holding one would resize the tray.
+  const canHold = table.dice.some(({ value }) => value !== undefined);
+  if (sets.saved.length + sets.recent.length === 0 && !canHold) return null;
 
   return (
     <View style={styles.row}>
@@ -21,10 +26,11 @@ export const SetChips = observer(() => {
         {sets.saved.map(({ id, name, dice }) => (
           <Chip
             key={id}
+            testID="chip"
             label={name}
             note={formatNotation(dice)}
             aria-label={`Roll ${name} ${formatNotation(dice)}`}
-            onPress={() => table.rollSet(dice, name)}
+            onPress={() => table.rollHandful(dice, { setId: id })}
             onLongPress={() => navigation.navigate('SetEditor', { id })}
           />
         ))}
@@ -33,9 +39,10 @@ export const SetChips = observer(() => {
           return (
             <Chip
               key={notation}
+              testID="chip"
               label={notation}
               aria-label={`Roll ${notation}`}
-              onPress={() => table.rollSet(dice)}
+              onPress={() => table.rollHandful(dice)}
               onLongPress={() => navigation.navigate('SetEditor', { notation })}
             />
           );

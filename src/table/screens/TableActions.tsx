@@ -1,12 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { observer } from 'mobx-react-lite';
-import { useRoot } from '../../app/context';
 import { IconButton } from '../../ui/IconButton';
 import { Gear, Hand, History, Undo } from '../../ui/icons';
+import { useStore } from '../../ui/stores';
+import { TableStore } from '../table';
 
 /** The header's icons. Those that come and go are first, so the others never move. */
 export const TableActions = observer(({ onListDice }: { onListDice: () => void }) => {
-  const { table } = useRoot();
+  const table = useStore(TableStore);
   const navigation = useNavigation();
   return (
     <>

@@ -1,12 +1,13 @@
 import { observer } from 'mobx-react-lite';
-import { useRoot } from '../../app/context';
 import { formatNotation } from '../../dice/notation';
-import { describeRoll } from '../../dice/roll';
 import { Announcement } from '../../ui/Announcement';
+import { useStore } from '../../ui/stores';
+import { describeRoll } from '../../ui/words/roll';
+import { TableStore } from '../table';
 
 /** Tells a screen reader each result, and what is on the table after each change. */
 export const TableAnnouncement = observer(() => {
-  const { status, lastRoll, dice } = useRoot().table;
+  const { status, lastRoll, dice } = useStore(TableStore);
   const notation = formatNotation(dice.map(({ type }) => type));
   const text = {
     idle: notation ? `${notation} on the table` : 'The table is empty',

@@ -1,15 +1,19 @@
-import { useFocusEffect, useIsFocused } from '@react-navigation/native';
+import { useFocusEffect, useIsFocused, useNavigation } from '@react-navigation/native';
 import { observer } from 'mobx-react-lite';
 import { useCallback, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { AdSlot } from '../../ads/AdSlot';
-import { useRoot } from '../../app/context';
-import type { ScreenProps } from '../../app/navigation/routes';
+import { DeviceStore } from '../../platform/device';
 import { KeepAwake } from '../../platform/KeepAwake';
 import { ShakeListener } from '../../platform/motion';
+import { EntitlementStore } from '../../purchase/entitlement';
+import { SettingsStore } from '../../settings/settings';
+import type { Tray } from '../../tray/tray';
+import { useStore } from '../../ui/stores';
 import { colors, space } from '../../ui/theme';
 import { useFocusOnShow } from '../../ui/useFocusOnShow';
+import { TableStore } from '../table';
 import { Controls } from './Controls';
 import { DiceDialog } from './DiceDialog';
 import { Readout } from './Readout';
@@ -20,17 +24,22 @@ import { TrayArea } from './TrayArea';
 import { useRollKey } from './useRollKey';
 import { SIDE_WIDTH, useTableLayout } from './useTableLayout';
 
-export const TableScreen = observer(({ navigation }: ScreenProps<'Table'>) => {
-  const { table, settings, device, entitlement } = useRoot();
+export const TableScreen = observer(({ tray }: { tray: Tray }) => {
+  const navigation = useNavigation();
+  const table = useStore(TableStore);
+  const settings = useStore(SettingsStore);
+  const device = useStore(DeviceStore);
+  const entitlement = useStore(EntitlementStore);
   const { sideBySide } = useTableLayout();
   const main = useFocusOnShow();
   const inFront = useIsFocused() && device.inFront;
   const [listingDice, setListingDice] = useState(false);
+  const uncovered = inFront && !listingDice;
   const [touched, setTouched] = useState(false);
   const { shakeEnabled, shakeSensitivity, keepAwake } = settings.values;
 
   useFocusEffect(useCallback(() => () => table.finishRoll(), [table]));
-  useRollKey(inFront && !listingDice, () => table.roll('tap'));
+  useRollKey(uncovered, () => table.roll('tap'));
 
   const readout = <Readout actions={<TableActions onListDice={() => setListingDice(true)} />} />;
 
@@ -39,7 +48,7 @@ export const TableScreen = observer(({ navigation }: ScreenProps<'Table'>) => {
       {/* The tray and the ad keep their places in the tree, so a rotation remounts neither. */}
       <View ref={main} role="main" style={[styles.main, sideBySide && styles.row]}>
         {!sideBySide && readout}
-        <TrayArea />
+        <TrayArea tray={tray} />
         <ScrollView
           alwaysBounceVertical={false}
           style={[styles.panel, sideBySide && styles.side]}
@@ -58,6 +67,7 @@ export const TableScreen = observer(({ navigation }: ScreenProps<'Table'>) => {
             <AdSlot
               hidden={table.rolling}
               touched={touched}
+              covered={!uncovered}
               mayAskConsent={table.lastRoll !== undefined}
               onOpenPurchase={() => navigation.navigate('Purchase')}
             />
@@ -67,7 +77,7 @@ export const TableScreen = observer(({ navigation }: ScreenProps<'Table'>) => {
       </View>
       {listingDice && <DiceDialog onClose={() => setListingDice(false)} />}
       {inFront && keepAwake && <KeepAwake />}
-      {inFront && shakeEnabled && device.sensor === 'ready' && (
+      {uncovered && shakeEnabled && device.sensor === 'ready' && (
         <ShakeListener sensitivity={shakeSensitivity} onShake={() => table.roll('shake')} />
       )}
     </SafeAreaView>

@@ -1,14 +1,20 @@
 import { observer } from 'mobx-react-lite';
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useRoot } from '../../app/context';
 import { naturalOf } from '../../dice/readings';
-import { Tray } from '../../tray/TrayView';
+import { DeviceStore } from '../../platform/device';
+import { SettingsStore } from '../../settings/settings';
+import type { Tray } from '../../tray/tray';
+import { TrayView } from '../../tray/TrayView';
+import { useStore } from '../../ui/stores';
 import { Text } from '../../ui/Text';
 import { space } from '../../ui/theme';
+import { TableStore } from '../table';
 
-export const TrayArea = observer(() => {
-  const { table, stage, settings, device } = useRoot();
+export const TrayArea = observer(({ tray }: { tray: Tray }) => {
+  const table = useStore(TableStore);
+  const settings = useStore(SettingsStore);
+  const device = useStore(DeviceStore);
   const settledRoll = table.status === 'settled' ? table.lastRoll : undefined;
   // Keyed by the roll, so that holding a die afterwards does not repeat the flourish.
   const highlights = useMemo(
@@ -19,13 +25,20 @@ export const TrayArea = observer(() => {
       }),
     [table, settledRoll],
   );
+  const { dice } = table;
+  const marks = useMemo(
+    () => Object.fromEntries(dice.map(({ id, held }) => [id, { held }])),
+    [dice],
+  );
   return (
     <View testID="tray" style={styles.tray}>
-      <Tray
-        stage={stage}
+      <TrayView
+        tray={tray}
         skin={settings.skin}
         reduceMotion={device.reduceMotion}
         highlights={highlights}
+        marks={marks}
+        touchable={!table.rolling}
         onTapDie={(id) => table.tap(id)}
         onHoldDie={(id) => table.hold(id)}
         onFlick={(flick) => table.roll('tap', flick)}

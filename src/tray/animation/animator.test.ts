@@ -6,8 +6,9 @@ import { readPose } from '../../throw/pose';
 import { seededRandom } from '../../throw/testing/seededRandom';
 import { bodiesOf } from '../layout/layout';
 import { anyTable, cornersOf, many, tableOf } from '../testing/tables';
-import { createStage } from '../tray';
-import { createDirector } from './animator';
+import { rolled, throwLoose } from '../testing/throwLoose';
+import { createTray } from '../tray';
+import { createAnimator } from './animator';
 import { boundsOf } from './zoom';
 
 const FRAME = 1 / 120;
@@ -15,15 +16,15 @@ const FRAME = 1 / 120;
 function setUp(table = []) {
   const heard = [];
   const reports = [];
-  const stage = createStage({ random: seededRandom(9), onImpacts: (all) => heard.push(...all) });
-  const director = createDirector((report) => reports.push(report));
-  stage.show(table);
-  stage.reshape(0.85);
+  const tray = createTray({ random: seededRandom(9), onImpacts: (all) => heard.push(...all) });
+  const animator = createAnimator((report) => reports.push(report));
+  tray.show(table);
+  tray.reshape(0.85);
   // A copy, as on a phone.
-  stage.attach((cue) => director.cue(JSON.parse(JSON.stringify(cue))));
+  tray.attach((update) => animator.update(JSON.parse(JSON.stringify(update))));
 
   function still() {
-    const { bodies, poses, ...rest } = director.action();
+    const { bodies, poses, ...rest } = animator.current();
     const drawn = bodies.map(({ key, kind, scale }, index) => ({
       key,
       kind,
@@ -37,14 +38,14 @@ function setUp(table = []) {
   function film(limit = Infinity) {
     const stills = [still()];
     for (let moving = true; moving && stills.length <= limit;) {
-      moving = director.advance(FRAME);
+      moving = animator.advance(FRAME);
       stills.push(still());
-      for (const report of reports.splice(0)) stage.report(report);
+      for (const report of reports.splice(0)) tray.report(report);
     }
     return stills;
   }
 
-  return { stage, director, heard, still, film };
+  return { tray, animator, heard, still, film };
 }
 
 /** The farthest that a visible body goes in one frame. */
@@ -67,8 +68,8 @@ function expectAtRest({ bodies, bounds }, { dice, space }) {
 test.each(['d2', 'd4', 'd6', 'd8', 'd10', 'd12', 'd20'])(
   'an added %s falls, bounces once without entering the felt, and is heard once',
   (type) => {
-    const { stage, heard, film } = setUp();
-    stage.show(tableOf([type]));
+    const { tray, heard, film } = setUp();
+    tray.show(tableOf([type]));
     const bodies = film().map((each) => each.bodies[0]);
     const heights = bodies.map(({ pose }) => pose.position.z);
     const bounces = heights.filter((z, at) => z < heights[at - 1] && z < heights[at + 1]);
@@ -82,22 +83,22 @@ test.each(['d2', 'd4', 'd6', 'd8', 'd10', 'd12', 'd20'])(
 
 test('adding a die leaves the others perfectly still', () => {
   const table = tableOf(many(7, 'd12'));
-  const { stage, still, film } = setUp(table.slice(0, 6));
+  const { tray, still, film } = setUp(table.slice(0, 6));
   const before = still().bodies;
-  stage.show(table);
+  tray.show(table);
   for (const { bodies } of film()) expect(bodies.slice(0, 6)).toEqual(before);
 });
 
 test('thirty dice are all down within two thirds of a second', () => {
-  const { stage, heard, film } = setUp();
-  stage.show(tableOf(many(30, 'd6')));
+  const { tray, heard, film } = setUp();
+  tray.show(tableOf(many(30, 'd6')));
   expect(film().length * FRAME).toBeLessThan(2 / 3);
   expect(heard).toHaveLength(30);
 });
 
 test('a removed die shrinks where it lay, and is then gone', () => {
-  const { stage, film } = setUp(tableOf(['d100']));
-  stage.show([]);
+  const { tray, film } = setUp(tableOf(['d100']));
+  tray.show([]);
   const stills = film();
   const scales = stills.slice(0, -1).flatMap(({ bodies }) => bodies[0]?.scale ?? []);
   expect(scales.length).toBeGreaterThan(10);
@@ -106,23 +107,28 @@ test('a removed die shrinks where it lay, and is then gone', () => {
   expect(stills.at(-1).bodies).toEqual([]);
 });
 
-test('a held die keeps its face all the way to the shelf and back', () => {
-  const { stage, film } = setUp(tableOf(['d4', 'd10', 'd20']));
-  stage.roll({ unseen: true }, () => {});
-  const labelsOf = ({ bodies }) => bodies.map((b) => readLabel(b.kind, b.pose.orientation).label);
-  const rolled = labelsOf(film()[0]);
-  for (const held of [true, false]) {
-    stage.show(tableOf(['d4', 'd10', 'd20']).map((die) => ({ ...die, held })));
-    const stills = film();
-    for (const each of stills) expect(labelsOf(each)).toEqual(rolled);
-    expect(stills.at(-1).shelfEdge !== null).toBe(held);
-  }
+test('a held die is ringed where it lies, and keeps its face to the shelf and back', () => {
+  const { tray, animator, film } = setUp();
+  const [first, ...others] = rolled(tray, tableOf(['d10', 'd4', 'd20']));
+  const table = [{ ...first, held: true }, ...others];
+  const ringed = () => animator.current().bodies.map((body) => Boolean(body.ringed));
+  tray.show(table);
+  animator.mark({ [first.id]: { held: true } });
+  expect(longestStep(film())).toBe(0);
+  expect(ringed()).toEqual([true, false, false]);
+
+  throwLoose(tray, table, false);
+  const stills = film();
+  expect(stills.at(-1).bodies[0].pose.position.y).toBeGreaterThan(stills.at(-1).shelfEdge);
+  expect(ringed()).toEqual([false, false, false]);
+  tray.show([first]);
+  for (const { bodies } of [...stills, ...film()])
+    expect(readLabel('d10', bodies[0].pose.orientation).label).toBe(first.value % 10);
 });
 
 test('a set that is laid out and rolled in one tap is at full size before it is let go', () => {
-  const { stage, film } = setUp(tableOf(many(3, 'd20'), 'old'));
-  stage.show(tableOf(many(30, 'd6')));
-  stage.roll({ unseen: false }, () => {});
+  const { tray, film } = setUp(tableOf(many(3, 'd20'), 'old'));
+  throwLoose(tray, tableOf(many(30, 'd6')), false);
   const { bodies } = film(0.2 / FRAME).at(-1);
   expect(bodies.map(({ kind, scale }) => [kind, scale])).toEqual(many(30, ['d6', 1]));
 });
@@ -134,32 +140,35 @@ test('however edits and rolls interrupt each other, nothing jumps and all ends i
   });
   fc.assert(
     fc.property(anyTable, fc.array(step, { maxLength: 4 }), fc.boolean(), (all, steps, roll) => {
-      const { stage, film, still } = setUp();
+      const { tray, film, still } = setUp();
+      let table = [];
       const stills = steps.flatMap(({ choices, frames }) => {
-        const table = all.map((die, index) => ({ ...die, held: choices[index] === 1 }));
-        stage.show(table.filter((_, index) => choices[index] > 0));
+        table = all
+          .map((die, index) => ({ ...die, held: choices[index] === 1 }))
+          .filter((_, index) => choices[index] > 0);
+        tray.show(table);
         return film(frames);
       });
-      if (roll) stage.roll({ unseen: false }, () => {});
+      if (roll && table.some(({ held }) => !held)) throwLoose(tray, table, false);
       stills.push(...film());
       // Carried across the largest floor in a pick-up, a die goes about this far in a frame.
       expect(longestStep(stills)).toBeLessThan(1.2);
-      expectAtRest(still(), stage.arrangement());
+      expectAtRest(still(), tray.layout());
     }),
     { seed: 6, numRuns: 25 },
   );
 });
 
 test('a die swells under a finger, and needs no frames while it waits there', () => {
-  const { director, film } = setUp(tableOf(['d100', 'd6']));
+  const { animator, film } = setUp(tableOf(['d100', 'd6']));
   const scales = () =>
     film(100)
       .at(-1)
       .bodies.map(({ scale }) => scale > 1);
-  director.press('die0');
+  animator.press('die0');
   expect(scales()).toEqual([true, true, false]);
-  expect(director.advance(FRAME)).toBe(false);
-  director.press(undefined);
+  expect(animator.advance(FRAME)).toBe(false);
+  animator.press(undefined);
   expect(scales()).toEqual([false, false, false]);
 });
 
@@ -167,23 +176,23 @@ describe('a flourish', () => {
   const HIGHLIGHTS = [{ dieId: 'die1', kind: 'max' }];
 
   test("plays at its die's body, once for each roll", () => {
-    const { stage, director, film } = setUp(tableOf(['d100', 'd20']));
+    const { tray, animator, film } = setUp(tableOf(['d100', 'd20']));
     const play = () => {
-      director.highlight(HIGHLIGHTS);
+      animator.highlight(HIGHLIGHTS);
       return film().flatMap(({ flourishes }) => flourishes);
     };
     expect(play()[60]).toEqual({ body: 2, kind: 'max', progress: expect.closeTo(0.45, 1) });
     expect(play()).toEqual([]);
-    stage.roll({ unseen: true }, () => {});
+    throwLoose(tray, tableOf(['d100', 'd20']), true);
     expect(play()).not.toEqual([]);
   });
 
   test('ends when the dice are thrown again', () => {
-    const { stage, director, film } = setUp(tableOf(['d6', 'd20']));
-    director.highlight(HIGHLIGHTS);
+    const { tray, animator, film } = setUp(tableOf(['d6', 'd20']));
+    animator.highlight(HIGHLIGHTS);
     film(10);
-    stage.roll({ unseen: false }, () => {});
-    director.highlight(HIGHLIGHTS);
+    throwLoose(tray, tableOf(['d6', 'd20']), false);
+    animator.highlight(HIGHLIGHTS);
     expect(film().flatMap(({ flourishes }) => flourishes)).toEqual([]);
   });
 });

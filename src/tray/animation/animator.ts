@@ -3,93 +3,125 @@ import type { Impact } from '../../throw/impact';
 import { type Playback, advance, outcomeOf, startPlayback } from '../../throw/playback';
 import { POSE_SIZE, readPose, writePose } from '../../throw/pose';
 import { PICK_UP_SECONDS } from '../../throw/tuning';
-import type { Highlight } from '../host/command';
-import { bodiesOf } from '../layout/layout';
-import type { Cue, Report } from '../tray';
+import { bodiesOf, isOnShelf } from '../layout/layout';
+import type { Report, Update } from '../messages';
 import { GLIDE_SECONDS, catchUp } from './moves';
 import { type Sprite, restingSprite, startMove } from './sprite';
-import { advanceCast, recast } from './sprites';
+import { advanceSprites, spritesFor } from './sprites';
 import { boundsOf, spaceOf, stillZoom, zoomTo } from './zoom';
 
-/** The part of a scene that moves. */
-type Action = Pick<Scene, 'bounds' | 'shelfEdge' | 'bodies' | 'poses' | 'flourishes'>;
+/** A die to mark with the flourish for a natural 20 (`max`) or a natural 1 (`min`). */
+export interface Highlight {
+  dieId: string;
+  kind: Flourish['kind'];
+}
 
-/** Turns the stage's cues into motion over time. It knows no clock and no canvas. */
-interface Director {
-  cue(cue: Cue): void;
+/** How the table wants a die marked. */
+export interface Mark {
+  held?: boolean;
+}
+
+/** By die ID. */
+export type Marks = Record<string, Mark>;
+
+/** The parts of a scene that move. */
+type MovingParts = Pick<Scene, 'bounds' | 'shelfEdge' | 'bodies' | 'poses' | 'flourishes'>;
+
+/** Turns the tray's updates into motion over time. It knows no clock and no canvas. */
+interface Animator {
+  update(update: Update): void;
   highlight(highlights: readonly Highlight[]): void;
+  mark(marks: Marks): void;
   press(dieId: string | undefined): void;
   /** Plays `seconds`. Returns whether anything is still moving. */
   advance(seconds: number): boolean;
   /** The present moment, in storage that the next call reuses. */
-  action(): Action;
+  current(): MovingParts;
 }
 
-interface Roll {
-  id: number;
+interface PlayingThrow {
+  throwId: number;
   playback: Playback;
   /** In the order of the playback's bodies. */
-  sprites: Sprite[];
+  thrown: Sprite[];
 }
 
 const FLOURISH_SECONDS = 1.1;
 
-export function createDirector(report: (report: Report) => void): Director {
-  let cast: Sprite[] = [];
+export function createAnimator(report: (report: Report) => void): Animator {
+  let sprites: Sprite[] = [];
   let zoom = stillZoom({ halfWidth: 1, halfDepth: 1, shelfDepth: 0 });
-  let roll: Roll | undefined;
+  let playing: PlayingThrow | undefined;
+  let marks: Marks = {};
   let pressedDieId: string | undefined;
   let highlighted: readonly Highlight[] = [];
   let flourishProgress = 0;
   const poses: number[] = [];
 
-  function cue(next: Cue) {
-    const { dice, space } = next.arrangement;
+  function update(next: Update) {
+    const { dice, space } = next.layout;
     const bodies = bodiesOf(dice);
-    roll = undefined;
-    if (next.type !== 'move') highlighted = [];
-    if (next.type === 'cut') {
-      cast = bodies.map(restingSprite);
-      zoom = stillZoom(space);
-      return;
-    }
-    cast = recast(cast, bodies);
-    zoom = zoomTo(zoom, space, next.type === 'throw' ? PICK_UP_SECONDS : GLIDE_SECONDS);
+    playing = undefined;
     if (next.type === 'throw') {
-      const sprites = cast.filter((_, index) => bodies[index]?.held === false);
-      for (const sprite of sprites) if (sprite.move) startMove(sprite, catchUp(sprite.pose));
-      roll = { id: next.rollId, playback: startPlayback(next.plan), sprites };
+      highlighted = [];
+      sprites = spritesFor(sprites, bodies);
+      zoom = zoomTo(zoom, space, PICK_UP_SECONDS);
+      const thrown = sprites.filter(
+        ({ dieId, leaving }) => !leaving && next.dice.some(({ id }) => id === dieId),
+      );
+      for (const sprite of thrown) {
+        // A pair's tag lies on the top face, and a tumbling die has none.
+        sprite.pair = null;
+        if (sprite.move) startMove(sprite, catchUp(sprite.pose));
+      }
+      playing = { throwId: next.throwId, playback: startPlayback(next.plan), thrown };
+    } else if (next.animated) {
+      sprites = spritesFor(sprites, bodies);
+      zoom = zoomTo(zoom, space, GLIDE_SECONDS);
+    } else {
+      highlighted = [];
+      sprites = bodies.map(restingSprite);
+      zoom = stillZoom(space);
+    }
+    applyMarks();
+  }
+
+  function applyMarks() {
+    for (const sprite of sprites) {
+      if (sprite.leaving) continue;
+      // The shelf itself shows that a die is held.
+      sprite.ringed = marks[sprite.dieId]?.held && !isOnShelf(sprite.target, zoom.to);
     }
   }
 
-  function advanceRoll({ playback, sprites }: Roll, seconds: number, impacts: Impact[]) {
+  function advanceThrow({ playback, thrown }: PlayingThrow, seconds: number, impacts: Impact[]) {
     advance(playback, seconds);
     // The playback reuses its impacts, and these outlive the frame.
     for (let index = 0; index < playback.impactCount; index++) {
       impacts.push({ ...playback.impacts[index]! });
     }
-    for (let body = 0; body < sprites.length; body++) {
-      const sprite = sprites[body]!;
+    for (let body = 0; body < thrown.length; body++) {
+      const sprite = thrown[body]!;
       if (sprite.move || playback.done) sprite.target = readPose(playback.poses, body);
     }
   }
 
-  function endRoll({ id, playback, sprites }: Roll) {
-    roll = undefined;
-    for (const sprite of sprites) sprite.pose = sprite.target;
-    report({ type: 'settled', rollId: id, outcome: outcomeOf(playback) });
+  function endThrow({ throwId, playback, thrown }: PlayingThrow) {
+    playing = undefined;
+    for (const sprite of thrown) sprite.pose = sprite.target;
+    report({ type: 'landed', throwId, outcome: outcomeOf(playback) });
   }
 
   function writePoses() {
-    poses.length = cast.length * POSE_SIZE;
+    poses.length = sprites.length * POSE_SIZE;
     let thrown = 0;
-    for (let body = 0; body < cast.length; body++) {
-      const sprite = cast[body]!;
-      const from = roll?.sprites[thrown] === sprite ? thrown++ * POSE_SIZE : undefined;
-      if (!roll || from === undefined || sprite.move) {
+    for (let body = 0; body < sprites.length; body++) {
+      const sprite = sprites[body]!;
+      const from = playing?.thrown[thrown] === sprite ? thrown++ * POSE_SIZE : undefined;
+      if (!playing || from === undefined || sprite.move) {
         writePose(poses, body, sprite.pose);
       } else {
-        const source = roll.playback.poses;
+        const source = playing.playback.poses;
         for (let at = 0; at < POSE_SIZE; at++) poses[body * POSE_SIZE + at] = source[from + at]!;
       }
     }
@@ -99,7 +131,7 @@ export function createDirector(report: (report: Report) => void): Director {
     if (flourishProgress >= 1) return [];
     return highlighted
       .map(({ dieId, kind }) => ({
-        body: cast.findIndex((sprite) => sprite.dieId === dieId),
+        body: sprites.findIndex((sprite) => sprite.dieId === dieId),
         kind,
         progress: flourishProgress,
       }))
@@ -107,34 +139,38 @@ export function createDirector(report: (report: Report) => void): Director {
   }
 
   return {
-    cue,
+    update,
     highlight(highlights) {
       // One flourish a roll, however often its highlights are repeated.
-      if (roll || highlighted.length > 0) return;
+      if (playing || highlighted.length > 0) return;
       highlighted = highlights;
       flourishProgress = 0;
+    },
+    mark(next) {
+      marks = next;
+      applyMarks();
     },
     press(dieId) {
       pressedDieId = dieId;
     },
     advance(seconds) {
       const impacts: Impact[] = [];
-      if (roll) advanceRoll(roll, seconds, impacts);
-      const changing = advanceCast(cast, seconds, pressedDieId, impacts);
+      if (playing) advanceThrow(playing, seconds, impacts);
+      const changing = advanceSprites(sprites, seconds, pressedDieId, impacts);
       zoom.elapsed += seconds;
       flourishProgress += seconds / FLOURISH_SECONDS;
       if (impacts.length > 0) report({ type: 'impacts', impacts });
-      if (roll?.playback.done) endRoll(roll);
+      if (playing?.playback.done) endThrow(playing);
       const flourishing = highlighted.length > 0 && flourishProgress < 1;
-      return roll !== undefined || changing || flourishing || zoom.elapsed < zoom.seconds;
+      return playing !== undefined || changing || flourishing || zoom.elapsed < zoom.seconds;
     },
-    action() {
+    current() {
       const space = spaceOf(zoom);
       writePoses();
       return {
         bounds: boundsOf(space),
         shelfEdge: space.shelfDepth > 0 ? space.halfDepth : null,
-        bodies: cast,
+        bodies: sprites,
         poses,
         flourishes: flourishes(),
       };

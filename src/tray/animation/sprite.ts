@@ -4,16 +4,16 @@ import type { Pose } from '../../throw/pose';
 import type { PlacedBody } from '../layout/layout';
 import { type Move, ease } from './moves';
 
-/** A body as it is on the screen, which may be on its way to where the stage has put it. */
+/** A body as it is on the screen, which may be on its way to where the layout has it. */
 export interface Sprite extends SceneBody {
   key: string;
   dieId: string;
   /** Where it rests once any move is over. */
   target: Pose;
-  /** Where it is drawn, unless a throw has it. */
+  /** Where it is drawn, except while it is being thrown. */
   pose: Pose;
   move: Move | undefined;
-  /** Seconds into the move. Below zero, it waits its turn unseen. */
+  /** Seconds into the move. It is negative, and the sprite unseen, until a delayed move starts. */
   elapsed: number;
   leaving: boolean;
   /** From 0, gone, to 1, all there. */

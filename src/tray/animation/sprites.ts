@@ -9,15 +9,15 @@ const DROP_INTERVAL = 0.05;
 const LONGEST_SPREAD = 0.3;
 
 /**
- * The sprites that take the screen from `cast` to `bodies`: one for each body, in order, and then
+ * The sprites that take the screen from `sprites` to `bodies`: one for each body, in order, and then
  * those that are leaving. A sprite that stays is reused, so that a move in progress goes on.
  */
-export function recast(cast: readonly Sprite[], bodies: readonly PlacedBody[]): Sprite[] {
-  const onStage = (key: string) => cast.find((sprite) => sprite.key === key);
-  const arrivals = bodies.filter(({ key }) => !onStage(key));
+export function spritesFor(sprites: readonly Sprite[], bodies: readonly PlacedBody[]): Sprite[] {
+  const spriteOf = (key: string) => sprites.find((sprite) => sprite.key === key);
+  const arrivals = bodies.filter(({ key }) => !spriteOf(key));
   const interval = Math.min(DROP_INTERVAL, LONGEST_SPREAD / arrivals.length);
   const staying = bodies.map((body, index) => {
-    const sprite = onStage(body.key);
+    const sprite = spriteOf(body.key);
     if (!sprite) return arrive(body, index, arrivals.indexOf(body) * interval);
     sprite.pair = body.pair;
     if (sprite.leaving || !isSamePose(sprite.target, body.pose)) {
@@ -27,7 +27,7 @@ export function recast(cast: readonly Sprite[], bodies: readonly PlacedBody[]): 
     }
     return sprite;
   });
-  const leaving = cast.filter(({ key }) => !bodies.some((body) => body.key === key));
+  const leaving = sprites.filter(({ key }) => !bodies.some((body) => body.key === key));
   for (const sprite of leaving) {
     sprite.leaving = true;
     sprite.move = undefined;
@@ -36,18 +36,18 @@ export function recast(cast: readonly Sprite[], bodies: readonly PlacedBody[]): 
 }
 
 /** Plays `seconds` and drops the sprites that have left. Returns whether any is still changing. */
-export function advanceCast(
-  cast: Sprite[],
+export function advanceSprites(
+  sprites: Sprite[],
   seconds: number,
   pressedDieId: string | undefined,
   impacts: Impact[],
 ): boolean {
   let changing = false;
-  for (let index = cast.length - 1; index >= 0; index--) {
-    const sprite = cast[index]!;
+  for (let index = sprites.length - 1; index >= 0; index--) {
+    const sprite = sprites[index]!;
     advanceMove(sprite, seconds, impacts);
     if (advanceSize(sprite, seconds, sprite.dieId === pressedDieId) || sprite.move) changing = true;
-    if (sprite.leaving && sprite.presence === 0) cast.splice(index, 1);
+    if (sprite.leaving && sprite.presence === 0) sprites.splice(index, 1);
   }
   return changing;
 }

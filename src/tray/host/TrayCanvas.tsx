@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 import { AppState, StyleSheet } from 'react-native';
-import type { TrayCanvasProps } from './command';
+import type { TrayCanvasProps } from './loop';
 import { startLoopOnUi } from './loopOnUi';
 import { SkiaPictureView } from './nativeSkia';
 

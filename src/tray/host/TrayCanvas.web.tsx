@@ -2,7 +2,7 @@ import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { ActivityIndicator } from 'react-native';
 import { Button } from '../../ui/Button';
 import { colors } from '../../ui/theme';
-import type { TrayCanvasProps } from './command';
+import type { TrayCanvasProps } from './loop';
 import { TrayNotice } from './TrayNotice';
 import { startLoopInWorker } from './web/loopInWorker';
 import type { Status } from './web/messages';
@@ -29,7 +29,7 @@ const NOTICES: Record<Status, ReactNode> = {
   ),
 };
 
-/** Whenever the canvas cannot draw, the stage has no view and rolls its dice unseen. */
+/** Whenever the canvas cannot draw, the tray has no view and rolls its dice unseen. */
 export function TrayCanvas({ onReport, onLoop }: TrayCanvasProps) {
   const frame = useRef<HTMLDivElement>(null);
   const [status, setStatus] = useState<Status>('loading');

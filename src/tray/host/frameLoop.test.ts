@@ -1,30 +1,31 @@
 import { SKINS } from '../../skins/skins';
 import { PHONE, createRig } from '../testing/rig';
 import { many, tableOf } from '../testing/tables';
+import { throwLoose } from '../testing/throwLoose';
 
 const MIXED = ['d2', 'd4', 'd6', 'd8', 'd10', 'd12', 'd20', 'd100'];
 
-function rolling(types = MIXED, look = PHONE) {
-  const rig = createRig(5, look);
-  const onSettled = jest.fn();
-  rig.stage.show(tableOf(types));
+function rolling(types = MIXED, options = PHONE) {
+  const rig = createRig(5, options);
+  const onLanded = jest.fn();
+  rig.tray.show(tableOf(types));
   rig.runToRest();
-  rig.stage.roll({ unseen: false }, onSettled);
-  return { ...rig, onSettled };
+  const flight = throwLoose(rig.tray, tableOf(types), false, onLanded);
+  return { ...rig, flight, onLanded };
 }
 
 function resultOf(play) {
   const rig = rolling();
   play(rig);
   rig.runToRest();
-  expect(rig.onSettled).toHaveBeenCalledTimes(1);
-  return rig.onSettled.mock.lastCall[0];
+  expect(rig.onLanded).toHaveBeenCalledTimes(1);
+  return rig.onLanded.mock.lastCall[0];
 }
 
 test('asks for no frame at rest', () => {
-  const { frame, runToRest, onSettled } = rolling();
+  const { frame, runToRest, onLanded } = rolling();
   expect(runToRest()).toBeGreaterThan(30);
-  expect(onSettled).toHaveBeenCalledTimes(1);
+  expect(onLanded).toHaveBeenCalledTimes(1);
   expect(frame()).toBe(false);
 });
 
@@ -32,8 +33,11 @@ test.each([
   ['30 Hz', ({ runToRest }) => runToRest(1000 / 30)],
   ['120 Hz', ({ runToRest }) => runToRest(1000 / 120)],
   ['a long stall', ({ frame }) => [16, 16, 60_000].forEach((gap) => frame(gap))],
-  ['a view of no size', ({ loop }) => loop.send({ type: 'look', look: { ...PHONE, width: 0 } })],
-  ['being finished halfway', ({ frame, stage }) => (frame(), frame(250), stage.finish())],
+  [
+    'a view of no size',
+    ({ loop }) => loop.send({ type: 'options', options: { ...PHONE, width: 0 } }),
+  ],
+  ['being finished halfway', ({ frame, flight }) => (frame(), frame(250), flight.finish())],
 ])('%s does not change the result', (_, play) => {
   expect(resultOf(play)).toEqual(resultOf(() => {}));
 });
@@ -50,7 +54,7 @@ test('time spent at rest does not count towards the next roll', () => {
   expect(Math.abs(rested.runToRest() - rolling().runToRest())).toBeLessThanOrEqual(1);
 });
 
-test('impacts reach the stage, each with its own values', () => {
+test('impacts reach the tray, each with its own values', () => {
   const { heard, runToRest } = rolling();
   heard.length = 0;
   runToRest();
@@ -65,15 +69,15 @@ test('a view of no size is given no picture', () => {
 });
 
 test('with Reduce Motion every edit, press and flourish is one still picture', () => {
-  const { stage, loop, heard, runToRest } = createRig(1, { ...PHONE, reduceMotion: true });
+  const { tray, loop, heard, runToRest } = createRig(1, { ...PHONE, reduceMotion: true });
   const table = tableOf(['d20', 'd6']);
   runToRest();
   for (const change of [
-    () => stage.show(table),
+    () => tray.show(table),
     () => loop.send({ type: 'press', dieId: 'die0' }),
     () => loop.send({ type: 'highlight', highlights: [{ dieId: 'die0', kind: 'max' }] }),
-    () => stage.show([{ ...table[0], held: true }, table[1]]),
-    () => stage.show([]),
+    () => loop.send({ type: 'mark', marks: { die0: { held: true } } }),
+    () => tray.show([]),
   ]) {
     change();
     expect(runToRest()).toBe(1);
@@ -82,14 +86,13 @@ test('with Reduce Motion every edit, press and flourish is one still picture', (
 });
 
 test('shaders are made after the first picture, so that a first roll makes none', () => {
-  const { stage, counts, frame, runToRest } = createRig(1);
+  const { tray, counts, frame, runToRest } = createRig(1);
   frame();
   const atFirstPaint = counts.live;
   runToRest();
   const warm = counts.live;
   expect(warm).toBeGreaterThan(atFirstPaint);
-  stage.show(tableOf(MIXED));
-  stage.roll({ unseen: false }, () => {});
+  throwLoose(tray, tableOf(MIXED), false);
   runToRest();
   expect(counts.live).toBe(warm);
 });
@@ -105,7 +108,7 @@ test('a frame of 30 d20 makes at most 12 Skia calls a die', () => {
 test('stopping frees every Skia object and draws no more', () => {
   const { loop, counts, display, frame } = rolling();
   for (const skin of SKINS) {
-    loop.send({ type: 'look', look: { ...PHONE, skin } });
+    loop.send({ type: 'options', options: { ...PHONE, skin } });
     frame();
   }
   loop.stop();

@@ -1,14 +1,14 @@
 import type { Skia as SkiaApi, SkPicture } from '@shopify/react-native-skia';
 import { createRenderer, disposeRenderer, drawScene, warmUp } from '../../render/renderer';
-import { createDirector } from '../animation/animator';
-import type { Report } from '../tray';
-import type { Command, FrameLoop, Look } from './command';
+import { createAnimator } from '../animation/animator';
+import type { Report } from '../messages';
+import type { Command, FrameLoop, ViewOptions } from './loop';
 
 /** What the frame loop needs of the runtime that it runs on. */
 export interface FrameHost {
   Skia: typeof SkiaApi;
   /** Puts a picture on the screen. It stays valid until the next one. */
-  present(picture: SkPicture, look: Look): void;
+  present(picture: SkPicture, options: ViewOptions): void;
   report(report: Report): void;
   requestFrame(callback: (milliseconds: number) => void): void;
 }
@@ -20,10 +20,10 @@ const LONGEST_FRAME_SECONDS = 0.25;
 
 /** Draws a frame after each command and for as long as anything moves, and otherwise none. */
 export function startFrameLoop({ Skia, present, report, requestFrame }: FrameHost): FrameLoop {
-  const director = createDirector(report);
+  const animator = createAnimator(report);
   const renderer = createRenderer(Skia);
   const recorder = Skia.PictureRecorder();
-  let look: Look | undefined;
+  let options: ViewOptions | undefined;
   let picture: SkPicture | undefined;
   let warmSkinId: string | undefined;
   let lastFrameAt: number | undefined;
@@ -31,17 +31,14 @@ export function startFrameLoop({ Skia, present, report, requestFrame }: FrameHos
   let stopped = false;
 
   function send(command: Command) {
-    const animated = !look?.reduceMotion;
-    if (command.type === 'look') {
-      look = command.look;
-    } else if (command.type === 'cue') {
-      const { cue } = command;
-      director.cue(cue.type === 'move' && !animated ? { ...cue, type: 'cut' } : cue);
-    } else if (command.type === 'highlight') {
-      director.highlight(animated ? command.highlights : []);
-    } else {
-      director.press(animated ? command.dieId : undefined);
-    }
+    const animated = !options?.reduceMotion;
+    if (command.type === 'options') options = command.options;
+    else if (command.type === 'throw') animator.update(command);
+    else if (command.type === 'layout')
+      animator.update(animated ? command : { ...command, animated });
+    else if (command.type === 'highlight') animator.highlight(animated ? command.highlights : []);
+    else if (command.type === 'mark') animator.mark(command.marks);
+    else animator.press(animated ? command.dieId : undefined);
     wake();
   }
 
@@ -55,13 +52,13 @@ export function startFrameLoop({ Skia, present, report, requestFrame }: FrameHos
     if (stopped) return;
     requested = false;
     const seconds = lastFrameAt === undefined ? FIRST_FRAME_SECONDS : (now - lastFrameAt) / 1000;
-    const moving = director.advance(Math.min(seconds, LONGEST_FRAME_SECONDS));
+    const moving = animator.advance(Math.min(seconds, LONGEST_FRAME_SECONDS));
     lastFrameAt = moving ? now : undefined;
     if (moving) wake();
-    if (look && look.width > 0 && look.height > 0) draw(look);
+    if (options && options.width > 0 && options.height > 0) draw(options);
   }
 
-  function draw(current: Look) {
+  function draw(current: ViewOptions) {
     const { width, height, pixelRatio, skin } = current;
     const canvas = recorder.beginRecording();
     // Shaders are compiled in the second picture: after the first paint, before the first roll.
@@ -70,7 +67,7 @@ export function startFrameLoop({ Skia, present, report, requestFrame }: FrameHos
       warmSkinId = skin.id;
     }
     if (!picture) wake();
-    drawScene(renderer, canvas, { width, height, pixelRatio, skin, ...director.action() });
+    drawScene(renderer, canvas, { width, height, pixelRatio, skin, ...animator.current() });
     const replaced = picture;
     picture = recorder.finishRecordingAsPicture();
     present(picture, current);

@@ -1,6 +1,6 @@
 import { scheduleOnRN, scheduleOnUI } from 'react-native-worklets';
-import type { Report } from '../tray';
-import type { Command, FrameLoop } from './command';
+import type { Report } from '../messages';
+import type { Command, FrameLoop } from './loop';
 import { Skia, SkiaViewApi } from './nativeSkia';
 import { loops, startLoopFor } from './uiRuntime';
 

@@ -1,7 +1,7 @@
 import type { ISkiaViewApi, Skia as SkiaApi } from '@shopify/react-native-skia';
-import type { Report } from '../tray';
-import type { FrameLoop } from './command';
+import type { Report } from '../messages';
 import { startFrameLoop } from './frameLoop';
+import type { FrameLoop } from './loop';
 
 /**
  * The running loops, by their view's ID. A worklet keeps nothing between calls, so they live in

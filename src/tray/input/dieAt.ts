@@ -1,11 +1,11 @@
 import { hitTest } from '../../render/hitTest';
 import { createPoseBuffer, writePose } from '../../throw/pose';
 import { boundsOf } from '../animation/zoom';
-import { type Arrangement, bodiesOf } from '../layout/layout';
+import { type Layout, bodiesOf } from '../layout/layout';
 
 /** The ID of the resting die at a point of the view. Either half of a d100 gives the whole. */
 export function dieAt(
-  { dice, space }: Arrangement,
+  { dice, space }: Layout,
   { width, height }: { width: number; height: number },
   x: number,
   y: number,

@@ -70,6 +70,17 @@ test('a swipe that stops before the finger lifts throws gently', () => {
   expect(events).toEqual([['flick', { x: 0.5, y: 0 }]]);
 });
 
+test.each([1, 4, 120])(
+  'a drag of 40 points in 2 s, reported in %i steps, throws nothing',
+  (steps) => {
+    const { move, lift, events } = touchDown(undefined);
+    for (let step = 1; step <= steps; step++)
+      move(at((40 * step) / steps, 0, (2000 * step) / steps));
+    lift(at(40, 0, 2000));
+    expect(events).toEqual([]);
+  },
+);
+
 test('a swipe within one tick of the clock has a finite speed', () => {
   const { lift, events } = touchDown(undefined);
   lift(at(100, 0, 0));

@@ -1,16 +1,10 @@
+import type { Touch } from '../../ui/doubleTap';
 import type { Flick } from '../thrower';
-
-/** Where a finger was, in points with y down the screen, and when, in milliseconds. */
-export interface Touch {
-  x: number;
-  y: number;
-  time: number;
-}
 
 export interface GestureListener {
   /** The die under a resting finger, or nothing once the finger moves off or lifts. */
   onPress(dieId: string | undefined): void;
-  onTap(dieId: string): void;
+  onTap(dieId: string, touch: Touch): void;
   onHold(dieId: string): void;
   onFlick(flick: Flick): void;
 }
@@ -27,7 +21,9 @@ export const HOLD_MS = 400;
 const SLOP = 12;
 /** A shorter swipe, in points, is more likely a slipped tap than a throw. */
 const SHORTEST_FLICK = 36;
-/** A flick's speed is taken over its last stretch, where the wrist snaps. */
+/** A slower one, in points a second, is a finger dragging or resting on the screen. */
+const SLOWEST_FLICK = 200;
+/** A flick's speed is measured over its last moments, when the wrist moves fastest. */
 const SNAP_MS = 80;
 
 /** Tells a tap on `dieId` from a long press on it and from a flick, which may start anywhere. */
@@ -65,13 +61,14 @@ export function startGesture(
     const tapped = pressed;
     cancel();
     if (tapped !== undefined) {
-      listener.onTap(tapped);
+      listener.onTap(tapped, touch);
     } else if (distance(first, touch) >= SHORTEST_FLICK) {
       const snapStart = trail.filter(({ time }) => touch.time - time >= SNAP_MS).pop() ?? first;
       const snap = flickBetween(snapStart, touch, viewWidth);
       const whole = flickBetween(first, touch, viewWidth);
       // A swipe that slowed before the finger lifted still throws, at its mean speed.
-      listener.onFlick(Math.hypot(snap.x, snap.y) > Math.hypot(whole.x, whole.y) ? snap : whole);
+      const flick = speedOf(snap) > speedOf(whole) ? snap : whole;
+      if (speedOf(flick) * viewWidth >= SLOWEST_FLICK) listener.onFlick(flick);
     }
   }
 
@@ -83,6 +80,10 @@ export function startGesture(
     }, HOLD_MS);
   }
   return { move, lift, cancel };
+}
+
+function speedOf({ x, y }: Flick): number {
+  return Math.hypot(x, y);
 }
 
 function distance(from: Touch, to: Touch): number {

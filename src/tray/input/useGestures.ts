@@ -1,6 +1,7 @@
 import { useEffect, useRef } from 'react';
 import type { GestureResponderEvent, ViewProps } from 'react-native';
-import { type Gesture, type GestureListener, type Touch, startGesture } from './gesture';
+import type { Touch } from '../../ui/doubleTap';
+import { type Gesture, type GestureListener, startGesture } from './gesture';
 
 /** Responder props that follow the first finger, or the mouse, and ignore any others. */
 export function useGestures(

@@ -12,11 +12,11 @@ import {
   tableOf,
   valuesShown,
 } from '../testing/tables';
-import { arrangeTidily, rearrange, shownDice } from './arrange';
-import { bodiesOf } from './layout';
+import { arrangeTidily, rearrange } from './arrange';
+import { bodiesOf, isOnShelf } from './layout';
 
 const EMPTY = arrangeTidily([], 1);
-const edit = (before, table, aspect = 0.9) => rearrange(before, shownDice(table, before), aspect);
+const edit = (before, table, aspect = 0.9) => rearrange(before, table, aspect);
 const addOneByOne = (table, aspect) =>
   table.reduce((before, _, index) => edit(before, table.slice(0, index + 1), aspect), EMPTY);
 const positionOf = (die) => die.poses[0].position;
@@ -25,11 +25,11 @@ describe('a stored table', () => {
   test('is laid out flat, upright, apart and in view, showing its values', () => {
     fc.assert(
       fc.property(anyTable, anyAspect, (table, aspect) => {
-        const arrangement = edit(EMPTY, table, aspect);
-        expect(valuesShown(arrangement)).toEqual(table.map(({ value }) => value));
-        expect(strays(arrangement)).toEqual([]);
-        expect(overlaps(arrangement)).toEqual([]);
-        for (const { kind, pose } of bodiesOf(arrangement.dice)) {
+        const layout = edit(EMPTY, table, aspect);
+        expect(valuesShown(layout)).toEqual(table.map(({ value }) => value));
+        expect(strays(layout)).toEqual([]);
+        expect(overlaps(layout)).toEqual([]);
+        for (const { kind, pose } of bodiesOf(layout.dice)) {
           const { label, tilt } = readLabel(kind, pose.orientation);
           const { upright } = modelOf(kind).labels.find((each) => each.label === label);
           expect(tilt).toBeLessThan(0.001);
@@ -43,7 +43,7 @@ describe('a stored table', () => {
   test('fills a view of any usual shape, shelf included', () => {
     fc.assert(
       fc.property(anyTable, fc.double({ min: 0.6, max: 2, noNaN: true }), (table, aspect) => {
-        const { halfWidth, halfDepth, shelfDepth } = edit(EMPTY, table, aspect).space;
+        const { halfWidth, halfDepth, shelfDepth } = arrangeTidily(table, aspect).space;
         expect((2 * halfWidth) / (2 * halfDepth + shelfDepth)).toBeCloseTo(aspect);
       }),
       { seed: 2, numRuns: 60 },
@@ -58,19 +58,19 @@ describe('a stored table', () => {
 
 describe('adding', () => {
   test.each(DIE_TYPES)('the first %s lies at the centre on its highest face', (type) => {
-    const arrangement = edit(EMPTY, tableOf([type]));
-    const { poses } = arrangement.dice[0];
+    const layout = edit(EMPTY, tableOf([type]));
+    const { poses } = layout.dice[0];
     expect(poses.reduce((sum, { position }) => sum + position.x, 0)).toBeCloseTo(0);
     expect(poses[0].position.y).toBeCloseTo(0);
-    expect(valuesShown(arrangement)).toEqual([sidesOf(type)]);
+    expect(valuesShown(layout)).toEqual([sidesOf(type)]);
   });
 
   test.each([0.55, 1, 2.2])('30 bodies find room on the usual floor at aspect %d', (aspect) => {
     for (const types of [many(30, 'd4'), many(30, 'd6'), many(15, 'd100')]) {
-      const arrangement = addOneByOne(tableOf(types), aspect);
-      expect(overlaps(arrangement)).toEqual([]);
-      expect(strays(arrangement)).toEqual([]);
-      expect(arrangement.space.halfWidth).toBeLessThan(1.2 * floorFor(30, aspect).halfWidth);
+      const layout = addOneByOne(tableOf(types), aspect);
+      expect(overlaps(layout)).toEqual([]);
+      expect(strays(layout)).toEqual([]);
+      expect(layout.space.halfWidth).toBeLessThan(1.2 * floorFor(30, aspect).halfWidth);
     }
   });
 
@@ -102,9 +102,9 @@ describe('any edit', () => {
             .map((die, index) => ({ ...die, held: round[index] === 1 }))
             .filter((_, index) => round[index] > 0);
           const after = edit(before, table, aspect);
-          for (const die of after.dice.filter(({ held }) => !held)) {
-            const old = before.dice.find(({ id, held }) => id === die.id && !held);
-            if (old) expect(die.poses).toEqual(old.poses);
+          for (const die of after.dice) {
+            const old = before.dice.find(({ id }) => id === die.id);
+            if (old && !isOnShelf(old.poses[0], before.space)) expect(die.poses).toEqual(old.poses);
           }
           expect(valuesShown(after)).toEqual(table.map(({ value }) => value));
           expect(strays(after)).toEqual([]);
@@ -127,9 +127,9 @@ describe('the shelf', () => {
   const holding = (types) => tableOf(types).map((die) => ({ ...die, value: 2, held: true }));
 
   test.each(DIE_TYPES)('takes a full table of %s on the narrowest tray', (type) => {
-    const arrangement = edit(EMPTY, holding(many(type === 'd100' ? 15 : 30, type)), 0.55);
-    expect(strays(arrangement)).toEqual([]);
-    expect(overlaps(arrangement)).toEqual([]);
+    const layout = edit(EMPTY, holding(many(type === 'd100' ? 15 : 30, type)), 0.55);
+    expect(strays(layout)).toEqual([]);
+    expect(overlaps(layout)).toEqual([]);
   });
 
   test('holds five d6 in one row on a phone', () => {
@@ -137,12 +137,11 @@ describe('the shelf', () => {
     expect(new Set(rows).size).toBe(1);
   });
 
-  test('goes when its last die returns, and the tray is as large as before', () => {
-    const table = holding(many(5, 'd6'));
-    const loose = table.map((die) => ({ ...die, held: false }));
-    const before = edit(EMPTY, loose);
-    const withShelf = edit(before, [table[0], ...loose.slice(1)]);
-    expect(withShelf.space.shelfDepth).toBeGreaterThan(0);
-    expect(edit(withShelf, loose).space).toEqual(before.space);
+  test('stays as it is when one die returns, and so does every other die', () => {
+    const table = [...holding(many(3, 'd6')), ...tableOf(['d6', 'd6'], 'loose')];
+    const before = edit(EMPTY, table);
+    const after = edit(before, [{ ...table[0], held: false }, ...table.slice(1)]);
+    expect(isOnShelf(after.dice[0].poses[0], after.space)).toBe(false);
+    expect([after.space, after.dice.slice(1)]).toEqual([before.space, before.dice.slice(1)]);
   });
 });

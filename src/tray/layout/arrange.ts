@@ -1,53 +1,24 @@
-import { bodyKindsOf, sidesOf } from '../../dice/dieType';
+import { bodyKindsOf } from '../../dice/dieType';
 import type { TableDie } from '../../dice/tableDie';
-import { placeInFreeSpot } from './freeSpot';
-import type { Arrangement, PlacedDie, ShownDie } from './layout';
+import { liesWithin } from './footprint';
+import { isClearOf, placeInFreeSpot } from './freeSpot';
+import { type Layout, type PlacedDie, type Space, isOnShelf, shows } from './layout';
 import { placeRows, wrap } from './rows';
 import { fitSpace } from './space';
 
 /** The side of the square that each body gets when dice are laid out tidily. */
 const TIDY_CELL = 1.5;
 
-/** What the table's dice must show. One with no value keeps its face, or starts on its highest. */
-export function shownDice(dice: readonly TableDie[], before: Arrangement): ShownDie[] {
-  return dice.map(({ id, type, value, held = false }) => ({
-    id,
-    type,
-    held,
-    value:
-      value ??
-      before.dice.find((die) => die.id === id && die.type === type)?.value ??
-      sidesOf(type),
-  }));
-}
+const has = (dice: readonly { id: string }[], { id }: { id: string }) =>
+  dice.some((die) => die.id === id);
 
-export function shows(arrangement: Arrangement, dice: readonly ShownDie[]): boolean {
-  return (
-    arrangement.dice.length === dice.length &&
-    arrangement.dice.every((die, index) => isSame(die, dice[index]!))
-  );
-}
+const onFloor = ({ dice, space }: Layout) =>
+  dice.filter(({ poses }) => !isOnShelf(poses[0]!, space));
 
-/** Dice that are unchanged stay exactly where they lie. The others go to free spots or the shelf. */
-export function rearrange(
-  before: Arrangement,
-  dice: readonly ShownDie[],
-  aspect: number,
-): Arrangement {
-  const lying = before.dice.filter((old) => !old.held && dice.some((die) => isSame(old, die)));
-  if (lying.length === 0) return arrangeTidily(dice, aspect);
-  const { space } = fitSpace(dice, lying, aspect);
-  for (const die of dice) {
-    if (!die.held && !lying.some(({ id }) => id === die.id)) {
-      lying.push(placeInFreeSpot(die, lying, space));
-    }
-  }
-  return arrangeAround(dice, lying, aspect);
-}
-
-/** A block of upright dice in the middle of the floor, in about the floor's own proportions. */
-export function arrangeTidily(dice: readonly ShownDie[], aspect: number): Arrangement {
-  const { space } = fitSpace(dice, [], aspect);
+/** A block of upright dice in the middle of the floor, and the held dice on the shelf. */
+export function arrangeTidily(dice: readonly TableDie[], aspect: number): Layout {
+  const held = dice.filter((die) => die.held);
+  const { space } = fitSpace(dice, held, [], aspect);
   const cells = dice
     .filter((die) => !die.held)
     .map((die) => ({ die, width: bodyKindsOf(die.type).length * TIDY_CELL }));
@@ -57,23 +28,85 @@ export function arrangeTidily(dice: readonly ShownDie[], aspect: number): Arrang
     Math.floor((2 * space.halfWidth) / TIDY_CELL),
   );
   const rowWidth = length <= 2 * space.halfWidth ? length : columns * TIDY_CELL;
-  return arrangeAround(dice, placeRows(wrap(cells, rowWidth), 0, TIDY_CELL), aspect);
+  return arrangeAround(dice, held, placeRows(wrap(cells, rowWidth), 0, TIDY_CELL), aspect);
 }
 
-/** Puts the dice that lie on the floor and those on the shelf back into table order. */
-export function inTableOrder(dice: readonly ShownDie[], placed: readonly PlacedDie[]): PlacedDie[] {
-  return dice.map(({ id }) => placed.find((die) => die.id === id)!);
+/**
+ * The least change to `before` that shows `dice`, or `before` itself if it does already. A die that
+ * comes back takes its `vacated` spot. Holding, returning or removing a die neither moves nor
+ * resizes the others, because the player's finger is already on its way to the next one.
+ */
+export function rearrange(
+  before: Layout,
+  dice: readonly TableDie[],
+  aspect: number,
+  vacated: readonly PlacedDie[] = [],
+): Layout {
+  const floor = onFloor(before);
+  const lying = [...floor, ...vacated].filter((placed) => dice.some((die) => shows(placed, die)));
+  const shelved = before.dice.filter(
+    (placed) => !floor.includes(placed) && dice.some((die) => die.held && shows(placed, die)),
+  );
+  const staying = [...lying, ...shelved];
+  const unplaced = dice.filter((die) => !has(staying, die));
+  const noneAdded = dice.every((die) => has(before.dice, die));
+  if (noneAdded && staying.length === before.dice.length) return before;
+  if (staying.length === 0) return arrangeTidily(dice, aspect);
+
+  const dropped = (space: Space) =>
+    unplaced
+      .filter((die) => !die.held)
+      .reduce((placed, die) => [...placed, placeInFreeSpot(die, placed, space)], lying);
+  if (noneAdded && unplaced.every((die) => !die.held)) {
+    const placed = dropped(before.space);
+    if (liesWithin(placed.slice(lying.length), before.space)) {
+      return inTableOrder(dice, [...placed, ...shelved], before.space);
+    }
+  }
+  const forShelf = dice.filter((die) => die.held && !has(lying, die));
+  const { space } = fitSpace(dice, forShelf, lying, aspect);
+  return arrangeAround(dice, forShelf, dropped(space), aspect);
+}
+
+/** Where the dice that have left the floor lay, for as long as no other die is put there. */
+export function vacatedSpots(
+  before: Layout,
+  after: Layout,
+  vacated: readonly PlacedDie[],
+): PlacedDie[] {
+  const known = [...onFloor(before), ...vacated];
+  const newlyPlaced = onFloor(after).filter((die) => !known.includes(die));
+  return known.filter((die) => !has(after.dice, die) && isClearOf(die, newlyPlaced));
+}
+
+/** Clears the held dice onto the shelf and sizes the floor, for a throw of the dice with `ids`. */
+export function arrangeForThrow(
+  before: Layout,
+  dice: readonly TableDie[],
+  ids: readonly string[],
+  aspect: number,
+) {
+  const forShelf = dice.filter(({ id, held }) => held && !ids.includes(id));
+  const thrown = before.dice.filter(({ id }) => ids.includes(id));
+  const resting = before.dice.filter((die) => !thrown.includes(die) && !has(forShelf, die));
+  const { space, shelved } = fitSpace(dice, forShelf, resting, aspect);
+  return { ready: inTableOrder(dice, [...thrown, ...resting, ...shelved], space), thrown, resting };
 }
 
 function arrangeAround(
-  dice: readonly ShownDie[],
+  dice: readonly TableDie[],
+  forShelf: readonly TableDie[],
   lying: readonly PlacedDie[],
   aspect: number,
-): Arrangement {
-  const { space, shelved } = fitSpace(dice, lying, aspect);
-  return { space, dice: inTableOrder(dice, [...lying, ...shelved]) };
+): Layout {
+  const { space, shelved } = fitSpace(dice, forShelf, lying, aspect);
+  return inTableOrder(dice, [...lying, ...shelved], space);
 }
 
-function isSame(a: ShownDie, b: ShownDie): boolean {
-  return a.id === b.id && a.type === b.type && a.value === b.value && a.held === b.held;
+function inTableOrder(
+  dice: readonly TableDie[],
+  placed: readonly PlacedDie[],
+  space: Space,
+): Layout {
+  return { space, dice: dice.map(({ id }) => placed.find((die) => die.id === id)!) };
 }

@@ -15,3 +15,8 @@ export function footprintOf(dice: readonly PlacedDie[]): Floor {
   }
   return { halfWidth, halfDepth };
 }
+
+export function liesWithin(dice: readonly PlacedDie[], floor: Floor): boolean {
+  const { halfWidth, halfDepth } = footprintOf(dice);
+  return halfWidth <= floor.halfWidth && halfDepth <= floor.halfDepth;
+}

@@ -1,6 +1,7 @@
+import type { TableDie } from '../../dice/tableDie';
 import { modelOf } from '../../throw/dieModel';
 import type { Floor } from '../../throw/floor';
-import { type PlacedDie, type ShownDie, bodiesOf, place } from './layout';
+import { type PlacedDie, bodiesOf, place } from './layout';
 
 /** Seen from above, a body lies within its bounding circle however it is turned. */
 interface Circle {
@@ -22,7 +23,7 @@ const MOST_ASKEW = 0.3;
 
 /** Lays `die` as near the centre as it fits, and beyond `floor` only when that is full. */
 export function placeInFreeSpot(
-  die: ShownDie,
+  die: TableDie,
   lying: readonly PlacedDie[],
   floor: Floor,
 ): PlacedDie {
@@ -46,6 +47,14 @@ export function placeInFreeSpot(
       }
     }
   }
+}
+
+/** Whether `die` is surely clear of the `others`, going by their bounding circles. */
+export function isClearOf(die: PlacedDie, others: readonly PlacedDie[]): boolean {
+  const taken = circlesOf(others);
+  return circlesOf([die]).every((own) =>
+    taken.every(({ x, y, radius }) => Math.hypot(x - own.x, y - own.y) >= radius + own.radius),
+  );
 }
 
 function isFree(x: number, y: number, radius: number, taken: Circle[], room: Floor): boolean {

@@ -1,18 +1,13 @@
-import { type BodyKind, type DieType, bodyKindsOf } from '../../dice/dieType';
+import { type BodyKind, type DieType, bodyKindsOf, sidesOf } from '../../dice/dieType';
 import { labelsOf } from '../../dice/result';
-import { restingPose } from '../../throw/dieModel';
+import type { TableDie } from '../../dice/tableDie';
+import { readLabel, restingPose } from '../../throw/dieModel';
 import type { Floor } from '../../throw/floor';
 import type { Pose } from '../../throw/pose';
 
-/** A die and the value it must show, wherever it is put. */
-export interface ShownDie {
+export interface PlacedDie {
   id: string;
   type: DieType;
-  value: number;
-  held: boolean;
-}
-
-export interface PlacedDie extends ShownDie {
   /** One per body: tens, then units, for a d100. */
   poses: Pose[];
 }
@@ -23,18 +18,17 @@ export interface Space extends Floor {
 }
 
 /** The tray at rest. It crosses threads, so it is plain data and is never changed in place. */
-export interface Arrangement {
+export interface Layout {
   space: Space;
   /** In table order. */
   dice: PlacedDie[];
 }
 
 export interface PlacedBody {
-  /** Follows one body from arrangement to arrangement. */
+  /** Follows one body from layout to layout. */
   key: string;
   dieId: string;
   kind: BodyKind;
-  held: boolean;
   /** Which d100 it is half of, when there are several to tell apart. */
   pair: number | null;
   pose: Pose;
@@ -50,19 +44,47 @@ export function bodiesOf(dice: readonly PlacedDie[]): PlacedBody[] {
       key: `${die.id}/${kind}`,
       dieId: die.id,
       kind,
-      held: die.held,
       pair: die.type === 'd100' && pairs.length > 1 ? pairs.indexOf(die) : null,
       pose: die.poses[index]!,
     })),
   );
 }
 
+/** The labels that a die must have on top. One that was never thrown shows its highest value. */
+function labelsFor({ type, value = sidesOf(type) }: TableDie): number[] {
+  return labelsOf({ type, value });
+}
+
 /** Lays a die flat, centred on a spot. At heading 0 its numerals are upright. */
-export function place(die: ShownDie, x: number, y: number, heading = 0): PlacedDie {
+export function place(die: TableDie, x: number, y: number, heading = 0): PlacedDie {
   const kinds = bodyKindsOf(die.type);
-  const poses = labelsOf(die).map((label, index) => {
+  const poses = labelsFor(die).map((label, index) => {
     const offset = (index - (kinds.length - 1) / 2) * PAIR_SPACING;
     return restingPose(kinds[index]!, label, x + offset, y, heading);
   });
-  return { ...die, poses };
+  return { id: die.id, type: die.type, poses };
+}
+
+/** Whether `placed` is this die, with its value on top. */
+export function shows(placed: PlacedDie, die: TableDie): boolean {
+  if (placed.id !== die.id || placed.type !== die.type) return false;
+  const labels = labelsFor(die);
+  return bodiesOf([placed]).every(
+    ({ kind, pose }, index) => readLabel(kind, pose.orientation).label === labels[index],
+  );
+}
+
+export function isOnShelf({ position }: Pose, { halfDepth }: Floor): boolean {
+  return position.y > halfDepth;
+}
+
+/** The layout with the bodies of the `moved` dice at these poses. */
+export function withPoses(layout: Layout, moved: readonly PlacedDie[], poses: Pose[]): Layout {
+  const bodies = bodiesOf(moved);
+  const dice = layout.dice.map((die) =>
+    moved.includes(die)
+      ? { ...die, poses: poses.filter((_, body) => bodies[body]!.dieId === die.id) }
+      : die,
+  );
+  return { ...layout, dice };
 }

@@ -1,8 +1,9 @@
-import { type PlacedDie, type ShownDie, place } from './layout';
+import type { TableDie } from '../../dice/tableDie';
+import { type PlacedDie, place } from './layout';
 
 /** A die, and how much of a row it takes, the gap to its neighbours included. */
 interface Cell {
-  die: ShownDie;
+  die: TableDie;
   width: number;
 }
 

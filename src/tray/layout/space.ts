@@ -1,7 +1,8 @@
 import { countBodies } from '../../dice/dieType';
+import type { TableDie } from '../../dice/tableDie';
 import { type Floor, floorFor } from '../../throw/floor';
 import { footprintOf } from './footprint';
-import { type PlacedDie, type ShownDie, type Space, place } from './layout';
+import { type PlacedDie, type Space, place } from './layout';
 import { placeRows, wrap } from './rows';
 
 /** The strip of the shelf that its divider is drawn on. */
@@ -12,19 +13,19 @@ const SHELF_GAP = 0.18;
 
 /**
  * Sizes the floor and the shelf for `dice`, so that together they fill a view of `aspect` and the
- * floor stays under the dice that are `lying` on it. Also lays the held dice on the shelf.
+ * floor stays under the dice that are `lying` on it. Lays those `forShelf` on the shelf.
  */
 export function fitSpace(
-  dice: readonly ShownDie[],
+  dice: readonly TableDie[],
+  forShelf: readonly TableDie[],
   lying: readonly PlacedDie[],
   aspect: number,
 ): { space: Space; shelved: PlacedDie[] } {
-  const held = dice.filter((die) => die.held);
-  const loose = dice.filter((die) => !die.held);
-  const ideal = floorFor(countBodies(loose.map(({ type }) => type)), aspect);
+  const forFloor = dice.filter((die) => !forShelf.includes(die));
+  const ideal = floorFor(countBodies(forFloor.map(({ type }) => type)), aspect);
   const least = union(ideal, footprintOf(lying));
   const ratio = ideal.halfWidth / ideal.halfDepth;
-  const cells = held.map((die) => ({
+  const cells = forShelf.map((die) => ({
     die,
     width: 2 * footprintOf([place(die, 0, 0)]).halfWidth + SHELF_GAP,
   }));

@@ -1,12 +1,13 @@
 import { CLASSIC } from '../../skins/skins';
 import type { Impact } from '../../throw/impact';
 import { seededRandom } from '../../throw/testing/seededRandom';
-import type { Look } from '../host/command';
 import { startFrameLoop } from '../host/frameLoop';
-import { type Report, createStage } from '../tray';
+import type { ViewOptions } from '../host/loop';
+import type { Report } from '../messages';
+import { createTray } from '../tray';
 import { countingSkia } from './countingSkia';
 
-export const PHONE: Look = {
+export const PHONE: ViewOptions = {
   width: 374,
   height: 440,
   pixelRatio: 3,
@@ -14,11 +15,11 @@ export const PHONE: Look = {
   reduceMotion: false,
 };
 
-/** A stage and a frame loop, wired as the tray wires them, on a display that is stepped by hand. */
-export function createRig(seed: number, look = PHONE) {
+/** A tray and a frame loop, wired as `TrayView` wires them, on a display that is stepped by hand. */
+export function createRig(seed: number, options = PHONE) {
   const { Skia, counts } = countingSkia();
   const heard: Impact[] = [];
-  const stage = createStage({
+  const tray = createTray({
     random: seededRandom(seed),
     onImpacts: (impacts) => heard.push(...impacts),
   });
@@ -31,9 +32,9 @@ export function createRig(seed: number, look = PHONE) {
     report: (report) => reports.push(report),
     requestFrame: (callback) => (requested = callback),
   });
-  loop.send({ type: 'look', look });
-  stage.reshape(look.width / look.height);
-  stage.attach((cue) => loop.send({ type: 'cue', cue }));
+  loop.send({ type: 'options', options });
+  tray.reshape(options.width / options.height);
+  tray.attach(loop.send);
 
   /** Runs the frame that was asked for, and returns false if none was. */
   function frame(milliseconds = 1000 / 60): boolean {
@@ -45,7 +46,7 @@ export function createRig(seed: number, look = PHONE) {
   }
 
   function deliverReports(): void {
-    for (const report of reports.splice(0)) stage.report(report);
+    for (const report of reports.splice(0)) tray.report(report);
   }
 
   /** Returns how many frames it took. */
@@ -55,5 +56,5 @@ export function createRig(seed: number, look = PHONE) {
     return frames;
   }
 
-  return { stage, loop, counts, display, heard, frame, deliverReports, runToRest };
+  return { tray, loop, counts, display, heard, frame, deliverReports, runToRest };
 }

@@ -4,7 +4,7 @@ import { resultsOf } from '../../dice/result';
 import { rotate } from '../../physics/quaternion';
 import { add } from '../../physics/vector';
 import { modelOf, readLabel } from '../../throw/dieModel';
-import { bodiesOf } from '../layout/layout';
+import { bodiesOf, isOnShelf } from '../layout/layout';
 
 /** Table dice with the IDs `${prefix}0`, `${prefix}1` and so on. */
 export const tableOf = (types, prefix = 'die') =>
@@ -55,11 +55,11 @@ function areApart(a, b) {
   });
 }
 
-/** The keys of bodies that reach off the floor, or off the shelf if they are held. */
+/** The keys of bodies that reach off the floor, or off the shelf if they lie on it. */
 export function strays({ dice, space: { halfWidth, halfDepth, shelfDepth } }, tolerance = 1e-9) {
   return bodiesOf(dice)
     .filter((body) => {
-      const [near, far] = body.held
+      const [near, far] = isOnShelf(body.pose, { halfDepth })
         ? [halfDepth + 0.25, halfDepth + shelfDepth]
         : [-halfDepth, halfDepth];
       return !cornersOf(body).every(

@@ -1,10 +1,10 @@
 import type { CanvasKit, SkPicture } from 'canvaskit-wasm';
-import type { Look } from '../command';
+import type { ViewOptions } from '../loop';
 
-type Size = Pick<Look, 'width' | 'height' | 'pixelRatio'>;
+type Size = Pick<ViewOptions, 'width' | 'height' | 'pixelRatio'>;
 
 /** Lasts as long as its canvas's WebGL context does. */
-export interface Screen {
+export interface Display {
   show(picture: SkPicture, size: Size): void;
   close(): void;
 }
@@ -20,11 +20,11 @@ export function claimContext(canvas: OffscreenCanvas): WebGL2RenderingContext | 
 }
 
 /** Returns nothing if Skia cannot draw with this context. */
-export function openScreen(
+export function openDisplay(
   kit: CanvasKit,
   canvas: OffscreenCanvas,
   gl: WebGL2RenderingContext,
-): Screen | undefined {
+): Display | undefined {
   const handle = kit.GetWebGLContext(canvas);
   const context = kit.MakeWebGLContext(handle);
   if (!context) return undefined;

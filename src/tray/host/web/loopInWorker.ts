@@ -1,5 +1,5 @@
-import type { Report } from '../../tray';
-import type { Command, FrameLoop } from '../command';
+import type { Report } from '../../messages';
+import type { Command, FrameLoop } from '../loop';
 import type { FromWorker, Status } from './messages';
 import TrayWorker from './trayWorker?worker';
 

@@ -1,4 +1,4 @@
-import type { Report } from '../../tray';
+import type { Report } from '../../messages';
 
 /** `ready` can draw and has not yet. `lost` is followed by `ready` if the context comes back. */
 export type Status = 'loading' | 'ready' | 'drawn' | 'lost' | 'no-webgl' | 'failed';

@@ -5,30 +5,30 @@ import { JsiSkPicture } from '@shopify/react-native-skia/lib/module/skia/web/Jsi
 import initCanvasKit, { type CanvasKit } from 'canvaskit-wasm';
 import wasmUrl from 'canvaskit-wasm/bin/canvaskit.wasm?url';
 import { plugShaderLeak } from '../../../render/canvasKitLeak';
-import type { Command } from '../command';
+import type { Command } from '../loop';
 import { type FrameHost, startFrameLoop } from '../frameLoop';
 import type { FromWorker, Status } from './messages';
-import { type Screen, claimContext, openScreen } from './display';
+import { type Display, claimContext, openDisplay } from './display';
 
 const post = (message: FromWorker) => postMessage(message);
 const announce = (status: Status) => post({ type: 'status', status });
 
 function start(kit: CanvasKit, canvas: OffscreenCanvas, gl: WebGL2RenderingContext) {
   plugShaderLeak(kit);
-  // Parts of Skia's API look for it here.
+  // Parts of Skia's API options for it here.
   Object.assign(globalThis, { CanvasKit: kit });
-  let screen: Screen | undefined;
+  let display: Display | undefined;
   let hasDrawn = false;
 
   // The loop holds nothing on the GPU, so it outlasts a lost context.
   const loop = startFrameLoop({
     // The package declares its API twice, and the two copies' enums do not mix.
     Skia: JsiSkApi(kit) as unknown as FrameHost['Skia'],
-    present(picture, look) {
-      if (!screen) return;
-      screen.show(JsiSkPicture.fromValue(picture), look);
+    present(picture, options) {
+      if (!display) return;
+      display.show(JsiSkPicture.fromValue(picture), options);
       // The browser takes the picture when this frame's task ends.
-      if (!hasDrawn) setTimeout(() => screen && announce('drawn'));
+      if (!hasDrawn) setTimeout(() => display && announce('drawn'));
       hasDrawn = true;
     },
     report: post,
@@ -37,15 +37,15 @@ function start(kit: CanvasKit, canvas: OffscreenCanvas, gl: WebGL2RenderingConte
   onmessage = ({ data }: MessageEvent<Command>) => loop.send(data);
 
   function open() {
-    screen = openScreen(kit, canvas, gl);
+    display = openDisplay(kit, canvas, gl);
     hasDrawn = false;
-    announce(screen ? 'ready' : 'no-webgl');
+    announce(display ? 'ready' : 'no-webgl');
   }
   canvas.addEventListener('webglcontextlost', (event) => {
     // This asks the browser to give the context back when it can.
     event.preventDefault();
-    screen?.close();
-    screen = undefined;
+    display?.close();
+    display = undefined;
     announce('lost');
   });
   canvas.addEventListener('webglcontextrestored', open);

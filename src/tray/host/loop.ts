@@ -1,14 +1,8 @@
-import type { Flourish } from '../../render/scene';
 import type { Skin } from '../../skins/skins';
-import type { Cue, Report } from '../tray';
+import type { Highlight, Marks } from '../animation/animator';
+import type { Report, Update } from '../messages';
 
-/** A die to mark with the flourish for a natural 20 (`max`) or a natural 1 (`min`). */
-export interface Highlight {
-  dieId: string;
-  kind: Flourish['kind'];
-}
-
-export interface Look {
+export interface ViewOptions {
   /** The view's size in points. */
   width: number;
   height: number;
@@ -19,9 +13,10 @@ export interface Look {
 
 /** All that crosses from the JS thread to the frame loop. Only `Report`s come back. */
 export type Command =
-  | { type: 'look'; look: Look }
-  | { type: 'cue'; cue: Cue }
+  | Update
+  | { type: 'options'; options: ViewOptions }
   | { type: 'highlight'; highlights: readonly Highlight[] }
+  | { type: 'mark'; marks: Marks }
   | { type: 'press'; dieId: string | undefined };
 
 /** The JS thread's end of a running frame loop. */

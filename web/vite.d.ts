@@ -9,3 +9,9 @@ declare module '*?worker' {
   const BundledWorker: new () => Worker;
   export default BundledWorker;
 }
+
+/** See `chunkUrl.mts`. */
+declare module '*?chunkUrl' {
+  const url: string;
+  export default url;
+}

@@ -1,5 +1,5 @@
-import { DIE_TYPES } from './dieType';
-import type { DieResult } from './result';
+import { DIE_TYPES } from '../../dice/dieType';
+import type { DieResult } from '../../dice/result';
 
 /** The tens die as it is printed: `00` to `90`. */
 export function formatTens(tens: number): string {

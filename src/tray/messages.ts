@@ -1,0 +1,13 @@
+import type { Impact } from '../throw/impact';
+import type { Outcome } from '../throw/playback';
+import type { Layout } from './layout/layout';
+import type { DiceThrow } from './thrower';
+
+/** What the tray tells its view to show. It crosses threads, so it is plain data. */
+export type Update =
+  | { type: 'layout'; layout: Layout; animated: boolean }
+  | ({ type: 'throw'; layout: Layout; throwId: number } & DiceThrow);
+
+/** What the view tells the tray. */
+export type Report =
+  { type: 'impacts'; impacts: Impact[] } | { type: 'landed'; throwId: number; outcome: Outcome };
