@@ -39,6 +39,13 @@ test('a repeated toast is shown once, in a live region, clear of Roll', async ({
   await expect(toast).toHaveText(['Table is full (30 dice)'], { useInnerText: true });
   const { y, height } = await toast.boundingBox();
   expect(y + height).toBeLessThan((await player.id('tray').boundingBox()).y);
+});
+
+test('axe finds nothing in a toast', async ({ player }) => {
+  await player.open({ stored: { table: tableWith(...Array(15).fill('d100')) } });
+  await player.withholdTimers(3000);
+  await player.add('d4');
+  await expect(player.page.locator('[data-sonner-toast]')).toHaveCSS('opacity', '1');
   await player.expectNoAxeViolations({ toasts: 1 });
 });
 

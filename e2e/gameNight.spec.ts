@@ -42,18 +42,18 @@ test('a Yahtzee turn is three throws and a press for each die kept', async ({ pl
   await player.open({ stored: { sets: setsOf({ Yahtzee: many(5, 'd6') }) } });
   await player.trayIsDrawn();
   const held = async () => (await player.stored('table')).dice.filter((die) => die.held);
-  const holdNearestDie = async () => {
+  const holdDie = async (place) => {
     const count = (await held()).length;
-    const nearest = (await diceInSight(player)).at(-1);
-    await player.pressAt(nearest, async () => (await held()).length === count + 1);
+    const die = (await diceInSight(player)).at(place);
+    await player.pressAt(die, async () => (await held()).length === count + 1);
   };
 
   await player.roll(() => player.tap(player.button(/^Roll Yahtzee/)));
-  await holdNearestDie();
-  await holdNearestDie();
+  await holdDie(-1);
+  await holdDie(0);
   const kept = await held();
   expect((await player.roll()).results).toHaveLength(3);
-  await holdNearestDie();
+  await holdDie(-1);
   const last = await player.roll();
   expect(last.results).toHaveLength(2);
   expect(await held()).toEqual(expect.arrayContaining(kept));

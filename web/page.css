@@ -50,6 +50,12 @@ main:focus-visible {
   outline: none;
 }
 
+/* A covered screen normally has no layout, and a list that measures its rows would lose its place. */
+[aria-hidden='true']:has(#virtual-list) {
+  display: flex !important;
+  visibility: hidden;
+}
+
 noscript {
   position: absolute;
   inset: 40% 1rem;

@@ -194,13 +194,18 @@ export class Player {
     });
   }
 
-  /** Keeps any roll in the air until the returned function is called, however long that takes. */
-  async freezeFrames() {
-    await this.page.evaluate((stalled) => {
+  /** From now on, the page's timers of exactly this length never fire. */
+  withholdTimers(length) {
+    return this.page.evaluate((withheld) => {
       const { setTimeout } = window;
       window.setTimeout = (work, ms, ...rest) =>
-        ms === stalled ? 0 : setTimeout(work, ms, ...rest);
-    }, STALLED_MS);
+        ms === withheld ? 0 : setTimeout(work, ms, ...rest);
+    }, length);
+  }
+
+  /** Keeps any roll in the air until the returned function is called, however long that takes. */
+  async freezeFrames() {
+    await this.withholdTimers(STALLED_MS);
     return this.stopFrames();
   }
 
@@ -223,7 +228,7 @@ export class Player {
     await expect.poll(shown).toContain(text);
   }
 
-  /** Only with the page's clock paused can `toasts` be expected to stay. */
+  /** Only with their timers withheld can `toasts` be expected to stay. */
   async expectNoAxeViolations({ toasts = 0 } = {}) {
     // A toast that is fading has no contrast to measure.
     await expect(this.page.locator(TOAST)).toHaveCount(toasts);

@@ -35,7 +35,10 @@ export function Page({ title, actions, footer, scrollsItself, children }: Props)
             {actions}
           </View>
           {scrollsItself ? (
-            children
+            // The browser's style sheet finds it by this ID.
+            <View id="virtual-list" style={styles.fill}>
+              {children}
+            </View>
           ) : (
             <ScrollView
               tabIndex={0}
