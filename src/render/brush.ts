@@ -58,3 +58,7 @@ export function disposeBrush({ paint, atlas, effects }: Brush): void {
   for (const resource of [paint, ...atlas, ...effects.values()]) resource.dispose();
   effects.clear();
 }
+
+export function squareAround(x: number, y: number, reach: number) {
+  return { x: x - reach, y: y - reach, width: 2 * reach, height: 2 * reach };
+}

@@ -1,3 +1,4 @@
+import { DIE_COLORS } from '../dice/dieColor';
 import { SKINS } from '../skins/skins';
 import { contrastOf, numeralOf } from './testing/contrast';
 
@@ -12,13 +13,21 @@ const DICE = [
   { kind: 'd20', label: 20, x: -1.7, y: 1.7 },
 ];
 
+/** The most shade, the most glare and the smallest face. Every colour is checked on these. */
+const HARDEST = ['d4', 'd6', 'd20'];
+
 const NUMERALS = DICE.map((die) => numeralOf(die, false));
 
-test.each(SKINS)('the upward numerals of $name have a contrast of 4.5 or more', (skin) => {
+test.each(SKINS)('the upward numerals of $name have a contrast of 4.5 in every colour', (skin) => {
   const numerals = skin.pips ? DICE.map((die) => numeralOf(die, true)) : NUMERALS;
-  const found = numerals.map((numeral) => ({
-    ...numeral.die,
-    contrast: contrastOf(numeral, skin),
-  }));
+  const found = [undefined, ...DIE_COLORS].flatMap((color) =>
+    numerals
+      .filter(({ die }) => !color || HARDEST.includes(die.kind))
+      .map((numeral) => ({
+        color,
+        ...numeral.die,
+        contrast: contrastOf(numeral, skin, color),
+      })),
+  );
   expect(found.filter(({ contrast }) => !(contrast >= 4.5))).toEqual([]);
 });

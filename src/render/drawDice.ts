@@ -1,17 +1,19 @@
 import type { SkCanvas, SkRuntimeEffect } from '@shopify/react-native-skia';
+import type { DieColor } from '../dice/dieColor';
 import type { BodyKind } from '../dice/dieType';
 import type { Skin } from '../skins/skins';
+import { TINTS } from '../skins/tints';
 import { modelOf } from '../throw/dieModel';
 import { type Brush, effectOf, fill } from './brush';
 import type { Camera } from './camera';
 import type { Placement } from './placement';
-import { LAMP } from './shaders/common';
+import { LAMP, linearColor } from './shaders/common';
 import { dieShader } from './shaders/die';
 import { SHADOW, SHADOW_FRINGE } from './shaders/shadow';
 import { POSE_UNIFORMS } from './shaders/slabs';
 import { printUniforms, slabUniforms } from './solid';
 
-/** What draws one kind of body in one skin. The start of each list is rewritten for each die. */
+/** What draws one kind of body in one skin and colour. The start of each list is rewritten for each die. */
 export interface BodyShaders {
   dieEffect: SkRuntimeEffect;
   dieUniforms: number[];
@@ -22,12 +24,19 @@ export interface BodyShaders {
   shadowBox: { x: number; y: number; width: number; height: number };
 }
 
-export function createBodyShaders(brush: Brush, kind: BodyKind, skin: Skin): BodyShaders {
+export function createBodyShaders(
+  brush: Brush,
+  kind: BodyKind,
+  skin: Skin,
+  color?: DieColor,
+): BodyShaders {
+  const { body, pip, edge, vein } = color ? TINTS[color] : skin.palette;
+  const palette = [body, pip, edge, vein].flatMap(linearColor);
   const shared = [...Array<number>(POSE_UNIFORMS).fill(0), ...slabUniforms(kind)];
   const shadowReach = modelOf(kind).polyhedron.radius + SHADOW_FRINGE;
   return {
-    dieEffect: effectOf(brush, dieShader(kind === 'd2' ? 'coin' : 'polyhedron', skin)),
-    dieUniforms: [...shared, ...printUniforms(kind, skin.pips ?? false)],
+    dieEffect: effectOf(brush, dieShader(kind === 'd2' ? 'coin' : 'polyhedron', skin.material)),
+    dieUniforms: [...shared, ...printUniforms(kind, skin.pips ?? false), ...palette, 0],
     shadowEffect: effectOf(brush, SHADOW),
     shadowUniforms: [...shared, shadowReach],
     shadowReach,
@@ -66,6 +75,7 @@ export function drawDie(
   placement: Placement,
   camera: Camera,
   pixelRatio: number,
+  dimmed = false,
 ): void {
   const uniforms = shaders.dieUniforms;
   const { zoom, scale, turn } = placement;
@@ -76,6 +86,7 @@ export function drawDie(
   uniforms[4] = (camera.eyeX - placement.x) / scale;
   uniforms[5] = (camera.eyeY - placement.y) / scale;
   uniforms[6] = (camera.eyeZ - placement.z) / scale;
+  uniforms[uniforms.length - 1] = dimmed ? 1 : 0;
   for (let index = 0; index < 9; index++) uniforms[7 + index] = turn[index]!;
   fill(
     brush,

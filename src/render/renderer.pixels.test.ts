@@ -1,5 +1,7 @@
+import { DIE_COLORS } from '../dice/dieColor';
 import { BODY_KINDS } from '../dice/dieType';
 import { SKINS } from '../skins/skins';
+import { modelOf } from '../throw/dieModel';
 import { CEILING } from '../throw/floor';
 import { writePose } from '../throw/pose';
 import { uniformOrientation, wordsFrom } from '../throw/random';
@@ -159,6 +161,52 @@ test.each([
     expect(numerals.length).toBeGreaterThan(0);
     expect(numerals.filter((point) => !isInk(tagged.at(point.x, point.y)))).toEqual([]);
   }
+});
+
+/** The pixels around a lone die that its badge changes, and the picture with the badge. */
+function badgeOn(die, color, skin = CHALK) {
+  const scene = stillLife([die], 400, 2.3, skin);
+  scene.bodies[0].color = color;
+  const bare = closeUp(scene, 0.8);
+  scene.bodies[0].badged = true;
+  const picture = closeUp(scene, 0.8);
+  const changed = pointsWhere(picture, isSolid).filter(
+    ({ x, y }) => picture.at(x, y).join() !== bare.at(x, y).join(),
+  );
+  return { picture, changed };
+}
+
+test("each colour's badge has a shape of its own", () => {
+  const shapes = DIE_COLORS.map((color) => {
+    const { picture, changed } = badgeOn({ kind: 'd12', label: 1 }, color);
+    return keysOf(changed.filter(({ x, y }) => picture.at(x, y)[0] < 25));
+  });
+  const pairs = shapes.flatMap((one, at) =>
+    shapes.slice(at + 1).map((other) => likeness(one, other)),
+  );
+  expect(Math.max(...pairs)).toBeLessThan(0.9);
+});
+
+test.each([...BODY_KINDS.map((kind) => [kind, false]), ['d6', true]])(
+  "a badge leaves a %s's result clear (pips: %s)",
+  (kind, pips) => {
+    const die = { kind, label: modelOf(kind).labels.at(-1).label };
+    const skin = { ...CHALK, id: `chalk ${pips}`, pips };
+    const numeral = keysOf(
+      pointsWhere(closeUp(stillLife([die], 400, 2.3, skin), 0.8), ([red]) => red > 215),
+    );
+    const { changed } = badgeOn(die, 'blue', skin);
+    expect(Math.min(changed.length, numeral.size)).toBeGreaterThan(40);
+    expect(likeness(keysOf(changed), numeral)).toBe(0);
+  },
+);
+
+test('a dropped die is drawn with nothing bright on it', () => {
+  const scene = stillLife([{ kind: 'd20', label: 20 }], 300, 2.3);
+  const bright = () => pointsWhere(closeUp(scene, 0.7), ([red]) => red > 130).length;
+  expect(bright()).toBeGreaterThan(500);
+  scene.bodies[0].dimmed = true;
+  expect(bright()).toBe(0);
 });
 
 test('a held die has a ring all round it', () => {

@@ -1,3 +1,4 @@
+import { DIE_COLORS } from '../dice/dieColor';
 import { createRenderer, drawScene } from './renderer';
 import { scenesOfThrow } from './testing/tumbling';
 
@@ -42,6 +43,20 @@ test('a frame compiles nothing, and disposes of each shader that it makes', () =
   const count = (pattern) => calls.filter((name) => pattern.test(name)).length;
   expect(count(/^Make/)).toBe(0);
   expect(count(/^dispose$/)).toBe(count(/^makeShader/));
+});
+
+test('no colour compiles a shader', () => {
+  const calls = [];
+  const renderer = createRenderer(spy(calls));
+  drawScene(renderer, spy(calls), THIRTY);
+  calls.length = 0;
+  const bodies = THIRTY.bodies.map((body, at) => ({
+    ...body,
+    color: DIE_COLORS[at],
+    dimmed: true,
+  }));
+  drawScene(renderer, spy(calls), { ...THIRTY, bodies });
+  expect(calls).not.toContain('Make');
 });
 
 test.each([0, NaN, 10])('a view %d wide draws nothing', (width) => {

@@ -1,11 +1,13 @@
 import type { SkCanvas } from '@shopify/react-native-skia';
+import type { DieColor } from '../dice/dieColor';
 import type { BodyKind } from '../dice/dieType';
 import type { Skin } from '../skins/skins';
 import { type Brush, type SkiaApi, createBrush, disposeBrush, effectOf, fill } from './brush';
 import { type Camera, RIM_WIDTH, fitCamera } from './camera';
 import { type BodyShaders, createBodyShaders, drawDie, drawShadow } from './drawDice';
-import { drawFlourish, drawRing, drawTags } from './drawMarks';
+import { drawFlourish, drawRing } from './drawMarks';
 import { type DrawOrder, createDrawOrder, sortBackToFront } from './drawOrder';
+import { drawBadges, drawTags } from './drawTags';
 import { drawFloor, drawRim } from './drawTray';
 import { type Placement, placeBodies } from './placement';
 import type { Scene } from './scene';
@@ -17,7 +19,7 @@ export interface Renderer {
   brush: Brush;
   /** The skin that `shaders` were made for. */
   skinId: string | null;
-  shaders: Partial<Record<BodyKind, BodyShaders>>;
+  shaders: Partial<Record<BodyKind, Partial<Record<DieColor | 'own', BodyShaders>>>>;
   placements: Placement[];
   order: DrawOrder;
 }
@@ -76,9 +78,11 @@ export function drawDice(
   sortBackToFront(order, placements, count, camera);
   for (let place = 0; place < count; place++) {
     const placement = placements[order.sorted[place]!]!;
-    const shaders = shadersOf(renderer, placement.kind, scene.skin);
-    drawDie(brush, canvas, shaders, placement, camera, scene.pixelRatio);
+    const { color, dimmed } = scene.bodies[placement.body]!;
+    const shaders = shadersOf(renderer, placement.kind, scene.skin, color);
+    drawDie(brush, canvas, shaders, placement, camera, scene.pixelRatio, dimmed);
   }
+  drawBadges(brush, canvas, scene, placements, count, camera);
   drawTags(brush, canvas, scene, placements, count, camera);
 }
 
@@ -108,10 +112,11 @@ export function disposeRenderer(renderer: Renderer): void {
   disposeBrush(renderer.brush);
 }
 
-function shadersOf(renderer: Renderer, kind: BodyKind, skin: Skin): BodyShaders {
+function shadersOf(renderer: Renderer, kind: BodyKind, skin: Skin, color?: DieColor): BodyShaders {
   if (renderer.skinId !== skin.id) {
     renderer.skinId = skin.id;
     renderer.shaders = {};
   }
-  return (renderer.shaders[kind] ??= createBodyShaders(renderer.brush, kind, skin));
+  const byColor = (renderer.shaders[kind] ??= {});
+  return (byColor[color ?? 'own'] ??= createBodyShaders(renderer.brush, kind, skin, color));
 }

@@ -1,3 +1,4 @@
+import type { DieColor } from '../dice/dieColor';
 import type { BodyKind } from '../dice/dieType';
 import type { Skin } from '../skins/skins';
 
@@ -17,6 +18,12 @@ export interface SceneBody {
   scale: number;
   /** Whether a ring on the felt marks it as held. */
   ringed?: boolean;
+  /** Without one, it has the skin's own colours. */
+  color?: DieColor;
+  /** Whether it carries its colour's symbol, which only a die at rest can. */
+  badged?: boolean;
+  /** Whether it is faded, as a dropped die is. */
+  dimmed?: boolean;
 }
 
 /** The brief mark around a natural 20 (`max`) or a natural 1 (`min`). */

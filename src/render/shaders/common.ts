@@ -7,9 +7,8 @@ export const LAMP = normalize(vec3(-0.42, 0.3, 0.86));
 export const LAMP_SKSL = `const float3 LAMP = float3(${LAMP.x}, ${LAMP.y}, ${LAMP.z});`;
 
 /** A `#RRGGBB` colour in linear light. Shaders take gamma to be 2, so they end in a square root. */
-export function linearColor(hex: string): string {
-  const channels = [1, 3, 5].map((at) => (parseInt(hex.slice(at, at + 2), 16) / 255) ** 2);
-  return `float3(${channels.map((channel) => channel.toFixed(5)).join(', ')})`;
+export function linearColor(hex: string): number[] {
+  return [1, 3, 5].map((at) => (parseInt(hex.slice(at, at + 2), 16) / 255) ** 2);
 }
 
 /** Value noise in 0..1. The hash stays within a float's exact integers, so GPUs agree on it. */

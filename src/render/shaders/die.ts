@@ -1,12 +1,12 @@
-import type { Skin } from '../../skins/skins';
+import type { Material } from '../../skins/skins';
 import { cellOf } from '../glyphs';
-import { GLYPH, LAMP_SKSL, NOISE, linearColor } from './common';
+import { GLYPH, LAMP_SKSL, NOISE } from './common';
 import { FORMS, type Form } from './forms';
 import { MATERIALS } from './materials';
 import { SLABS } from './slabs';
 
 /** Ray-casts one die. Everything is worked out in the die's own frame, except reflections. */
-export function dieShader(form: Form, { palette, material }: Skin): string {
+export function dieShader(form: Form, material: Material): string {
   return `
 ${LAMP_SKSL}
 ${SLABS}
@@ -18,15 +18,19 @@ uniform float2 density;
 uniform float lift;
 uniform float bevel;
 uniform float readsAtApex;
+// The palette, in linear light.
+uniform float3 BODY;
+uniform float3 PIP;
+uniform float3 EDGE;
+uniform float3 VEIN;
+uniform float dimmed;
 ${GLYPH}
 ${NOISE}
 
-const float3 BODY = ${linearColor(palette.body)};
-const float3 PIP = ${linearColor(palette.pip)};
-const float3 EDGE = ${linearColor(palette.edge)};
-const float3 VEIN = ${linearColor(palette.vein)};
 const float3 LAMPLIGHT = float3(1.0, 0.94, 0.84);
 const float3 FELT_BOUNCE = float3(0.05, 0.06, 0.05);
+// What a dimmed die fades toward: the felt in shade.
+const float3 DIMMED_GROUND = float3(0.05, 0.1, 0.08);
 // Axes that line up with no die's faces, for patterns that have a direction.
 const float3x3 SKEW = float3x3(0.8, 0.36, -0.48, 0, 0.8, 0.6, 0.6, -0.48, 0.64);
 // How strongly the numerals that are not the result are inked.
@@ -155,6 +159,7 @@ half4 main(float2 xy) {
   // Ink is mixed after gamma, so that a dimmed numeral recedes as much on dark dice as on pale.
   color = mix(sqrt(saturate(color)), sqrt(saturate(paint)), numeral.ink);
   color = saturate(color * (1.0 + 0.5 * min(numeral.wall, 0.0)) + 0.2 * max(numeral.wall, 0.0));
+  color = mix(color, 0.16 * color + 0.08 * sum(float4(color, 0)) + DIMMED_GROUND, dimmed);
   return half4(color * hit.cover, hit.cover);
 }`;
 }

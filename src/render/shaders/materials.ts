@@ -64,6 +64,7 @@ export const MATERIALS: Record<Material, string> = {
     float spoke = max(1.0 - 1.5 * abs(dot(around, halfway)), 0.0);
     s.color = mix(BODY, VEIN, spoke * spoke * (1.0 - 0.85 * calm)) * (1.0 + 0.75 * lines);
     s.color = mix(s.color, EDGE, hit.edge);
+    s.glow = 0.22 * calm * BODY * smoothstep(0.8, 0.97, hit.upness);
     s.gloss = mix(0.35, 0.9, hit.edge);
     s.metal = 0.8;`,
 

@@ -13,7 +13,11 @@ function luminance(pixel) {
 const REACH = 0.36;
 const STEPS = [-2, -1, 0, 1, 2];
 
-const draw = (die, skin) => closeUp(stillLife([die], 400, 2.3, skin), REACH);
+function draw(die, skin, color) {
+  const scene = stillLife([die], 400, 2.3, skin);
+  scene.bodies[0].color = color;
+  return closeUp(scene, REACH);
+}
 
 /** Where a die's upward numeral is, and the bare face within two pixels of it. */
 export function numeralOf(die, pips) {
@@ -27,8 +31,8 @@ export function numeralOf(die, pips) {
 }
 
 /** WCAG's contrast ratio with the ink's median that nine tenths of the surround reach. */
-export function contrastOf({ die, ink, surround }, skin) {
-  const picture = draw(die, skin);
+export function contrastOf({ die, ink, surround }, skin, color) {
+  const picture = draw(die, skin, color);
   const levels = (points) => points.map(({ x, y }) => luminance(picture.at(x, y)) + 0.05);
   const inkLevel = quantile(levels(ink), 0.5);
   const ratios = levels(surround).map((level) => Math.max(level / inkLevel, inkLevel / level));

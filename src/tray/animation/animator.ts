@@ -1,3 +1,4 @@
+import type { DieColor } from '../../dice/dieColor';
 import type { Flourish, Scene } from '../../render/scene';
 import type { Impact } from '../../throw/impact';
 import { type Playback, advance, outcomeOf, startPlayback } from '../../throw/playback';
@@ -19,6 +20,8 @@ export interface Highlight {
 /** How the table wants a die marked. */
 export interface Mark {
   held?: boolean;
+  dropped?: boolean;
+  color?: DieColor;
 }
 
 /** By die ID. */
@@ -89,8 +92,12 @@ export function createAnimator(report: (report: Report) => void): Animator {
   function applyMarks() {
     for (const sprite of sprites) {
       if (sprite.leaving) continue;
+      const { held, dropped, color } = marks[sprite.dieId] ?? {};
+      sprite.color = color;
+      sprite.badged = !playing?.thrown.includes(sprite);
+      sprite.dimmed = dropped;
       // The shelf itself shows that a die is held.
-      sprite.ringed = marks[sprite.dieId]?.held && !isOnShelf(sprite.target, zoom.to);
+      sprite.ringed = held && !isOnShelf(sprite.target, zoom.to);
     }
   }
 
