@@ -45,6 +45,8 @@ export interface Body extends Omit<Shape, 'vertices'> {
   /** Quiet and flat. It sleeps from the end of this step, unless a moving body touches it. */
   drowsy: boolean;
   asleep: boolean;
+  /** Nothing moves it or wakes it. Other bodies bounce off it as they do off a wall. */
+  fixed: boolean;
   /** Whether the felt pushed on it in the last step. */
   onFelt: boolean;
   /** For how many steps on end it has been quiet. */
@@ -82,6 +84,7 @@ export function createBody(index: number, shape: Shape, state: BodyState): Body 
     front: 0,
     drowsy: false,
     asleep: false,
+    fixed: false,
     onFelt: false,
     quietSteps: 0,
     unsolvedUntil: 0,

@@ -6,7 +6,7 @@ const { dt } = MOTION;
 /** One point at which body `a` touches, or is about to touch, another body or the tray. */
 export interface Contact {
   a: Body;
-  /** Null for the tray. */
+  /** Null for what cannot move: the tray, or a fixed body. */
   b: Body | null;
   surface: Surface;
   /** The unit normal, along which `a` is pushed. */

@@ -36,12 +36,15 @@ export function collidePairs(row: Body[], separation: Separation, contacts: Cont
       const dy = b.y - y;
       const dz = b.z - a.z;
       if (dx * dx + dy * dy + dz * dz >= near * near) continue;
-      if (findSeparation(a, b, margin, separation)) collidePair(a, b, separation, contacts);
+      if (a.fixed) collidePair(b, a, separation, contacts);
+      else collidePair(a, b, separation, contacts);
     }
   }
 }
 
+/** Only `b` may be fixed. */
 function collidePair(a: Body, b: Body, separation: Separation, contacts: ContactPool): void {
+  if (!findSeparation(a, b, margin, separation)) return;
   const { gap, normal, onA, onB } = separation;
   if (a.drowsy && b.drowsy && gap > -restingOverlap) return;
   const { x: nx, y: ny, z: nz } = normal;
@@ -59,17 +62,18 @@ function collidePair(a: Body, b: Body, separation: Separation, contacts: Contact
     const depth = -gap - slop;
     const ofA = a.asleep ? 0 : b.asleep ? depth : depth / 2;
     displace(a, -ofA, nx, ny, nz);
-    displace(b, depth - ofA, nx, ny, nz);
+    if (!b.asleep) displace(b, depth - ofA, nx, ny, nz);
     if (-gap > contacts.deepest) contacts.deepest = -gap;
     if (gap < -restingOverlap) a.quietSteps = b.quietSteps = 0;
   }
-  a.asleep = a.drowsy = b.asleep = b.drowsy = false;
+  a.asleep = a.drowsy = false;
+  b.asleep = b.drowsy = b.fixed;
 
   const contact = contacts.items[contacts.count];
   if (contact === undefined) return;
   contacts.count++;
   contact.a = a;
-  contact.b = b;
+  contact.b = b.fixed ? null : b;
   contact.surface = die;
   contact.nx = -nx;
   contact.ny = -ny;

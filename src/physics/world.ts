@@ -19,8 +19,9 @@ const { deepOverlap, maxPasses } = COLLISION;
 
 export interface World {
   tray: Box;
+  /** The bodies that can move. */
   bodies: Body[];
-  /** The same bodies, in the order in which they are searched for pairs. */
+  /** Those and the fixed bodies, in the order in which they are searched for pairs. */
   row: Body[];
   contacts: ContactPool;
   separation: Separation;
@@ -29,13 +30,24 @@ export interface World {
 /** Told of each contact that pushed in a step, with the impulse that it took. */
 export type ContactListener = (contacts: ContactPool) => void;
 
-export function createWorld(tray: Box, parts: { shape: Shape; state: BodyState }[]): World {
+interface Part {
+  shape: Shape;
+  state: BodyState;
+}
+
+export function createWorld(tray: Box, parts: Part[], fixedParts: Part[] = []): World {
   const bodies = parts.map(({ shape, state }, index) => createBody(index, shape, state));
+  const fixed = fixedParts.map(({ shape, state }, index) => {
+    const body = createBody(bodies.length + index, shape, state);
+    body.fixed = body.drowsy = true;
+    fallAsleep(body);
+    return body;
+  });
   const capacity = COLLISION.spareContacts + COLLISION.contactsPerBody * bodies.length;
   const world = {
     tray,
     bodies,
-    row: [...bodies],
+    row: [...bodies, ...fixed],
     contacts: bodies[0]
       ? createContactPool(capacity, bodies[0])
       : { items: [], count: 0, deepest: 0 },

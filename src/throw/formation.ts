@@ -8,12 +8,14 @@ export interface Point {
 
 /**
  * Where each body leaves the hand: side by side, at the end of the floor that the throw comes
- * from. `origins` are where the bodies lie now, if they lie anywhere.
+ * from. `origins` are where the bodies lie now, if they lie anywhere. Spots from which a body would
+ * land on one of the `resting` bodies are taken last.
  */
 export function releaseSpots(
   floor: Floor,
   heading: Point,
   origins: readonly (Point | undefined)[],
+  resting: readonly Point[],
 ): Point[] {
   const cells = gridOver(floor);
   if (cells.length < origins.length) {
@@ -22,12 +24,32 @@ export function releaseSpots(
   const behind = floor.halfWidth + floor.halfDepth;
   const hand = { x: -heading.x * behind, y: -heading.y * behind };
   const spots = cells
-    .map((cell, index) => ({ cell, index, distance: squaredDistance(cell, hand) }))
-    .sort((a, b) => a.distance - b.distance || a.index - b.index)
+    .map((cell, index) => ({
+      cell,
+      index,
+      crowding: crowdingAt(landingFrom(cell, heading, floor), resting),
+      distance: squaredDistance(cell, hand),
+    }))
+    .sort((a, b) => a.crowding - b.crowding || a.distance - b.distance || a.index - b.index)
     .slice(0, origins.length)
     .map(({ cell }) => cell);
   uncross(spots, origins);
   return spots;
+}
+
+function landingFrom({ x, y }: Point, heading: Point, { halfWidth, halfDepth }: Floor): Point {
+  const { flight, spacing } = THROW;
+  const within = (limit: number, value: number) => Math.max(-limit, Math.min(limit, value));
+  return {
+    x: within(halfWidth - spacing / 2, x + flight * heading.x),
+    y: within(halfDepth - spacing / 2, y + flight * heading.y),
+  };
+}
+
+/** Zero where a die has room among the resting ones, and more the nearer they are. */
+function crowdingAt(point: Point, resting: readonly Point[]): number {
+  const room = THROW.spacing * THROW.spacing;
+  return resting.reduce((sum, each) => sum + Math.max(0, room - squaredDistance(point, each)), 0);
 }
 
 function gridOver({ halfWidth, halfDepth }: Floor): Point[] {

@@ -5,7 +5,7 @@ import { NUDGE } from './tuning';
 
 const { dt, gravity } = MOTION;
 const { lift, stuckSpeed, stuckSpin, patience, firstRing, lastRing, ringGrowth, room } = NUDGE;
-const { patienceAlone, hopRise, hopRisePerWidth, flown } = NUDGE;
+const { patienceAlone, hopRise, hopRisePerWidth, risePerRetry, highestRise, flown } = NUDGE;
 
 /** Twelve directions make a ring: each is the last one turned by 30°. */
 const DIRECTIONS = 12;
@@ -121,7 +121,9 @@ function hop(body: Body, watch: Watch): void {
   const dx = watch.toX - body.x;
   const dy = watch.toY - body.y;
   const height = body.z - body.innerRadius;
-  const rise = hopRise + hopRisePerWidth * Math.sqrt(dx * dx + dy * dy);
+  const rise =
+    Math.min(highestRise, hopRise + risePerRetry * watch.nudges) +
+    hopRisePerWidth * Math.sqrt(dx * dx + dy * dy);
   const upward = Math.sqrt(2 * gravity * rise);
   const seconds = (upward + Math.sqrt(2 * gravity * (rise + height))) / gravity;
   body.vx = (flown * dx) / seconds;

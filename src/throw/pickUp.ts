@@ -14,7 +14,12 @@ export interface PickUp {
   /** Dice may start outside the floor of the throw, if the tray is shrinking to it. */
   startFloor: Floor;
   endFloor: Floor;
+  /** Whether there are resting dice, which these must rise above before they are carried. */
+  overResting: boolean;
 }
+
+/** The share of the pick-up that it takes to rise above resting dice. */
+const RISE_FIRST = 0.25;
 
 export function createPickUp(thrown: Throw, shown: World): PickUp {
   const paths = thrown.bodies.map(({ kind, from, release, numbering }) => {
@@ -31,15 +36,24 @@ export function createPickUp(thrown: Throw, shown: World): PickUp {
     startFloor.halfWidth = Math.max(startFloor.halfWidth, width);
     startFloor.halfDepth = Math.max(startFloor.halfDepth, depth);
   });
-  return { paths, startFloor, endFloor: thrown.floor };
+  return {
+    paths,
+    startFloor,
+    endFloor: thrown.floor,
+    overResting: Boolean(thrown.resting?.length),
+  };
 }
 
 /** Poses `shown` for a `progress` from 0 to 1. */
 export function posePickUp(shown: World, pickUp: PickUp, progress: number): void {
-  const { paths, startFloor, endFloor } = pickUp;
+  const { paths, startFloor, endFloor, overResting } = pickUp;
   // Dice rise at once, are drawn back smoothly, and are already turning when they are let go.
-  const risen = progress * (2 - progress);
-  const carried = progress * progress * (3 - 2 * progress);
+  const rising = overResting ? Math.min(1, progress / RISE_FIRST) : progress;
+  const carrying = overResting
+    ? Math.max(0, (2 * progress - RISE_FIRST) / (2 - RISE_FIRST))
+    : progress;
+  const risen = rising * (2 - rising);
+  const carried = carrying * carrying * (3 - 2 * carrying);
   const turned = progress * progress * (2 - progress);
   const { tray, bodies } = shown;
   tray.halfWidth = startFloor.halfWidth + (endFloor.halfWidth - startFloor.halfWidth) * carried;

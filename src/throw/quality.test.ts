@@ -20,7 +20,7 @@ const CASES = [
 describe.each(CASES)('$name', ({ handful, rolls, median, p99 }) => {
   test.each([MIN_ASPECT, MAX_ASPECT])('settle soon, flat and apart at aspect %f', (aspect) => {
     const found = measureEndings({ handful, aspect, rolls, seed: 1 });
-    expect(found).toMatchObject({ capped: 0, cocked: 0, escaped: 0, airborne: 0 });
+    expect(found).toMatchObject({ capped: 0, cocked: 0, escaped: 0, stacked: 0 });
     expect(found.median).toBeLessThanOrEqual(median);
     expect(found.p99).toBeLessThanOrEqual(p99);
     expect(found.overlap).toBeLessThanOrEqual(0.02);

@@ -1,5 +1,6 @@
 import { multiply } from '../physics/quaternion';
 import { STEPS_PER_SECOND } from '../physics/tuning';
+import { vec3 } from '../physics/vector';
 import { type ContactListener, type World, createWorld, step } from '../physics/world';
 import { modelOf, readLabel } from './dieModel';
 import { CEILING } from './floor';
@@ -23,7 +24,7 @@ export interface Simulation {
 }
 
 export interface Outcome {
-  /** One for each body, read from its pose. */
+  /** One for each thrown body, read from its pose. */
   labels: number[];
   poses: Pose[];
   /** Degrees off level. */
@@ -33,10 +34,14 @@ export interface Outcome {
   capped: boolean;
 }
 
-export function worldAtRelease({ floor, bodies }: Throw): World {
+export function worldAtRelease({ floor, bodies, resting = [] }: Throw): World {
   return createWorld(
     { halfWidth: floor.halfWidth, halfDepth: floor.halfDepth, height: CEILING },
     bodies.map(({ kind, release }) => ({ shape: modelOf(kind).shape, state: release })),
+    resting.map(({ kind, pose }) => ({
+      shape: modelOf(kind).shape,
+      state: { ...pose, velocity: vec3(), spin: vec3() },
+    })),
   );
 }
 

@@ -15,11 +15,16 @@ import {
 } from './random';
 import { THROW } from './tuning';
 
+/** A body that is not thrown. It never moves, and thrown bodies bounce off it. */
+export interface RestingBody {
+  kind: BodyKind;
+  pose: Pose;
+}
+
 export interface ThrowRequest {
   /** `from` is where a body lies now. Without it, the body starts in the hand. */
   bodies: readonly { kind: BodyKind; from?: Pose }[];
-  /** Bodies that stay where they lie. */
-  resting?: readonly { kind: BodyKind; pose: Pose }[];
+  resting?: readonly RestingBody[];
   floor: Floor;
   /** A swipe's velocity, in view widths a second. */
   flick?: Point;
@@ -34,14 +39,16 @@ export interface ThrownBody {
   numbering: number;
 }
 
-/** Plain data that fixes a whole roll: every replay of it gives the same poses and result. */
+/** Plain data that fixes a whole throw: every replay of it gives the same poses and result. */
 export interface Throw {
   floor: Floor;
   bodies: ThrownBody[];
+  resting?: RestingBody[];
 }
 
-/** Draws all of a roll's randomness. */
-export function planThrow({ bodies, floor, flick }: ThrowRequest, random: RandomSource): Throw {
+/** Draws all of a throw's randomness. */
+export function planThrow(request: ThrowRequest, random: RandomSource): Throw {
+  const { bodies, resting = [], floor, flick } = request;
   const next = wordsFrom(random);
   const { heading, strength } = aimOf(flick) ?? { heading: lengthwise(floor, next), strength: 1 };
   const speed = strength * THROW.speed;
@@ -49,6 +56,7 @@ export function planThrow({ bodies, floor, flick }: ThrowRequest, random: Random
     floor,
     heading,
     bodies.map(({ from }) => from?.position),
+    resting.map(({ pose }) => pose.position),
   );
   const along = ({ x, y }: Point) => x * heading.x + y * heading.y;
   const middle = spots.reduce((sum, spot) => sum + along(spot), 0) / spots.length;
@@ -61,10 +69,12 @@ export function planThrow({ bodies, floor, flick }: ThrowRequest, random: Random
         spots[index]!,
         heading,
         speed + THROW.lead * (along(spots[index]!) - middle),
+        resting.length > 0 ? THROW.aboveResting : THROW.lowest,
         next,
       ),
       numbering: uniformIndex(next, modelOf(kind).rotations.length),
     })),
+    ...(resting.length > 0 && { resting: resting.map(({ kind, pose }) => ({ kind, pose })) }),
   };
 }
 
@@ -87,8 +97,14 @@ function lengthwise({ halfWidth, halfDepth }: Floor, next: NextWord): Point {
   return { x: uniformIndex(next, 2) ? ahead : -ahead, y: askew };
 }
 
-function release(spot: Point, heading: Point, speed: number, next: NextWord): BodyState {
-  const { speedSpread, fan, lowest, highest, toss, topspin, wobble } = THROW;
+function release(
+  spot: Point,
+  heading: Point,
+  speed: number,
+  lowest: number,
+  next: NextWord,
+): BodyState {
+  const { speedSpread, fan, highest, toss, topspin, wobble } = THROW;
   const ahead = speed * uniform(next, 1 - speedSpread, 1 + speedSpread);
   const aside = speed * uniform(next, -fan, fan);
   const forward = topspin * uniform(next, 0.5, 1);

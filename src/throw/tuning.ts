@@ -16,6 +16,10 @@ export const THROW = {
   /** The range of heights at release. */
   lowest: 1.4,
   highest: 2.1,
+  /** The lowest height at which any die, however it is turned, passes over one that lies flat. */
+  aboveResting: 1.75,
+  /** About how far a die flies before it first lands. */
+  flight: 2.5,
   /** The mean speed at release. */
   speed: 26,
   /** A die goes this much faster for each width that it is ahead in the hand, so they spread out. */
@@ -59,6 +63,9 @@ export const NUDGE = {
   /** A hop's height, and what is added for each width that it goes. */
   hopRise: 0.1,
   hopRisePerWidth: 0.0318,
+  /** Each hop of a die is this much higher than its last, until it would clear a resting die. */
+  risePerRetry: 0.3,
+  highestRise: 1.2,
   /** The share of the way that is flown. The die tumbles the rest. */
   flown: 0.897,
 };

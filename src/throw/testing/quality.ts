@@ -6,20 +6,19 @@ import { modelOf } from '../dieModel';
 import { CEILING, type Floor } from '../floor';
 import { advance, runThrow, startPlayback } from '../playback';
 import { type Pose, poseOf, readPose } from '../pose';
-import { planThrow } from '../throw';
-import { seededRandom } from './seededRandom';
+import type { Throw } from '../throw';
 import { type Series, quantile, throwsOf } from './series';
 
 /** A corner further than this outside the tray has escaped. */
 const ROUNDING = 1e-6;
 
-/** A die further than this from the felt and from every other die hangs in the air. */
+/** A die further than this from the felt lies on another die, or hangs in the air. */
 const TOUCHING = 0.03;
 
-/** How a series of rolls ends. */
+/** How a series of throws ends. */
 export function measureEndings(series: Series) {
   const seconds: number[] = [];
-  const found = { bodies: 0, capped: 0, cocked: 0, escaped: 0, airborne: 0, overlap: 0 };
+  const found = { bodies: 0, capped: 0, cocked: 0, stacked: 0, escaped: 0, overlap: 0 };
   for (const thrown of throwsOf(series)) {
     const { poses, tilts, capped, seconds: taken } = runThrow(thrown);
     const kinds = thrown.bodies.map(({ kind }) => kind);
@@ -27,36 +26,38 @@ export function measureEndings(series: Series) {
     found.bodies += kinds.length;
     found.capped += Number(capped);
     found.cocked += tilts.filter((tilt) => tilt > 20).length;
+    found.stacked += countOffFelt(kinds, poses);
     found.escaped += countEscapes(kinds, poses, thrown.floor);
-    found.airborne += countAirborne(kinds, poses);
-    found.overlap = deepestOverlap(kinds, poses, found.overlap);
+    found.overlap = overlapIn(thrown, poses, found.overlap);
   }
   return { ...found, median: quantile(seconds, 0.5), p99: quantile(seconds, 0.99) };
 }
 
 /**
- * The faults in re-rolls, from the pick-up on: in each frame of a 144 Hz display, which mostly
- * falls between the solver's steps, and in the solver's own poses at every step.
+ * The faults in throws of dice that lie on the felt, from the pick-up on: in each frame of a 144 Hz
+ * display, which mostly falls between the solver's steps, and in the solver's own poses.
  */
 export function measureFlight(series: Series) {
   const found = { escaped: 0, overlap: 0 };
-  const random = seededRandom(series.seed);
-  for (const first of throwsOf(series)) {
-    const kinds = first.bodies.map(({ kind }) => kind);
-    const bodies = runThrow(first).poses.map((from, index) => ({ kind: kinds[index]!, from }));
-    const playback = startPlayback(
-      planThrow({ bodies, floor: first.floor, flick: series.flick }, random),
-    );
+  const resting = series.resting ?? { count: 0, layout: 'scattered' };
+  for (const thrown of throwsOf({ ...series, resting })) {
+    const kinds = thrown.bodies.map(({ kind }) => kind);
+    const playback = startPlayback(thrown);
     while (!playback.done) {
       advance(playback, 1 / 144);
       const drawn = kinds.map((_, index) => readPose(playback.poses, index));
       for (const poses of [drawn, playback.simulation.world.bodies.map(poseOf)]) {
-        found.escaped += countEscapes(kinds, poses, first.floor);
-        found.overlap = deepestOverlap(kinds, poses, found.overlap);
+        found.escaped += countEscapes(kinds, poses, thrown.floor);
+        found.overlap = overlapIn(thrown, poses, found.overlap);
       }
     }
   }
   return found;
+}
+
+function overlapIn({ bodies, resting = [] }: Throw, poses: Pose[], atLeast: number): number {
+  const kinds = [...bodies, ...resting].map(({ kind }) => kind);
+  return deepestOverlap(kinds, [...poses, ...resting.map(({ pose }) => pose)], atLeast);
 }
 
 /** Bodies that reach outside the tray, or whose pose is not a number. */
@@ -88,12 +89,9 @@ export function deepestOverlap(kinds: BodyKind[], poses: Pose[], atLeast = 0): n
   return deepest;
 }
 
-function countAirborne(kinds: BodyKind[], poses: Pose[]): number {
-  const solids = kinds.map((kind, index) => placed(kind, poses[index]!));
-  return solids.filter(
-    (solid) =>
-      solid.vertices.every(({ z }) => z > TOUCHING) &&
-      solids.every((other) => other === solid || overlapOf(solid, other, -TOUCHING) <= -TOUCHING),
+function countOffFelt(kinds: BodyKind[], poses: Pose[]): number {
+  return kinds.filter((kind, index) =>
+    placed(kind, poses[index]!).vertices.every(({ z }) => z > TOUCHING),
   ).length;
 }
 
