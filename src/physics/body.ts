@@ -8,11 +8,18 @@ const { quietSpeed, quietSpin, flatLift, stepsToSleep } = REST;
 const { impulseTolerance, tumblingSpeed, tumblingTolerance } = SOLVER;
 const { sqrt } = Math;
 
-/** A vertex of the shape, and in x, y and z its offset from the centre along the world's axes. */
-export interface Corner extends Vec3 {
-  localX: number;
-  localY: number;
-  localZ: number;
+/**
+ * A corner that touches the felt or is about to, as an offset from the body's centre. The other
+ * fields are those of a `Contact`.
+ */
+export interface FeltContact extends Vec3 {
+  approach: number;
+  target: number;
+  normalMass: number;
+  slipMass: number;
+  impulse: number;
+  fx: number;
+  fy: number;
 }
 
 export interface BodyState {
@@ -24,9 +31,18 @@ export interface BodyState {
 }
 
 /** Fields are flat scalars because an interpreter pays for every property it looks up. */
-export interface Body extends Omit<Shape, 'vertices'> {
+export interface Body extends Shape {
   index: number;
-  corners: Corner[];
+  /** The vertices along the world's axes. They are turned only when needed: see `cornersOf`. */
+  corners: Vec3[];
+  cornersAreStale: boolean;
+  /** The first `feltContactCount` are in use. */
+  feltContacts: FeltContact[];
+  feltContactCount: number;
+  /** How fast the fastest of them is closing. */
+  feltApproach: number;
+  /** Whether it has a contact with a wall or another body in this step. */
+  hasContact: boolean;
   x: number;
   y: number;
   z: number;
@@ -49,6 +65,18 @@ export interface Body extends Omit<Shape, 'vertices'> {
   fixed: boolean;
   /** Whether the felt pushed on it in the last step. */
   onFelt: boolean;
+  /** For how many more steps it counts as leaning on a wall or another body. */
+  leanSteps: number;
+  /** Twice the energy, of motion and of height, that this step must leave it, or 0. */
+  leastEnergy: number;
+  /** Before a bounce on the felt, twice its kinetic energy. */
+  mostEnergy: number;
+  /** Whether a wobbling coin finished half a turn in this step, which can be heard. */
+  endedHalfWobble: boolean;
+  /** Whether it has just been pushed out of another body by more than `restingOverlap`. */
+  squeezed: boolean;
+  /** How many hits on the felt it has been kept rolling through. */
+  rollingHits: number;
   /** For how many steps on end it has been quiet. */
   quietSteps: number;
   /** The solver visits its contacts up to and including this sweep. */
@@ -59,12 +87,19 @@ export interface Body extends Omit<Shape, 'vertices'> {
 
 export function createBody(index: number, shape: Shape, state: BodyState): Body {
   const { position, orientation, velocity, spin } = state;
-  const body: Body = {
+  return {
     index,
     bases: shape.bases,
     felt: shape.felt,
-    corners: shape.vertices.map(({ x, y, z }) => ({ x, y, z, localX: x, localY: y, localZ: z })),
+    vertices: shape.vertices,
+    corners: shape.vertices.map(({ x, y, z }) => ({ x, y, z })),
+    cornersAreStale: true,
+    feltContacts: shape.vertices.map(createFeltContact),
+    feltContactCount: 0,
+    feltApproach: 0,
+    hasContact: false,
     mirrored: shape.mirrored,
+    hasRim: shape.hasRim,
     radius: shape.radius,
     innerRadius: shape.innerRadius,
     inverseInertia: shape.inverseInertia,
@@ -86,12 +121,20 @@ export function createBody(index: number, shape: Shape, state: BodyState): Body 
     asleep: false,
     fixed: false,
     onFelt: false,
+    leanSteps: 0,
+    leastEnergy: 0,
+    mostEnergy: 0,
+    endedHalfWobble: false,
+    squeezed: false,
+    rollingHits: 0,
     quietSteps: 0,
-    unsolvedUntil: 0,
+    unsolvedUntil: -1,
     tolerance: 0,
   };
-  turnCorners(body);
-  return body;
+}
+
+function createFeltContact({ x, y, z }: Vec3): FeltContact {
+  return { x, y, z, approach: 0, target: 0, normalMass: 0, slipMass: 0, impulse: 0, fx: 0, fy: 0 };
 }
 
 export function accelerate(body: Body): void {
@@ -102,12 +145,8 @@ export function accelerate(body: Body): void {
       ? tumblingTolerance * tumblingTolerance * speedSquared
       : impulseTolerance * impulseTolerance;
   body.vz = vz - gravity * dt;
-  if (!body.onFelt) return;
-  const kept = 1 - body.felt.drag * dt;
-  body.wx *= kept;
-  body.wy *= kept;
-  body.wz *= kept;
   body.onFelt = false;
+  if (body.leanSteps > 0) body.leanSteps = liesFlat(body) ? 0 : body.leanSteps - 1;
 }
 
 /** Moves the body on by one step. Its orientation follows dq/dt = ½ ω q, which needs no sines. */
@@ -136,11 +175,14 @@ export function move(body: Body): void {
   body.qy = y / size;
   body.qz = z / size;
   body.qw = w / size;
-  turnCorners(body);
+  body.cornersAreStale = true;
 }
 
-/** Brings the corners in line with the orientation, through its rotation matrix. */
-export function turnCorners({ qx, qy, qz, qw, corners }: Body): void {
+/** The corners, brought in line with the orientation through its rotation matrix. */
+export function cornersOf(body: Body): Vec3[] {
+  if (!body.cornersAreStale) return body.corners;
+  body.cornersAreStale = false;
+  const { qx, qy, qz, qw, vertices, corners } = body;
   const x2 = 2 * qx;
   const y2 = 2 * qy;
   const z2 = 2 * qz;
@@ -155,11 +197,12 @@ export function turnCorners({ qx, qy, qz, qw, corners }: Body): void {
   const zz = 1 - x2 * qx - y2 * qy;
   for (let index = corners.length - 1; index >= 0; index--) {
     const corner = corners[index]!;
-    const { localX, localY, localZ } = corner;
-    corner.x = xx * localX + xy * localY + xz * localZ;
-    corner.y = yx * localX + yy * localY + yz * localZ;
-    corner.z = zx * localX + zy * localY + zz * localZ;
+    const { x, y, z } = vertices[index]!;
+    corner.x = xx * x + xy * y + xz * z;
+    corner.y = yx * x + yy * y + yz * z;
+    corner.z = zx * x + zy * y + zz * z;
   }
+  return corners;
 }
 
 /**
@@ -167,7 +210,8 @@ export function turnCorners({ qx, qy, qz, qw, corners }: Body): void {
  * corner that reaches farthest to `tip`.
  */
 export function reach(body: Body, nx: number, ny: number, nz: number, tip: Vec3): number {
-  const { corners, mirrored } = body;
+  const corners = body.cornersAreStale ? cornersOf(body) : body.corners;
+  const { mirrored } = body;
   let farthest = 0;
   let best = tip;
   let sign = 1;
@@ -202,11 +246,17 @@ export function watchForRest(body: Body): void {
   ) {
     body.quietSteps = 0;
   } else {
-    body.drowsy = ++body.quietSteps >= stepsToSleep && body.z - body.innerRadius < flatLift;
+    body.drowsy = ++body.quietSteps >= stepsToSleep && liesFlat(body);
   }
+}
+
+function liesFlat(body: Body): boolean {
+  return body.z - body.innerRadius < flatLift;
 }
 
 export function fallAsleep(body: Body): void {
   body.asleep = true;
+  body.onFelt = false;
+  body.feltContactCount = body.feltApproach = 0;
   body.vx = body.vy = body.vz = body.wx = body.wy = body.wz = 0;
 }

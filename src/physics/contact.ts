@@ -3,10 +3,10 @@ import { MOTION, SURFACES, type Surface } from './tuning';
 
 const { dt } = MOTION;
 
-/** One point at which body `a` touches, or is about to touch, another body or the tray. */
+/** One point at which body `a` touches, or is about to touch, another body or a wall. */
 export interface Contact {
   a: Body;
-  /** Null for what cannot move: the tray, or a fixed body. */
+  /** Null for what cannot move: a wall, or a fixed body. */
   b: Body | null;
   surface: Surface;
   /** The unit normal, along which `a` is pushed. */
@@ -36,7 +36,7 @@ export interface Contact {
   fz: number;
 }
 
-/** The first `count` items are in use. The rest wait, so that the step allocates nothing. */
+/** The first `count` items are in use. The rest wait, so that the step creates no object. */
 export interface ContactPool {
   items: Contact[];
   count: number;
@@ -50,7 +50,7 @@ export function createContactPool(capacity: number, anyBody: Body): ContactPool 
     items.push({
       a: anyBody,
       b: null,
-      surface: SURFACES.felt,
+      surface: SURFACES.wall,
       nx: 0,
       ny: 0,
       nz: 0,
@@ -88,11 +88,13 @@ export function prepareContact(contact: Contact, gap: number, approach: number):
     const { bx, by, bz } = contact;
     const alongB = bx * nx + by * ny + bz * nz;
     const response = 1 + b.inverseInertia * (bx * bx + by * by + bz * bz);
+    b.hasContact = true;
     slipResponse += response;
     normalResponse += response - b.inverseInertia * alongB * alongB;
   }
   contact.normalMass = 1 / normalResponse;
   contact.slipMass = 1 / slipResponse;
+  a.hasContact = true;
   contact.approach = approach;
   contact.target = gap > 0 ? -gap / dt : 0;
   contact.impulse = contact.fx = contact.fy = contact.fz = 0;

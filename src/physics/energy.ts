@@ -9,13 +9,13 @@ export function energyOf({ vx, vy, vz, wx, wy, wz, inverseInertia }: Body): numb
   return vx * vx + vy * vy + vz * vz + (wx * wx + wy * wy + wz * wz) / inverseInertia;
 }
 
-export function slowDown(body: Body, kept: number): void {
-  body.vx *= kept;
-  body.vy *= kept;
-  body.vz *= kept;
-  body.wx *= kept;
-  body.wy *= kept;
-  body.wz *= kept;
+export function scaleSpeed(body: Body, factor: number): void {
+  body.vx *= factor;
+  body.vy *= factor;
+  body.vz *= factor;
+  body.wx *= factor;
+  body.wy *= factor;
+  body.wz *= factor;
 }
 
 /** Moves a body out of an overlap. It pays for any height that it gains with its speed. */
@@ -27,5 +27,5 @@ export function displace(body: Body, distance: number, nx: number, ny: number, n
   if (lift <= 0) return;
   const energy = energyOf(body);
   const cost = 2 * gravity * lift;
-  slowDown(body, energy > cost ? sqrt(1 - cost / energy) : 0);
+  scaleSpeed(body, energy > cost ? sqrt(1 - cost / energy) : 0);
 }

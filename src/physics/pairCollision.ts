@@ -64,7 +64,10 @@ function collidePair(a: Body, b: Body, separation: Separation, contacts: Contact
     displace(a, -ofA, nx, ny, nz);
     if (!b.asleep) displace(b, depth - ofA, nx, ny, nz);
     if (-gap > contacts.deepest) contacts.deepest = -gap;
-    if (gap < -restingOverlap) a.quietSteps = b.quietSteps = 0;
+    if (gap < -restingOverlap) {
+      a.quietSteps = b.quietSteps = 0;
+      a.squeezed = b.squeezed = true;
+    }
   }
   a.asleep = a.drowsy = false;
   b.asleep = b.drowsy = b.fixed;

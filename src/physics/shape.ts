@@ -10,6 +10,8 @@ export interface Shape {
   mirrored: boolean;
   /** The normals of the faces that it lies flat on: all of them, but for the coin's rim. */
   bases: Vec3[];
+  /** Whether it is the coin. */
+  hasRim: boolean;
   radius: number;
   /** Of the largest sphere that fits inside. It is also the centre's height when lying flat. */
   innerRadius: number;
@@ -31,6 +33,7 @@ export function shapeOf(polyhedron: Polyhedron): Shape {
     vertices: mirrored ? half : vertices,
     mirrored,
     bases: bases.map((face) => face.normal),
+    hasRim,
     radius,
     innerRadius,
     inverseInertia: 1 / meanInertia(polyhedron),

@@ -1,60 +1,88 @@
+import type { Body } from './body';
 import type { Contact, ContactPool } from './contact';
-import { energyOf, slowDown } from './energy';
-import { SOLVER } from './tuning';
+import { energyOf, scaleSpeed } from './energy';
+import { aimFeltBounce, solveFelt } from './feltSolver';
+import { LEAN, SOLVER } from './tuning';
 
-const { maxSweeps, maxBounceSweeps, bounceSpeed } = SOLVER;
+const { maxSweeps, maxBounceSweeps } = SOLVER;
+const { speed: leanSpeed, steps: leanSteps } = LEAN;
 const { sqrt } = Math;
 
-/** Finds the impulses that keep every contact from closing by more than its gap in this step. */
-export function solveContacts(contacts: ContactPool): void {
+/**
+ * Finds the impulses that keep every contact from closing by more than its gap in this step. That
+ * includes the felt contacts of the bodies that take part.
+ */
+export function solveContacts(bodies: Body[], contacts: ContactPool): void {
   const { items, count } = contacts;
   for (let index = 0; index < count; index++) {
     const contact = items[index]!;
-    contact.a.unsolvedUntil = 0;
-    if (contact.approach >= bounceSpeed) contact.energy = energyAt(contact);
+    markUnsolved(contact);
+    if (contact.approach >= contact.surface.bounceSpeed)
+      contact.energy = energyOfBoth(contact.a, contact.b);
   }
-  sweep(contacts, maxSweeps);
+  sweep(bodies, contacts, maxSweeps);
 }
 
-/** Once the bodies have moved up to what they hit, sends the hard hits back. */
-export function bounce(contacts: ContactPool): void {
+/** Once the bodies have moved up to the walls and bodies that they hit, sends the hard hits back. */
+export function bounce(bodies: Body[], contacts: ContactPool): void {
   const { items, count } = contacts;
   let bounced = false;
   for (let index = 0; index < count; index++) {
     const contact = items[index]!;
     if (contact.impulse === 0) continue;
-    if (contact.surface === contact.a.felt) contact.a.onFelt = true;
-    if (contact.approach < bounceSpeed) continue;
-    contact.target = contact.surface.restitution * contact.approach;
-    contact.a.unsolvedUntil = 0;
+    const { a, b, surface, approach } = contact;
+    noteObstacle(a);
+    if (b !== null) noteObstacle(b);
+    if (approach < surface.bounceSpeed) continue;
+    contact.target = surface.restitution * approach;
+    markUnsolved(contact);
     bounced = true;
   }
   if (!bounced) return;
-  sweep(contacts, maxBounceSweeps);
+  sweep(bodies, contacts, maxBounceSweeps);
   for (let index = 0; index < count; index++) {
     const contact = items[index]!;
-    if (contact.target > 0) limitEnergy(contact);
+    if (contact.target > 0) limitEnergy(contact.a, contact.b, contact.energy);
   }
+}
+
+/** The same for a body that has moved up to the felt. */
+export function bounceOffFelt(body: Body): void {
+  if (!aimFeltBounce(body)) return;
+  solveFelt(body, maxBounceSweeps);
+  limitEnergy(body, null, body.mostEnergy);
+}
+
+function markUnsolved({ a, b }: Contact): void {
+  a.unsolvedUntil = 0;
+  if (b !== null) b.unsolvedUntil = 0;
+}
+
+/** A body that meets a wall or another body is not kept rolling. If it is slow, it is leaning. */
+function noteObstacle(body: Body): void {
+  const { vx, vy, vz } = body;
+  body.leastEnergy = 0;
+  if (vx * vx + vy * vy + vz * vz < leanSpeed * leanSpeed) body.leanSteps = leanSteps;
 }
 
 /**
  * Each point bounces back at a share of its own speed. When several strike at once, as in a
  * corner, that can ask for more energy than came in, and the excess is taken away again.
  */
-function limitEnergy(contact: Contact): void {
-  const energy = energyAt(contact);
-  if (energy <= contact.energy) return;
-  const kept = sqrt(contact.energy / energy);
-  slowDown(contact.a, kept);
-  if (contact.b !== null) slowDown(contact.b, kept);
+function limitEnergy(a: Body, b: Body | null, most: number): void {
+  const energy = energyOfBoth(a, b);
+  if (energy <= most) return;
+  const kept = sqrt(most / energy);
+  scaleSpeed(a, kept);
+  if (b !== null) scaleSpeed(b, kept);
 }
 
-function energyAt({ a, b }: Contact): number {
+function energyOfBoth(a: Body, b: Body | null): number {
   return b === null ? energyOf(a) : energyOf(a) + energyOf(b);
 }
 
 /** Sequential impulses. A die that is solved drops out, so one pile-up does not slow the rest. */
-function sweep({ items, count }: ContactPool, limit: number): void {
+function sweep(bodies: Body[], { items, count }: ContactPool, limit: number): void {
   let lastPass = 0;
   for (let pass = 0; pass <= lastPass && pass < limit; pass++) {
     for (let index = 0; index < count; index++) {
@@ -64,6 +92,11 @@ function sweep({ items, count }: ContactPool, limit: number): void {
       const change = solveContact(contact);
       if (change > a.tolerance) lastPass = a.unsolvedUntil = pass + 1;
       if (b !== null && change > b.tolerance) lastPass = b.unsolvedUntil = pass + 1;
+    }
+    for (let index = 0; index < bodies.length; index++) {
+      const body = bodies[index]!;
+      if (body.unsolvedUntil < pass || body.feltContactCount === 0) continue;
+      if (!solveFelt(body, 1)) lastPass = body.unsolvedUntil = pass + 1;
     }
   }
 }

@@ -8,14 +8,19 @@ import {
   watchForRest,
 } from './body';
 import { type ContactPool, createContactPool } from './contact';
+import { collideWithFelt } from './feltCollision';
+import { solveFelt } from './feltSolver';
 import { collidePairs } from './pairCollision';
+import { keepRolling, meetFelt } from './rolling';
 import { type Separation, createSeparation } from './separation';
 import type { Shape } from './shape';
-import { bounce, solveContacts } from './solver';
-import { type Box, collideWithTray } from './trayCollision';
-import { COLLISION } from './tuning';
+import { bounce, bounceOffFelt, solveContacts } from './solver';
+import { COLLISION, SOLVER } from './tuning';
+import { type Box, collideWithWalls } from './wallCollision';
+import { wobble } from './wobble';
 
 const { deepOverlap, maxPasses } = COLLISION;
+const { maxSweeps } = SOLVER;
 
 export interface World {
   tray: Box;
@@ -27,8 +32,8 @@ export interface World {
   separation: Separation;
 }
 
-/** Told of each contact that pushed in a step, with the impulse that it took. */
-export type ContactListener = (contacts: ContactPool) => void;
+/** Called once in a step, while each contact holds the impulse that it took. */
+export type StepListener = (world: World) => void;
 
 interface Part {
   shape: Shape;
@@ -57,26 +62,39 @@ export function createWorld(tray: Box, parts: Part[], fixedParts: Part[] = []): 
   return world;
 }
 
-/** Advances by one fixed step, and allocates nothing. */
-export function step(world: World, onSolved?: ContactListener): void {
+/** Advances by one fixed step, and creates no object. */
+export function step(world: World, onSolved?: StepListener): void {
   const { bodies, contacts } = world;
   const count = bodies.length;
   for (let index = 0; index < count; index++) {
     const body = bodies[index]!;
-    if (!body.asleep) accelerate(body);
+    if (body.asleep) continue;
+    if (body.hasRim && wobble(body)) continue;
+    accelerate(body);
+    if (body.feltContactCount === 0) continue;
+    meetFelt(body);
+    if (!body.hasContact) solveFelt(body, maxSweeps);
   }
-  solveContacts(contacts);
+  if (contacts.count > 0) solveContacts(bodies, contacts);
   for (let index = 0; index < count; index++) {
     const body = bodies[index]!;
+    if (body.asleep) continue;
     body.unsolvedUntil = -1;
-    if (!body.asleep) move(body);
+    move(body);
+    if (body.onFelt && body.feltApproach >= body.felt.bounceSpeed) bounceOffFelt(body);
   }
-  bounce(contacts);
-  onSolved?.(contacts);
+  if (contacts.count > 0) bounce(bodies, contacts);
+  onSolved?.(world);
   for (let index = 0; index < count; index++) {
     const body = bodies[index]!;
-    if (body.asleep) body.quietSteps++;
-    else watchForRest(body);
+    if (body.asleep) {
+      body.quietSteps++;
+      continue;
+    }
+    body.hasContact = body.squeezed = body.endedHalfWobble = false;
+    body.unsolvedUntil = -1;
+    if (body.leastEnergy > 0) keepRolling(body);
+    watchForRest(body);
   }
   collide(world);
 }
@@ -93,12 +111,14 @@ export function collide(world: World): void {
 
 function collideOnce({ tray, bodies, row, contacts, separation }: World): void {
   contacts.count = contacts.deepest = 0;
-  collidePairs(row, separation, contacts);
+  if (row.length > 1) collidePairs(row, separation, contacts);
   for (let index = 0; index < bodies.length; index++) {
     const body = bodies[index]!;
     if (body.asleep) continue;
     const countBefore = contacts.count;
-    collideWithTray(body, tray, contacts);
+    collideWithWalls(body, tray, contacts);
+    const lifted = collideWithFelt(body);
+    if (lifted > contacts.deepest) contacts.deepest = lifted;
     if (body.drowsy) {
       fallAsleep(body);
       contacts.count = countBefore;

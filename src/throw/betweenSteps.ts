@@ -1,4 +1,4 @@
-import { type Body, turnCorners } from '../physics/body';
+import type { Body } from '../physics/body';
 import { type World, collide } from '../physics/world';
 
 const { sqrt } = Math;
@@ -47,7 +47,7 @@ export function poseBetweenSteps(shown: World, present: World, pasts: Past[], ba
     body.qz = z / size;
     body.qw = w / size;
     body.asleep = now.asleep && then.asleep;
-    turnCorners(body);
+    body.cornersAreStale = true;
   }
   shown.tray = present.tray;
   collide(shown);

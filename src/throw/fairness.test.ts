@@ -69,7 +69,7 @@ test.each(SOLIDS)('with the numbering fixed, the solver favours no face of a %s'
   expect(uniformityP(tally(kind, labels))).toBeGreaterThan(0.001);
 });
 
-// A lean too slight for a small sample shows at once here. Over a whole roll, rounding would grow.
+// A lean too slight for a small sample shows at once here. Over a whole throw, rounding would grow.
 test.each(SOLIDS)('a %s turned onto itself bounces along the very same path', (kind) => {
   const pathEnd = (thrown, g) => {
     const [{ release, ...body }] = thrown.bodies;

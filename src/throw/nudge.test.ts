@@ -1,8 +1,9 @@
 import { fromAxisAngle, multiply, rotate } from '../physics/quaternion';
 import { vec3 } from '../physics/vector';
 import { modelOf, restingPose } from './dieModel';
+import { advance, secondsSinceKnock, startPlayback } from './playback';
 import { finishSimulation, startSimulation, stepSimulation } from './simulation';
-import { CAP_SECONDS } from './tuning';
+import { CAP_SECONDS, NUDGE } from './tuning';
 
 const FLOOR = { halfWidth: 2.4, halfDepth: 2.8 };
 
@@ -31,8 +32,7 @@ function settle(bodies, floor = FLOOR) {
 }
 
 test.each([
-  ['a d12 leaning on a wall', [againstFarWall(set('d12', { degrees: -35 }))]],
-  ['a coin leaning on a wall', [againstFarWall(set('d2', { degrees: 65 }))]],
+  ['a d12 all but balanced against a wall', [againstFarWall(set('d12', { degrees: -35 }))]],
   ['a coin on its rim', [set('d2', { degrees: 90 })]],
   ['a d6 balanced on an edge', [set('d6', { degrees: 45 })]],
   ['a d6 that hides another', [set('d6', { base: 0.8 }), set('d6')]],
@@ -48,6 +48,31 @@ test.each([
   );
 });
 
+test.each([
+  ['d2', 65],
+  ['d6', -30],
+  ['d8', -20],
+])('a %s that leans on a wall at %i° slides down by itself', (kind, degrees) => {
+  const { nudges, tilts } = settle([againstFarWall(set(kind, { degrees }))]);
+  expect(nudges).toEqual([0]);
+  expect(tilts[0]).toBeLessThan(2);
+});
+
+test('one knock, which is heard, frees every stuck die at once and leaves the others', () => {
+  const bodies = [
+    set('d2', { x: -1.5, degrees: 90 }),
+    set('d6', { degrees: 45 }),
+    set('d8', { x: 1.5 }),
+  ];
+  const playback = startPlayback({ floor: FLOOR, bodies });
+  while (secondsSinceKnock(playback) === Infinity && !playback.done) advance(playback, 1 / 240);
+  expect(secondsSinceKnock(playback)).toBeLessThan(1 / 60);
+  expect(playback.simulation.watches.map(({ nudges }) => nudges)).toEqual([1, 1, 0]);
+  expect(playback.impacts.slice(0, playback.impactCount)).toContainEqual(
+    expect.objectContaining({ surface: 'wall' }),
+  );
+});
+
 test('dice that lie flat are left alone, even against a wall and each other', () => {
   const { nudges, seconds } = settle([set('d6'), set('d6', { x: 0.8 }), againstFarWall(set('d8'))]);
   expect(nudges).toEqual([0, 0, 0]);
@@ -60,13 +85,13 @@ describe('with no free felt to go to', () => {
 
   test('nudging stops in time for the dice to be down, and they are read as they stand', () => {
     const { nudges, seconds, labels, poses } = settle(bodies, floor);
-    expect(nudges[0]).toBeGreaterThan(3);
+    expect(nudges[0]).toBeGreaterThan(NUDGE.lowHops);
     expect(seconds).toBeLessThanOrEqual(CAP_SECONDS);
     expect(labels).toHaveLength(2);
     expect(poses[0].position.z).toBeCloseTo(1.2, 1);
   });
 
-  test('a roll that never goes quiet ends at the cap', () => {
+  test('a throw that never goes quiet ends at the cap', () => {
     const thrown = { floor, bodies };
     const simulation = startSimulation(thrown);
     while (simulation.state === 'rolling') {

@@ -1,11 +1,13 @@
-import { type Body, reach, turnCorners } from '../physics/body';
+import { type Body, reach } from '../physics/body';
 import { type Quat, inverse, multiply, slerp } from '../physics/quaternion';
 import { type Vec3, lerp, vec3 } from '../physics/vector';
 import { type World, collide } from '../physics/world';
+import type { BodyMotion } from './bodyMotion';
 import { modelOf } from './dieModel';
 import type { Floor } from './floor';
 import type { Pose } from './pose';
 import type { Throw } from './throw';
+import { PICK_UP_SECONDS } from './tuning';
 
 /** Carries the dice from where they lay to where they are released. */
 export interface PickUp {
@@ -44,8 +46,13 @@ export function createPickUp(thrown: Throw, shown: World): PickUp {
   };
 }
 
-/** Poses `shown` for a `progress` from 0 to 1. */
-export function posePickUp(shown: World, pickUp: PickUp, progress: number): void {
+/** Poses `shown`, and sets its `motions`, for a `progress` from 0 to 1. */
+export function posePickUp(
+  shown: World,
+  motions: BodyMotion[],
+  pickUp: PickUp,
+  progress: number,
+): void {
   const { paths, startFloor, endFloor, overResting } = pickUp;
   // Dice rise at once, are drawn back smoothly, and are already turning when they are let go.
   const rising = overResting ? Math.min(1, progress / RISE_FIRST) : progress;
@@ -54,6 +61,7 @@ export function posePickUp(shown: World, pickUp: PickUp, progress: number): void
     : progress;
   const risen = rising * (2 - rising);
   const carried = carrying * carrying * (3 - 2 * carrying);
+  const pace = (6 * carrying * (1 - carrying)) / PICK_UP_SECONDS;
   const turned = progress * progress * (2 - progress);
   const { tray, bodies } = shown;
   tray.halfWidth = startFloor.halfWidth + (endFloor.halfWidth - startFloor.halfWidth) * carried;
@@ -63,6 +71,10 @@ export function posePickUp(shown: World, pickUp: PickUp, progress: number): void
     const position = lerp(from.position, to.position, carried);
     position.z = from.position.z + (to.position.z - from.position.z) * risen;
     place(bodies[index]!, position, slerp(from.orientation, to.orientation, turned));
+    const motion = motions[index]!;
+    motion.vx = pace * (to.position.x - from.position.x);
+    motion.vy = pace * (to.position.y - from.position.y);
+    motion.settled = 1 - progress;
   }
   collide(shown);
 }
@@ -76,5 +88,5 @@ function place(body: Body, position: Vec3, orientation: Quat): void {
   body.qz = orientation.z;
   body.qw = orientation.w;
   body.vx = body.vy = body.vz = body.wx = body.wy = body.wz = 0;
-  turnCorners(body);
+  body.cornersAreStale = true;
 }

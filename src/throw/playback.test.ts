@@ -110,14 +110,37 @@ test('a die that lies outside the floor of the throw is carried in', () => {
   expect(countEscapes(['d20'], posesOf(playback), thrown.floor)).toBe(0);
 });
 
+test.each(['d2', 'd4', 'd6', 'd20'])(
+  'a %s is settled once, on the number that it ends on',
+  (kind) => {
+    for (const thrown of throwsOf({ handful: () => [kind], aspect: 0.85, rolls: 50, seed: 6 })) {
+      const frames = [];
+      play(
+        thrown,
+        () => 1 / 60,
+        ({ motions, poses }) => {
+          const { label } = readLabel(kind, readPose(poses, 0).orientation);
+          frames.push({ settled: motions[0].settled, label });
+        },
+      );
+      const thrownFrames = frames.slice(frames.findIndex(({ settled }) => settled === 0));
+      const levels = thrownFrames.map(({ settled }) => settled);
+      expect(levels).toEqual([...levels].sort((a, b) => a - b));
+      expect([levels[0], levels.at(-1)]).toEqual([0, 1]);
+      const shown = thrownFrames.filter(({ settled }) => settled > 0).map(({ label }) => label);
+      expect([...new Set(shown)]).toEqual(runThrow(thrown).labels);
+    }
+  },
+);
+
 describe('impacts', () => {
-  function impactsOf(kinds, secondsOfFrame = () => 1 / 120) {
+  function impactsOf(kinds, secondsOfFrame = () => 1 / 240) {
     const [thrown] = throwsOf({ handful: () => kinds, aspect: 1, rolls: 1, seed: 5 });
     const heard = [];
-    const { seconds } = play(thrown, secondsOfFrame, ({ impacts, impactCount, seconds: at }) =>
+    play(thrown, secondsOfFrame, ({ impacts, impactCount, seconds: at }) =>
       heard.push(...impacts.slice(0, impactCount).map((impact) => ({ ...impact, at }))),
     );
-    return { heard, seconds };
+    return { heard, seconds: runThrow(thrown).seconds };
   }
 
   test('name each surface, range from faint to hard, and stop when the dice do', () => {

@@ -1,9 +1,10 @@
 import type { Quat } from '../physics/quaternion';
 import { STEPS_PER_SECOND } from '../physics/tuning';
-import type { ContactListener, World } from '../physics/world';
+import type { StepListener, World } from '../physics/world';
 import { type Past, createPast, poseBetweenSteps, remember } from './betweenSteps';
+import { type BodyMotion, createBodyMotion, followBody } from './bodyMotion';
 import { modelOf } from './dieModel';
-import { type ImpactLog, createImpacts, logImpacts } from './impact';
+import { type ImpactLog, createImpactLog, logImpacts, logKnock } from './impact';
 import { type PickUp, createPickUp, posePickUp } from './pickUp';
 import { POSE_SIZE, createPoseBuffer } from './pose';
 import {
@@ -23,6 +24,8 @@ export type { Outcome };
 export interface Playback extends ImpactLog {
   /** The numbered poses at the current time, in one reused buffer. */
   poses: number[];
+  /** One for each pose. They are reused too. */
+  motions: BodyMotion[];
   done: boolean;
   /** Since the tap. */
   seconds: number;
@@ -32,22 +35,21 @@ export interface Playback extends ImpactLog {
   pasts: Past[];
   /**
    * The dice as they are drawn. They have a world of their own, only to keep them out of the walls
-   * and each other, so nothing that is done to them can change the roll.
+   * and each other, so nothing that is done to them can change the throw.
    */
   shown: World;
   numberings: Quat[];
-  onSolved: ContactListener;
+  onSolved: StepListener;
 }
 
 export function startPlayback(thrown: Throw): Playback {
   const { bodies } = thrown;
-  const coins = bodies.map(({ kind }) => kind === 'd2');
   const shown = worldAtRelease(thrown);
   const playback: Playback = {
     poses: createPoseBuffer(bodies.length),
+    motions: bodies.map(createBodyMotion),
     done: false,
-    impacts: createImpacts(),
-    impactCount: 0,
+    ...createImpactLog(bodies.length),
     seconds: 0,
     thrown,
     pickUp: createPickUp(thrown, shown),
@@ -55,7 +57,7 @@ export function startPlayback(thrown: Throw): Playback {
     pasts: bodies.map(createPast),
     shown,
     numberings: bodies.map(({ kind, numbering }) => modelOf(kind).rotations[numbering]!),
-    onSolved: (contacts) => logImpacts(playback, contacts, coins),
+    onSolved: (world) => logImpacts(playback, world),
   };
   advance(playback, 0);
   return playback;
@@ -64,10 +66,11 @@ export function startPlayback(thrown: Throw): Playback {
 /** Moves on by the time since the last call, and replaces the poses and the impacts. */
 export function advance(playback: Playback, elapsedSeconds: number): void {
   playback.impactCount = 0;
-  if (elapsedSeconds > 0) playback.seconds += elapsedSeconds;
-  const { simulation, pickUp, pasts, shown, seconds } = playback;
+  const elapsed = elapsedSeconds > 0 ? elapsedSeconds : 0;
+  playback.seconds += elapsed;
+  const { simulation, pickUp, pasts, shown, motions, seconds } = playback;
   if (seconds < PICK_UP_SECONDS) {
-    posePickUp(shown, pickUp, seconds / PICK_UP_SECONDS);
+    posePickUp(shown, motions, pickUp, seconds / PICK_UP_SECONDS);
     writePoses(playback, shown);
     return;
   }
@@ -77,11 +80,20 @@ export function advance(playback: Playback, elapsedSeconds: number): void {
   while (simulation.state === 'rolling' && simulation.steps < due) {
     remember(world.bodies, pasts);
     stepSimulation(simulation, playback.onSolved);
+    if (simulation.lastKnock === simulation.steps - 1) logKnock(playback);
   }
   playback.done = simulation.state !== 'rolling';
   const isBetweenSteps = !playback.done && simulation.steps > due;
   if (isBetweenSteps) poseBetweenSteps(shown, world, pasts, simulation.steps - due);
   writePoses(playback, isBetweenSteps ? shown : world);
+  for (let index = 0; index < motions.length; index++) {
+    followBody(motions[index]!, world.bodies[index]!, elapsed);
+  }
+}
+
+/** The time since the tray was last knocked to free a stuck die, or Infinity. */
+export function secondsSinceKnock({ seconds, simulation }: Playback): number {
+  return seconds - simulation.lastKnock / STEPS_PER_SECOND;
 }
 
 /** How the throw ends. If it has not ended yet, the rest is run unseen. */

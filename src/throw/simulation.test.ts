@@ -43,13 +43,19 @@ test('after release, no frame creates an object: not in the step, a nudge or an 
   let creations = 0;
   const { startPlayback, advance } = runInNewContext(script, { created: () => creations++ });
 
-  const [thrown] = throwsOf({ handful: () => Array(30).fill('d2'), aspect: 1, rolls: 1, seed: 1 });
-  const playback = startPlayback(thrown);
+  const resting = { count: 15, layout: 'tidy' };
+  const series = { handful: mixed(30), resting, aspect: 1, rolls: 30, seed: 1 };
+  const playbacks = [...throwsOf(series)].map(startPlayback);
   expect(creations).toBeGreaterThan(0);
   creations = 0;
-  advance(playback, 0.2);
-  while (!playback.done) advance(playback, 1 / 60);
-  expect(playback.simulation.watches.some(({ nudges }) => nudges > 0)).toBe(true);
+  for (const playback of playbacks) {
+    advance(playback, 0.2);
+    while (!playback.done) advance(playback, 1 / 60);
+  }
+  const nudged = playbacks
+    .flatMap(({ simulation }) => simulation.watches)
+    .filter(({ nudges }) => nudges > 0);
+  expect(new Set(nudged.map(({ high }) => high))).toEqual(new Set([false, true]));
   expect(creations).toBe(0);
 });
 

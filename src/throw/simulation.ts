@@ -1,10 +1,10 @@
 import { multiply } from '../physics/quaternion';
 import { STEPS_PER_SECOND } from '../physics/tuning';
 import { vec3 } from '../physics/vector';
-import { type ContactListener, type World, createWorld, step } from '../physics/world';
+import { type StepListener, type World, createWorld, step } from '../physics/world';
 import { modelOf, readLabel } from './dieModel';
 import { CEILING } from './floor';
-import { type Watch, createWatch, nudgeStuckDice } from './nudge';
+import { type Watch, createWatch, nudgeStuckDice, watchForStuckDice } from './nudge';
 import { type Pose, poseOf } from './pose';
 import type { Throw } from './throw';
 import { CAP_SECONDS, NUDGE, PICK_UP_SECONDS, QUIET_SECONDS } from './tuning';
@@ -12,6 +12,7 @@ import { CAP_SECONDS, NUDGE, PICK_UP_SECONDS, QUIET_SECONDS } from './tuning';
 const PICK_UP_STEPS = Math.round(PICK_UP_SECONDS * STEPS_PER_SECOND);
 const QUIET_STEPS = Math.round(QUIET_SECONDS * STEPS_PER_SECOND);
 const LAST_NUDGE_STEP = Math.round(NUDGE.deadline * STEPS_PER_SECOND);
+const STEPS_BETWEEN_KNOCKS = Math.round(NUDGE.interval * STEPS_PER_SECOND);
 const CAP_STEPS = CAP_SECONDS * STEPS_PER_SECOND;
 
 /** A throw from its release onward. It moves unnumbered solids, and knows nothing of a display. */
@@ -20,6 +21,8 @@ export interface Simulation {
   watches: Watch[];
   /** Since the tap. */
   steps: number;
+  /** The step at which the tray was last knocked. */
+  lastKnock: number;
   state: 'rolling' | 'settled' | 'capped';
 }
 
@@ -50,16 +53,21 @@ export function startSimulation(thrown: Throw): Simulation {
     world: worldAtRelease(thrown),
     watches: thrown.bodies.map(createWatch),
     steps: PICK_UP_STEPS,
+    lastKnock: -Infinity,
     state: 'rolling',
   };
 }
 
-export function stepSimulation(simulation: Simulation, onSolved?: ContactListener): void {
-  const { world } = simulation;
-  if (simulation.steps <= LAST_NUDGE_STEP) nudgeStuckDice(world, simulation.watches);
+export function stepSimulation(simulation: Simulation, onSolved?: StepListener): void {
+  const { world, watches, steps } = simulation;
+  const needsKnock = steps <= LAST_NUDGE_STEP && watchForStuckDice(world, watches);
+  if (needsKnock && steps - simulation.lastKnock >= STEPS_BETWEEN_KNOCKS) {
+    nudgeStuckDice(world, watches);
+    simulation.lastKnock = steps;
+  }
   step(world, onSolved);
   simulation.steps++;
-  if (isSettled(world)) simulation.state = 'settled';
+  if (!needsKnock && isSettled(world)) simulation.state = 'settled';
   else if (simulation.steps === CAP_STEPS) simulation.state = 'capped';
 }
 
@@ -70,11 +78,11 @@ export function finishSimulation(simulation: Simulation, { bodies }: Throw): Out
     const { position, orientation } = poseOf(simulation.world.bodies[index]!);
     return { position, orientation: multiply(orientation, modelOf(kind).rotations[numbering]!) };
   });
-  const readings = bodies.map(({ kind }, index) => readLabel(kind, poses[index]!.orientation));
+  const tops = bodies.map(({ kind }, index) => readLabel(kind, poses[index]!.orientation));
   return {
-    labels: readings.map(({ label }) => label),
+    labels: tops.map(({ label }) => label),
     poses,
-    tilts: readings.map(({ tilt }) => tilt),
+    tilts: tops.map(({ tilt }) => tilt),
     seconds: simulation.steps / STEPS_PER_SECOND,
     capped: simulation.state === 'capped',
   };

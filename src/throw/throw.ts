@@ -5,14 +5,8 @@ import { modelOf } from './dieModel';
 import type { Floor } from './floor';
 import { type Point, releaseSpots } from './formation';
 import type { Pose } from './pose';
-import {
-  type NextWord,
-  type RandomSource,
-  uniform,
-  uniformIndex,
-  uniformOrientation,
-  wordsFrom,
-} from './random';
+import { type NextWord, type RandomSource, uniform, uniformIndex, wordsFrom } from './random';
+import { bowlDie, tossCoin } from './release';
 import { THROW } from './tuning';
 
 /** A body that is not thrown. It never moves, and thrown bodies bounce off it. */
@@ -51,7 +45,7 @@ export function planThrow(request: ThrowRequest, random: RandomSource): Throw {
   const { bodies, resting = [], floor, flick } = request;
   const next = wordsFrom(random);
   const { heading, strength } = aimOf(flick) ?? { heading: lengthwise(floor, next), strength: 1 };
-  const speed = strength * THROW.speed;
+  const speed = strength * speedOn(floor);
   const spots = releaseSpots(
     floor,
     heading,
@@ -60,22 +54,35 @@ export function planThrow(request: ThrowRequest, random: RandomSource): Throw {
   );
   const along = ({ x, y }: Point) => x * heading.x + y * heading.y;
   const middle = spots.reduce((sum, spot) => sum + along(spot), 0) / spots.length;
+  const lowest = resting.length > 0 ? THROW.aboveResting : THROW.lowest;
   return {
     floor: { halfWidth: floor.halfWidth, halfDepth: floor.halfDepth },
-    bodies: bodies.map(({ kind, from }, index) => ({
-      kind,
-      ...(from && { from }),
-      release: release(
-        spots[index]!,
+    bodies: bodies.map(({ kind, from }, index) => {
+      const spot = spots[index]!;
+      const aim = {
+        position: vec3(spot.x, spot.y, uniform(next, lowest, lowest + THROW.heightSpread)),
         heading,
-        speed + THROW.lead * (along(spots[index]!) - middle),
-        resting.length > 0 ? THROW.aboveResting : THROW.lowest,
-        next,
-      ),
-      numbering: uniformIndex(next, modelOf(kind).rotations.length),
-    })),
+        speed: speed + THROW.lead * (along(spot) - middle),
+      };
+      return {
+        kind,
+        ...(from && { from }),
+        release: kind === 'd2' ? tossCoin(aim, next) : bowlDie(aim, next),
+        numbering: uniformIndex(next, modelOf(kind).rotations.length),
+      };
+    }),
     ...(resting.length > 0 && { resting: resting.map(({ kind, pose }) => ({ kind, pose })) }),
   };
+}
+
+/**
+ * On a short floor, dice are thrown hard enough to come back off the far wall. On a long one they
+ * would only just reach it and gather there, so they are thrown to stop short of it.
+ */
+function speedOn({ halfWidth, halfDepth }: Floor): number {
+  const { shortFloor: short, longFloor: long } = THROW;
+  const share = (2 * Math.max(halfWidth, halfDepth) - short.length) / (long.length - short.length);
+  return short.speed + (long.speed - short.speed) * Math.max(0, Math.min(1, share));
 }
 
 /** A swipe that goes nowhere, or whose speed could not be measured, is an ordinary throw. */
@@ -95,31 +102,4 @@ function lengthwise({ halfWidth, halfDepth }: Floor, next: NextWord): Point {
   const ahead = Math.sqrt(1 - askew * askew);
   if (halfWidth <= halfDepth * THROW.wideAspect) return { x: askew, y: ahead };
   return { x: uniformIndex(next, 2) ? ahead : -ahead, y: askew };
-}
-
-function release(
-  spot: Point,
-  heading: Point,
-  speed: number,
-  lowest: number,
-  next: NextWord,
-): BodyState {
-  const { speedSpread, fan, highest, toss, topspin, wobble } = THROW;
-  const ahead = speed * uniform(next, 1 - speedSpread, 1 + speedSpread);
-  const aside = speed * uniform(next, -fan, fan);
-  const forward = topspin * uniform(next, 0.5, 1);
-  return {
-    position: vec3(spot.x, spot.y, uniform(next, lowest, highest)),
-    orientation: uniformOrientation(next),
-    velocity: vec3(
-      ahead * heading.x - aside * heading.y,
-      ahead * heading.y + aside * heading.x,
-      uniform(next, -toss, toss),
-    ),
-    spin: vec3(
-      uniform(next, -wobble, wobble) - forward * heading.y,
-      uniform(next, -wobble, wobble) + forward * heading.x,
-      uniform(next, -wobble, wobble),
-    ),
-  };
 }

@@ -17,23 +17,18 @@ export function measureMotion(plan: Throw): { tumbles: number[]; glides: number[
   return { tumbles: tracks.map(({ tumble }) => tumble), glides: tracks.map(({ glide }) => glide) };
 }
 
-/** The medians of a series, and the shares of its dice that are nudged and end in the far half. */
+/** The median tumble, glide and rocking time of a series' dice, and the means of the rest. */
 export function summariseMotion(series: Series) {
   const tracks = Array.from(throwsOf(series), follow).flat();
-  const median = (key: 'tumble' | 'glide' | 'tips' | 'rocking') =>
-    quantile(
-      tracks.map((track) => track[key]),
-      0.5,
-    );
-  const share = (key: 'nudged' | 'inFarHalf') =>
-    tracks.filter((track) => track[key]).length / tracks.length;
+  const all = (key: keyof (typeof tracks)[number]) => tracks.map((track) => Number(track[key]));
+  const mean = (values: number[]) => values.reduce((sum, value) => sum + value, 0) / values.length;
   return {
-    tumble: median('tumble'),
-    glide: median('glide'),
-    tips: median('tips'),
-    rocking: median('rocking'),
-    nudged: share('nudged'),
-    inFarHalf: share('inFarHalf'),
+    tumble: quantile(all('tumble'), 0.5),
+    glide: quantile(all('glide'), 0.5),
+    rocking: quantile(all('rocking'), 0.5),
+    tips: mean(all('tips')),
+    nudged: mean(all('nudged')),
+    inFarHalf: mean(all('inFarHalf')),
   };
 }
 

@@ -1,7 +1,7 @@
-import { type Body, reach } from './body';
+import { type Body, cornersOf, reach } from './body';
 import { type ContactPool, prepareContact } from './contact';
 import { displace } from './energy';
-import { COLLISION, MOTION, SURFACES, type Surface } from './tuning';
+import { COLLISION, MOTION, SURFACES } from './tuning';
 import { vec3 } from './vector';
 
 const { dt, gravity } = MOTION;
@@ -17,24 +17,26 @@ export interface Box {
 
 const tip = vec3();
 
-/** Puts the body back inside the tray, and adds a contact for each corner that nears a side. */
-export function collideWithTray(body: Body, tray: Box, contacts: ContactPool): void {
+/**
+ * Puts the body back inside the tray, and adds a contact for each corner that nears a wall. The
+ * ceiling counts as one.
+ */
+export function collideWithWalls(body: Body, tray: Box, contacts: ContactPool): void {
   const { x, y, z, vx, vy, vz } = body;
   const { halfWidth, halfDepth, height } = tray;
   const near = body.radius + margin;
   const nextX = x + vx * dt;
   const nextY = y + vy * dt;
-  const nextZ = z + (vz - gravity * dt) * dt;
-  if (z < near || nextZ < near) collideWithPlane(body, 0, 0, 1, z, body.felt, contacts);
+  const nextZ = z + vz * dt;
   if (z > height - near || nextZ > height - near) {
-    collideWithPlane(body, 0, 0, -1, height - z, wall, contacts);
+    collideWithPlane(body, 0, 0, -1, height - z, contacts);
   }
   const side = halfWidth - near;
-  if (x > side || nextX > side) collideWithPlane(body, -1, 0, 0, halfWidth - x, wall, contacts);
-  if (x < -side || nextX < -side) collideWithPlane(body, 1, 0, 0, halfWidth + x, wall, contacts);
+  if (x > side || nextX > side) collideWithPlane(body, -1, 0, 0, halfWidth - x, contacts);
+  if (x < -side || nextX < -side) collideWithPlane(body, 1, 0, 0, halfWidth + x, contacts);
   const end = halfDepth - near;
-  if (y > end || nextY > end) collideWithPlane(body, 0, -1, 0, halfDepth - y, wall, contacts);
-  if (y < -end || nextY < -end) collideWithPlane(body, 0, 1, 0, halfDepth + y, wall, contacts);
+  if (y > end || nextY > end) collideWithPlane(body, 0, -1, 0, halfDepth - y, contacts);
+  if (y < -end || nextY < -end) collideWithPlane(body, 0, 1, 0, halfDepth + y, contacts);
 }
 
 /** n is the plane's inward normal, and `distance` is from the plane to the body's centre. */
@@ -44,7 +46,6 @@ function collideWithPlane(
   ny: number,
   nz: number,
   distance: number,
-  surface: Surface,
   contacts: ContactPool,
 ): void {
   const depth = reach(body, -nx, -ny, -nz, tip) - distance;
@@ -55,7 +56,8 @@ function collideWithPlane(
   }
 
   // A corner at r leaves the plane at n·(v + ω × r) = n·v + r·(n × ω).
-  const { corners, mirrored, wx, wy, wz } = body;
+  const corners = cornersOf(body);
+  const { mirrored, wx, wy, wz } = body;
   const leaving = nx * body.vx + ny * body.vy + nz * body.vz;
   const sx = ny * wz - nz * wy;
   const sy = nz * wx - nx * wz;
@@ -82,7 +84,7 @@ function collideWithPlane(
     contacts.count++;
     contact.a = body;
     contact.b = null;
-    contact.surface = surface;
+    contact.surface = wall;
     contact.nx = nx;
     contact.ny = ny;
     contact.nz = nz;
@@ -95,10 +97,7 @@ function collideWithPlane(
   if (contacts.count > first + 1) sortByUrgency(contacts, first);
 }
 
-/**
- * The solver's result leans a little toward the contacts that it visits last. In the order of the
- * shape's corners, that would favour some faces, so those that must be slowed most go first.
- */
+/** As on the felt, the order must not depend on which corners these are. */
 function sortByUrgency({ items, count }: ContactPool, first: number): void {
   for (let index = first + 1; index < count; index++) {
     const contact = items[index]!;
