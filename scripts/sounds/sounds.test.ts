@@ -65,6 +65,7 @@ describe.each(VOICES)('%s', (voice) => {
       wall: [900, 2000],
       die: [2800, 5500],
       coin: [3500, 7000],
+      tick: [900, 2000],
     }[voice];
     for (const hertz of takes.map(centroid)) {
       expect(hertz).toBeGreaterThan(low);

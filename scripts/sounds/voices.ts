@@ -68,4 +68,12 @@ export const RECIPES: Record<Voice, Recipe> = {
     ],
     peak: 0.55,
   },
+  // A die tipping onto its next face: too light to move the board, so it is short and dry.
+  tick: {
+    lengthMs: 45,
+    contactMs: 0.4,
+    scuff: mode(1900, 3, 0.7),
+    modes: [mode(760, 6, 0.7), mode(1180, 5, 1), mode(1750, 4, 0.9), mode(2600, 2.5, 0.5)],
+    peak: 0.7,
+  },
 };

@@ -1,4 +1,6 @@
 import fc from 'fast-check';
+import { advance, startPlayback } from '../../throw/playback';
+import { throwsOf } from '../../throw/testing/series';
 import { createFeedback } from './feedback';
 import { SOUND_NAMES } from './sounds';
 
@@ -82,6 +84,25 @@ test.each(['felt', 'wall', 'die', 'coin'])('%s uses all its takes, none twice ru
   const names = sounds.map(({ name }) => name);
   expect(new Set(names)).toEqual(new Set(SOUND_NAMES.filter((name) => name.startsWith(voice))));
   expect(names.filter((name, index) => name === names[index - 1])).toEqual([]);
+});
+
+test('a rolling d20 ticks from face to face, and seldom falls silent before it has stopped', () => {
+  const rolls = 100;
+  let [ticks, cutShort] = [0, 0];
+  for (const thrown of throwsOf({ handful: () => ['d20'], aspect: 0.85, rolls, seed: 1 })) {
+    const { sounds, after } = setUp();
+    const playback = startPlayback(thrown);
+    let lastHitMs = 0;
+    while (!playback.done) {
+      advance(playback, 1 / 60);
+      after(1000 / 60, ...playback.impacts.slice(0, playback.impactCount));
+      if (playback.impactCount > 0) lastHitMs = 1000 * playback.seconds;
+    }
+    ticks += sounds.filter(({ name }) => name.startsWith('tick')).length;
+    if (lastHitMs - sounds.at(-1).time > 100) cutShort++;
+  }
+  expect(ticks / rolls).toBeGreaterThan(3);
+  expect(cutShort / rolls).toBeLessThan(0.15);
 });
 
 test('each switch takes effect at once, and alone', () => {

@@ -18,6 +18,14 @@ const LEAST_INTENSITY = 0.3;
 /** Its multiples never fall into a cycle, so neither does the order of takes. */
 const GOLDEN_RATIO = (1 + Math.sqrt(5)) / 2;
 
+/** A lighter hit on the felt is a die tipping onto its next face, and a harder one a landing. */
+const HARDEST_TICK = 0.4;
+
+function voiceOf({ surface, coin, strength }: Impact): Voice {
+  if (coin) return 'coin';
+  return surface === 'felt' && strength < HARDEST_TICK ? 'tick' : surface;
+}
+
 export function createFeedback({
   sound,
   haptics,
@@ -39,13 +47,12 @@ export function createFeedback({
     /** Takes one frame's impacts. They would be heard as one, so only the strongest is played. */
     onImpacts(impacts: readonly Impact[]): void {
       if (impacts.length === 0) return;
-      const { surface, coin, strength } = impacts.reduce((a, b) =>
-        b.strength > a.strength ? b : a,
-      );
+      const strongest = impacts.reduce((a, b) => (b.strength > a.strength ? b : a));
+      const { surface, strength } = strongest;
       if (!admit(strength, now())) return;
 
       const scaled = (least: number) => least + (1 - least) * strength;
-      if (settings.sound) sound.play(nextSound(coin ? 'coin' : surface), scaled(LEAST_VOLUME));
+      if (settings.sound) sound.play(nextSound(voiceOf(strongest)), scaled(LEAST_VOLUME));
       if (settings.haptics) haptics.pulse(scaled(LEAST_INTENSITY), surface !== 'felt');
     },
   };

@@ -9,6 +9,10 @@ const WINDOW_MS = 1000;
  */
 const LONGEST_WAIT_MS = 140;
 
+/** Until this many are spent, no wait is longer than this, so a lone die's last ticks are heard. */
+const EARLY_HITS = 8;
+const EARLY_WAIT_MS = 95;
+
 /** A hit this many times stronger than the last does not wait: its absence would be heard. */
 const STANDS_OUT = 1.5;
 
@@ -23,7 +27,8 @@ export function createLimiter() {
     if (spent >= 1) return false;
 
     const waitedMs = timeMs - (playedAt.at(-1) ?? -Infinity);
-    const waitMs = LONGEST_WAIT_MS * spent * (2 - strength);
+    const fullWaitMs = LONGEST_WAIT_MS * spent * (2 - strength);
+    const waitMs = playedAt.length < EARLY_HITS ? Math.min(fullWaitMs, EARLY_WAIT_MS) : fullWaitMs;
     if (waitedMs < waitMs && strength < lastStrength * STANDS_OUT) return false;
 
     playedAt.push(timeMs);

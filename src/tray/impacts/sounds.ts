@@ -2,7 +2,7 @@
  * How many recordings each kind of hit has. They double as the pool of players: a phone cannot
  * start a sound that is still playing.
  */
-export const TAKES = { felt: 6, wall: 4, die: 5, coin: 3 } as const;
+export const TAKES = { felt: 3, wall: 4, die: 4, coin: 3, tick: 4 } as const;
 
 export type Voice = keyof typeof TAKES;
 
