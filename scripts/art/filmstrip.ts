@@ -9,6 +9,7 @@ import { floorFor } from '../../src/throw/floor';
 import { advance, runThrow, startPlayback } from '../../src/throw/playback';
 import { seededRandom } from '../../src/throw/testing/seededRandom';
 import { planThrow } from '../../src/throw/throw';
+import { PICK_UP_SECONDS } from '../../src/throw/tuning';
 import { colors } from '../../src/ui/theme';
 import { describeNotationError } from '../../src/ui/words/notationError';
 import { inStudio } from './studio';
@@ -18,7 +19,7 @@ const USAGE =
 
 const [WIDTH, HEIGHT, COLUMNS, ROWS] = [330, 400, 6, 3];
 
-/** Draws a seeded roll as evenly spaced frames, from the tap to the total, in one picture. */
+/** Draws a seeded roll as evenly spaced frames, from the release to the total, in one picture. */
 async function filmstrip(): Promise<void> {
   const { values, positionals } = parseArgs({
     allowPositionals: true,
@@ -42,10 +43,10 @@ async function filmstrip(): Promise<void> {
   const { halfWidth, halfDepth } = floor;
   const thrown = planThrow({ bodies, floor }, seededRandom(Number(values.seed)));
   const { seconds, labels } = runThrow(thrown);
-  const interval = seconds / (COLUMNS * ROWS);
+  const interval = (seconds - PICK_UP_SECONDS) / (COLUMNS * ROWS - 1);
   const playback = startPlayback(thrown);
   const layers = Array.from({ length: COLUMNS * ROWS }, (_, frame) => {
-    advance(playback, interval);
+    advance(playback, frame === 0 ? PICK_UP_SECONDS : interval);
     const scene: Scene = {
       width: WIDTH,
       height: HEIGHT,
@@ -53,7 +54,7 @@ async function filmstrip(): Promise<void> {
       bounds: { left: -halfWidth, right: halfWidth, near: -halfDepth, far: halfDepth },
       shelfEdge: null,
       skin,
-      bodies,
+      bodies: bodies.map((body, index) => ({ ...body, motion: { ...playback.motions[index]! } })),
       poses: [...playback.poses],
       flourishes: [],
     };

@@ -3,17 +3,26 @@ import type { DieColor } from '../dice/dieColor';
 import type { BodyKind } from '../dice/dieType';
 import type { Skin } from '../skins/skins';
 import { TINTS } from '../skins/tints';
+import { createBodyMotion } from '../throw/bodyMotion';
 import { modelOf } from '../throw/dieModel';
 import { type Brush, effectOf, fill } from './brush';
 import type { Camera } from './camera';
 import type { Placement } from './placement';
 import { LAMP, linearColor } from './shaders/common';
-import { dieShader } from './shaders/die';
+import { STATE_UNIFORMS, dieShader } from './shaders/die';
 import { SHADOW, SHADOW_FRINGE } from './shaders/shadow';
 import { POSE_UNIFORMS } from './shaders/slabs';
 import { printUniforms, slabUniforms } from './solid';
 
-/** What draws one kind of body in one skin and colour. The start of each list is rewritten for each die. */
+/** A fast die is blurred over half of a 60 Hz frame, as on film, so that it does not strobe. */
+const SHUTTER_SECONDS = 1 / 120;
+
+/** The eye can follow a die up to this speed, in widths a second. Only the excess is blurred. */
+const SHARP_SPEED = 7;
+
+const AT_REST = createBodyMotion();
+
+/** What draws one kind of body in one skin and colour. Each die rewrites the pose, motion and box. */
 export interface BodyShaders {
   dieEffect: SkRuntimeEffect;
   dieUniforms: number[];
@@ -21,7 +30,7 @@ export interface BodyShaders {
   shadowUniforms: number[];
   /** Half the side of the square that the shadow fits in, in units of the die. */
   shadowReach: number;
-  shadowBox: { x: number; y: number; width: number; height: number };
+  box: { x: number; y: number; width: number; height: number };
 }
 
 export function createBodyShaders(
@@ -36,11 +45,16 @@ export function createBodyShaders(
   const shadowReach = modelOf(kind).polyhedron.radius + SHADOW_FRINGE;
   return {
     dieEffect: effectOf(brush, dieShader(kind === 'd2' ? 'coin' : 'polyhedron', skin.material)),
-    dieUniforms: [...shared, ...printUniforms(kind, skin.pips ?? false), ...palette, 0],
+    dieUniforms: [
+      ...shared,
+      ...printUniforms(kind, skin.pips ?? false),
+      ...palette,
+      ...Array<number>(STATE_UNIFORMS).fill(0),
+    ],
     shadowEffect: effectOf(brush, SHADOW),
     shadowUniforms: [...shared, shadowReach],
     shadowReach,
-    shadowBox: { x: 0, y: 0, width: 0, height: 0 },
+    box: { x: 0, y: 0, width: 0, height: 0 },
   };
 }
 
@@ -51,7 +65,7 @@ export function drawShadow(
   placement: Placement,
   camera: Camera,
 ): void {
-  const { shadowUniforms: uniforms, shadowBox: box } = shaders;
+  const { shadowUniforms: uniforms, box } = shaders;
   const { z, scale, turn } = placement;
   const x = camera.originX + (placement.x - camera.eyeX) * camera.zoom;
   const y = camera.originY - (placement.y - camera.eyeY) * camera.zoom;
@@ -86,12 +100,30 @@ export function drawDie(
   uniforms[4] = (camera.eyeX - placement.x) / scale;
   uniforms[5] = (camera.eyeY - placement.y) / scale;
   uniforms[6] = (camera.eyeZ - placement.z) / scale;
-  uniforms[uniforms.length - 1] = dimmed ? 1 : 0;
   for (let index = 0; index < 9; index++) uniforms[7 + index] = turn[index]!;
-  fill(
-    brush,
-    canvas,
-    placement.box,
-    shaders.dieEffect.makeShaderWithChildren(uniforms, brush.atlas),
-  );
+  uniforms[uniforms.length - STATE_UNIFORMS] = dimmed ? 1 : 0;
+  writeMotion(shaders, placement);
+  fill(brush, canvas, shaders.box, shaders.dieEffect.makeShaderWithChildren(uniforms, brush.atlas));
+}
+
+/** Sets the motion's uniforms, and a box with room for the blur. */
+function writeMotion({ dieUniforms: uniforms, box }: BodyShaders, placement: Placement): void {
+  const { vx, vy, wx, wy, wz, settled } = placement.motion ?? AT_REST;
+  // A die's surface is about half a width from its centre.
+  const speed = Math.sqrt(vx * vx + vy * vy + (wx * wx + wy * wy + wz * wz) / 4);
+  const open = speed > SHARP_SPEED ? SHUTTER_SECONDS * (1 - SHARP_SPEED / speed) : 0;
+  const at = uniforms.length - STATE_UNIFORMS + 1;
+  uniforms[at] = vx * open;
+  uniforms[at + 1] = vy * open;
+  uniforms[at + 2] = wx * open;
+  uniforms[at + 3] = wy * open;
+  uniforms[at + 4] = wz * open;
+  uniforms[at + 5] = settled;
+  const { x, y, width, height } = placement.box;
+  const across = Math.abs(vx) * open * placement.zoom;
+  const along = Math.abs(vy) * open * placement.zoom;
+  box.x = x - across / 2;
+  box.y = y - along / 2;
+  box.width = width + across;
+  box.height = height + along;
 }

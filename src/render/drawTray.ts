@@ -10,7 +10,7 @@ export function drawFloor(brush: Brush, canvas: SkCanvas, scene: Scene, camera: 
   // The floor runs on a little way under the rim.
   const inset = RIM_WIDTH - 1;
   const floor = {
-    x: inset,
+    x: inset + (scene.jolt ?? 0),
     y: inset,
     width: scene.width - 2 * inset,
     height: scene.height - 2 * inset,
@@ -39,13 +39,13 @@ export function drawRim(brush: Brush, canvas: SkCanvas, scene: Scene, camera: Ca
   canvas.drawRect({ x: 0, y: bottom, width, height: height - bottom }, brush.paint);
 }
 
-function measureTray({ width, height, pixelRatio, shelfEdge }: Scene, camera: Camera) {
+function measureTray({ width, height, pixelRatio, shelfEdge, jolt = 0 }: Scene, camera: Camera) {
   // The rim is at the walls' height, so their feet are nearer to the spot under the eye.
   const shrink = WALL_HEIGHT / camera.eyeZ;
   const footX = RIM_WIDTH + (camera.originX - RIM_WIDTH) * shrink;
   const footY = RIM_WIDTH + (camera.originY - RIM_WIDTH) * shrink;
   const railTop = project(camera, 0, (shelfEdge ?? 0) + RAIL_WIDTH, 0).y;
   const railBottom = railTop + RAIL_WIDTH * camera.zoom;
-  const uniforms = [width, height, 1 / pixelRatio, footX, footY, railTop, railBottom];
+  const uniforms = [width, height, 1 / pixelRatio, footX, footY, railTop, railBottom, jolt];
   return { uniforms, footX, footY, railBottom };
 }

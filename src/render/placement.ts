@@ -1,5 +1,6 @@
 import type { BodyKind } from '../dice/dieType';
 import type { Polyhedron } from '../physics/polyhedron';
+import type { BodyMotion } from '../throw/bodyMotion';
 import { modelOf } from '../throw/dieModel';
 import { POSE_SIZE } from '../throw/pose';
 import type { Camera } from './camera';
@@ -14,6 +15,7 @@ export interface Placement {
   kind: BodyKind;
   polyhedron: Polyhedron;
   scale: number;
+  motion: BodyMotion | undefined;
   /** The centre, in the world. */
   x: number;
   y: number;
@@ -35,7 +37,7 @@ export function placeBodies(scene: SceneGeometry, camera: Camera, placements: Pl
   const { bodies, poses } = scene;
   let count = 0;
   for (let body = 0; body < bodies.length; body++) {
-    const { kind, scale } = bodies[body]!;
+    const { kind, scale, motion } = bodies[body]!;
     if (scale <= 0) continue;
     const placement = (placements[count++] ??= createPlacement(kind));
     if (placement.kind !== kind) {
@@ -44,6 +46,7 @@ export function placeBodies(scene: SceneGeometry, camera: Camera, placements: Pl
     }
     placement.body = body;
     placement.scale = scale;
+    placement.motion = motion;
     takePose(placement, poses, body * POSE_SIZE);
     frame(placement, camera, scene.width, scene.height);
   }
@@ -56,6 +59,7 @@ function createPlacement(kind: BodyKind): Placement {
     kind,
     polyhedron: modelOf(kind).polyhedron,
     scale: 1,
+    motion: undefined,
     x: 0,
     y: 0,
     z: 0,

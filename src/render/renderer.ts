@@ -39,6 +39,7 @@ export function drawScene(renderer: Renderer, canvas: SkCanvas, scene: Scene): v
   const { width, height } = scene;
   if (!(width > 2 * RIM_WIDTH && height > 2 * RIM_WIDTH)) return;
   const camera = fitCamera(width, height, scene.bounds);
+  camera.originX += scene.jolt ?? 0;
   const count = placeBodies(scene, camera, renderer.placements);
   drawFloor(renderer.brush, canvas, scene, camera);
   drawUnderDice(renderer, canvas, scene, camera, count);

@@ -1,6 +1,7 @@
 import type { DieColor } from '../dice/dieColor';
 import type { BodyKind } from '../dice/dieType';
 import type { Skin } from '../skins/skins';
+import type { BodyMotion } from '../throw/bodyMotion';
 
 /** A rectangle of the floor, in world units. `near` is its least y, at the bottom of the screen. */
 export interface Bounds {
@@ -24,6 +25,8 @@ export interface SceneBody {
   badged?: boolean;
   /** Whether it is faded, as a dropped die is. */
   dimmed?: boolean;
+  /** Absent for a body that is not being thrown. */
+  motion?: BodyMotion;
 }
 
 /** The brief mark around a natural 20 (`max`) or a natural 1 (`min`). */
@@ -52,6 +55,8 @@ export interface Scene extends SceneGeometry {
   pixelRatio: number;
   /** The world y beyond which the floor is the shelf for held dice. Null for no shelf. */
   shelfEdge: number | null;
+  /** How far a knock has moved the tray and all that is in it to the right, in points. */
+  jolt?: number;
   skin: Skin;
   flourishes: readonly Flourish[];
 }

@@ -5,6 +5,9 @@ import { FORMS, type Form } from './forms';
 import { MATERIALS } from './materials';
 import { SLABS } from './slabs';
 
+/** How many floats at the end of a die's uniforms say whether it is dimmed and how it moves. */
+export const STATE_UNIFORMS = 7;
+
 /** Ray-casts one die. Everything is worked out in the die's own frame, except reflections. */
 export function dieShader(form: Form, material: Material): string {
   return `
@@ -24,6 +27,11 @@ uniform float3 PIP;
 uniform float3 EDGE;
 uniform float3 VEIN;
 uniform float dimmed;
+// How far the die travels and turns while a camera's shutter would be open.
+uniform float2 blurTravel;
+uniform float3 blurTurn;
+// At 0, as the die tumbles, all numerals are inked alike, so that none flashes as it passes the top.
+uniform float settled;
 ${GLYPH}
 ${NOISE}
 
@@ -35,6 +43,8 @@ const float3 DIMMED_GROUND = float3(0.05, 0.1, 0.08);
 const float3x3 SKEW = float3x3(0.8, 0.36, -0.48, 0, 0.8, 0.6, 0.6, -0.48, 0.64);
 // How strongly the numerals that are not the result are inked.
 const float SIDE_INK = 0.46;
+// Where a tumbling die's numerals are, between those and the result.
+const float TUMBLING_INK = 0.4;
 // How the numeral at a d4's upward corner outbids the others for a face, grows and moves down.
 const float APEX_CLAIM = 0.95;
 const float2 APEX_STRETCH = float2(1.42, 2.15);
@@ -97,8 +107,8 @@ struct Numeral {
 
 Numeral numeralAt(Hit hit, float3 view) {
   Numeral numeral;
-  numeral.result = smoothstep(-0.07, 0.0, hit.upness - hit.bestUpness);
-  numeral.apex = readsAtApex * smoothstep(0.8, 0.99, hit.upness);
+  numeral.result = mix(TUMBLING_INK, smoothstep(-0.07, 0.0, hit.upness - hit.bestUpness), settled);
+  numeral.apex = readsAtApex * settled * smoothstep(0.8, 0.99, hit.upness);
   float3 top = normalize(hit.mark.xyz - hit.face * dot(hit.mark.xyz, hit.face) + 1e-9);
   float3 right = cross(top, hit.face);
   float cell = hit.mark.w;
@@ -109,10 +119,12 @@ Numeral numeralAt(Hit hit, float3 view) {
   at *= texels;
 
   float facing = max(-dot(hit.face, view), 0.25);
-  float pixel = min(spot.w * mix(texels.x, texels.y / facing, 0.6), 9.0);
+  // A blurred numeral is softened too, or its sharp outline would show the blur's grain.
+  float blur = length(blurTravel + cross(blurTurn, turn * hit.point).xy);
+  float pixel = min((spot.w + 0.5 * blur) * mix(texels.x, texels.y / facing, 0.6), 9.0);
   float depth = glyph(cell, at);
   numeral.ink = saturate((depth + 0.35) / pixel + 0.5) * (1.0 - smoothstep(0.3, 0.9, hit.edge));
-  numeral.ink *= mix(SIDE_INK, 1.0, numeral.result);
+  numeral.ink *= mix(SIDE_INK, 1.0, numeral.result) / (1.0 + 2.5 * blur);
 
   float2 toLamp = float2(dot(LAMP * turn, right), dot(LAMP * turn, top));
   float onOutline = 1.0 - smoothstep(0.0, 1.2 + 0.5 * pixel, abs(depth));
@@ -139,15 +151,26 @@ float3 illuminate(Surface s, float3 normal, float3 view, float edge, float fill)
   return color + 0.12 * max(most(color.rgbb) - 1.0, 0.0);
 }
 
+// Each pixel sees the die at its own moment, from -0.5 to 0.5, and neighbours' moments are spread
+// evenly by the R2 sequence. That blurs a fast die with one ray a pixel.
+float momentAt(float2 xy) {
+  float2 pixel = floor(xy / (spot.z * spot.w));
+  return fract(dot(pixel, float2(0.7548777, 0.5698403))) - 0.5;
+}
+
 half4 main(float2 xy) {
-  float3 origin = fromView(xy);
+  float moment = momentAt(xy);
+  float3 turnBack = -moment * blurTurn;
+  float3 origin = fromView(xy) - float3(moment * blurTravel, 0);
   float3 worldView = normalize(origin - offset);
-  float3 view = worldView * turn;
-  Hit hit = trace(origin * turn, view, float3(0, 0, 1) * turn);
+  float3 view = normalize(worldView + cross(turnBack, worldView)) * turn;
+  Hit hit = trace((origin + cross(turnBack, origin)) * turn, view, float3(0, 0, 1) * turn);
   if (hit.cover <= 0.0) return half4(0);
 
   Numeral numeral = numeralAt(hit, view);
   Surface s = surfaceAt(hit, view, numeral.calm);
+  // Sharp highlights would sparkle on a spinning die.
+  s.gloss /= 1.0 + 6.0 * length(blurTurn);
   // Faces are lit as if slightly domed, as polished ones are, so that light slides across them.
   float3 lean = 0.26 * hit.point + s.bump;
   float3 normal = turn * normalize(hit.normal + lean - hit.normal * dot(lean, hit.normal));

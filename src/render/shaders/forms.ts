@@ -64,7 +64,7 @@ Hit trace(float3 origin, float3 direction, float3 up) {
   if (readsAtApex > 0.0) {
     // Each corner has its own numeral, and the one that points up takes over the face.
     float4 heights = -rise0;
-    float4 claims = APEX_CLAIM * smoothstep(0.8, 0.99, heights) - at0;
+    float4 claims = APEX_CLAIM * settled * smoothstep(0.8, 0.99, heights) - at0;
     float4 corner = step(most(claims), claims);
     hit.mark = backMarks[0] * corner;
     hit.upness = dot(heights, corner);

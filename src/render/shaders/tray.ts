@@ -18,6 +18,7 @@ uniform float pixel;
 uniform float2 foot;
 // The top and bottom of the shelf's rail.
 uniform float2 rail;
+uniform float jolt;
 
 // Cheap enough for every pixel. It differs between GPUs, which does not matter for grain.
 float speck(float2 cell) {
@@ -53,7 +54,8 @@ float3 moulded(float3 wood, float section, float lampSide) {
 export const FELT = `
 ${TRAY}
 
-half4 main(float2 xy) {
+half4 main(float2 inView) {
+  float2 xy = inView - float2(jolt, 0);
   float nap = speck(floor(float2(xy.x * 0.7 + xy.y * 0.5, xy.y * 1.5 - xy.x * 1.1)))
     + speck(floor(float2(xy.x * 1.6 + xy.y * 0.9, xy.y * 0.6 - xy.x * 0.45)));
   return half4(float3(0.094, 0.262, 0.192) * (lamplight(xy) + 0.075 * nap), 1);
@@ -75,7 +77,8 @@ float3 within(float2 xy, float2 low, float2 high, float radius) {
   return float3(radius - dot(q, way), way * sign(offCentre));
 }
 
-half4 main(float2 xy) {
+half4 main(float2 inView) {
+  float2 xy = inView - float2(jolt, 0);
   float3 outer = within(xy, float2(0), size, CORNER);
   float3 ground = within(xy, foot, size - float2(foot.x, WIDTH), CORNER - WIDTH);
   // Four boards, mitred at the corners.
@@ -105,7 +108,8 @@ export const SHELF = `
 ${TRAY}
 ${WALNUT}
 
-half4 main(float2 xy) {
+half4 main(float2 inView) {
+  float2 xy = inView - float2(jolt, 0);
   float pebble = speck(floor(xy * 0.8 + 0.6 * sin(xy.yx * 1.3)));
   float3 leather = float3(0.2, 0.125, 0.09) * (lamplight(xy) + 0.1 * pebble);
   float fromRail = rail.x - xy.y;

@@ -196,3 +196,18 @@ describe('a flourish', () => {
     expect(film().flatMap(({ flourishes }) => flourishes)).toEqual([]);
   });
 });
+
+test('a throw is drawn with its motion and its knocks, and leaves neither behind', () => {
+  const table = tableOf(many(30, 'd2'));
+  const { tray, animator, film } = setUp(table);
+  const jolts = [];
+  for (let count = 0; count < 5; count++) {
+    throwLoose(tray, table, false);
+    film(40);
+    expect(animator.current().bodies.every(({ motion }) => motion.settled === 0)).toBe(true);
+    jolts.push(...film().map(({ jolt }) => jolt));
+    expect(animator.current().bodies.some(({ motion }) => motion)).toBe(false);
+    expect(jolts.at(-1)).toBe(0);
+  }
+  expect(Math.max(...jolts)).toBeGreaterThan(2);
+});

@@ -1,11 +1,18 @@
 import type { DieColor } from '../../dice/dieColor';
 import type { Flourish, Scene } from '../../render/scene';
 import type { Impact } from '../../throw/impact';
-import { type Playback, advance, outcomeOf, startPlayback } from '../../throw/playback';
+import {
+  type Playback,
+  advance,
+  outcomeOf,
+  secondsSinceKnock,
+  startPlayback,
+} from '../../throw/playback';
 import { POSE_SIZE, readPose, writePose } from '../../throw/pose';
 import { PICK_UP_SECONDS } from '../../throw/tuning';
 import { bodiesOf, isOnShelf } from '../layout/layout';
 import type { Report, Update } from '../messages';
+import { joltAfter } from './jolt';
 import { GLIDE_SECONDS, catchUp } from './moves';
 import { type Sprite, restingSprite, startMove } from './sprite';
 import { advanceSprites, spritesFor } from './sprites';
@@ -28,7 +35,7 @@ export interface Mark {
 export type Marks = Record<string, Mark>;
 
 /** The parts of a scene that move. */
-type MovingParts = Pick<Scene, 'bounds' | 'shelfEdge' | 'bodies' | 'poses' | 'flourishes'>;
+type MovingParts = Pick<Scene, 'bounds' | 'shelfEdge' | 'jolt' | 'bodies' | 'poses' | 'flourishes'>;
 
 /** Turns the tray's updates into motion over time. It knows no clock and no canvas. */
 interface Animator {
@@ -64,7 +71,7 @@ export function createAnimator(report: (report: Report) => void): Animator {
   function update(next: Update) {
     const { dice, space } = next.layout;
     const bodies = bodiesOf(dice);
-    playing = undefined;
+    stopPlaying();
     if (next.type === 'throw') {
       highlighted = [];
       sprites = spritesFor(sprites, bodies);
@@ -72,12 +79,14 @@ export function createAnimator(report: (report: Report) => void): Animator {
       const thrown = sprites.filter(
         ({ dieId, leaving }) => !leaving && next.dice.some(({ id }) => id === dieId),
       );
-      for (const sprite of thrown) {
+      const playback = startPlayback(next.plan);
+      thrown.forEach((sprite, body) => {
+        sprite.motion = playback.motions[body];
         // A pair's tag lies on the top face, and a tumbling die has none.
         sprite.pair = null;
         if (sprite.move) startMove(sprite, catchUp(sprite.pose));
-      }
-      playing = { throwId: next.throwId, playback: startPlayback(next.plan), thrown };
+      });
+      playing = { throwId: next.throwId, playback, thrown };
     } else if (next.animated) {
       sprites = spritesFor(sprites, bodies);
       zoom = zoomTo(zoom, space, GLIDE_SECONDS);
@@ -87,6 +96,11 @@ export function createAnimator(report: (report: Report) => void): Animator {
       zoom = stillZoom(space);
     }
     applyMarks();
+  }
+
+  function stopPlaying() {
+    for (const sprite of playing?.thrown ?? []) sprite.motion = undefined;
+    playing = undefined;
   }
 
   function applyMarks() {
@@ -114,7 +128,7 @@ export function createAnimator(report: (report: Report) => void): Animator {
   }
 
   function endThrow({ throwId, playback, thrown }: PlayingThrow) {
-    playing = undefined;
+    stopPlaying();
     for (const sprite of thrown) sprite.pose = sprite.target;
     report({ type: 'landed', throwId, outcome: outcomeOf(playback) });
   }
@@ -177,6 +191,7 @@ export function createAnimator(report: (report: Report) => void): Animator {
       return {
         bounds: boundsOf(space),
         shelfEdge: space.shelfDepth > 0 ? space.halfDepth : null,
+        jolt: playing ? joltAfter(secondsSinceKnock(playing.playback)) : 0,
         bodies: sprites,
         poses,
         flourishes: flourishes(),
