@@ -73,9 +73,11 @@ export function step(world: World, onSolved?: StepListener): void {
     accelerate(body);
     if (body.feltContactCount === 0) continue;
     meetFelt(body);
+    // A body that touches something else too is solved together with it, below.
     if (!body.hasContact) solveFelt(body, maxSweeps);
   }
   if (contacts.count > 0) solveContacts(bodies, contacts);
+
   for (let index = 0; index < count; index++) {
     const body = bodies[index]!;
     if (body.asleep) continue;
@@ -85,6 +87,7 @@ export function step(world: World, onSolved?: StepListener): void {
   }
   if (contacts.count > 0) bounce(bodies, contacts);
   onSolved?.(world);
+
   for (let index = 0; index < count; index++) {
     const body = bodies[index]!;
     if (body.asleep) {
