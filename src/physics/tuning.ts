@@ -43,8 +43,8 @@ export const ROLLING = {
    * So a d4 gets going, and a d20 does not roll on for ever.
    */
   lossPerHit: 0.02,
-  /** It needs the energy to climb this share of the way from lying flat to standing on a corner. */
-  leastClimb: 0.75,
+  /** It needs this many times the energy that would lift it from a face onto a corner. */
+  leastClimb: 1,
   /** A die that lands flat stops dead. What little motion it has left is multiplied by at most this. */
   mostSpeedUp: 3,
 };

@@ -33,7 +33,7 @@ export function watchForStuckDice({ bodies }: World, watches: Watch[]): boolean 
     const watch = watches[index]!;
     if (watch.secondsLeft > 0) continueHop(body, watch);
     if (body.z - body.innerRadius < lift && !body.squeezed) watch.stuck = 0;
-    else if (body.quietSteps > 0 || ((body.leanSteps > 0 || body.squeezed) && isHeldUp(body))) {
+    else if (body.quietSteps > 0 || (!mayTeeter(body, watch) && isHeldUp(body))) {
       watch.stuck += dt;
       if (watch.stuck >= patience) found = true;
     }
@@ -57,6 +57,11 @@ export function nudgeStuckDice(world: World, watches: Watch[]): void {
     watch.stuck = 0;
     watch.nudges++;
   }
+}
+
+/** A die that touches only the felt is left to fall by itself, unless it has been stuck before. */
+function mayTeeter(body: Body, watch: Watch): boolean {
+  return body.leanSteps === 0 && !body.squeezed && watch.nudges === 0;
 }
 
 function isHeldUp({ vx, vy, vz, wx, wy }: Body): boolean {
