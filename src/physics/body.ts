@@ -205,33 +205,33 @@ export function cornersOf(body: Body): Vec3[] {
   return corners;
 }
 
-/**
- * How far the body reaches from its centre along n, in lengths of n. Writes the offset of the
- * corner that reaches farthest to `tip`.
- */
-export function reach(body: Body, nx: number, ny: number, nz: number, tip: Vec3): number {
-  const corners = body.cornersAreStale ? cornersOf(body) : body.corners;
-  const { mirrored } = body;
+/** The corner that reaches farthest along n, or on a mirrored body the one opposite to that. */
+export function farthestCorner(
+  corners: Vec3[],
+  mirrored: boolean,
+  nx: number,
+  ny: number,
+  nz: number,
+): Vec3 {
   let farthest = 0;
-  let best = tip;
-  let sign = 1;
+  let best = 0;
   for (let index = corners.length - 1; index >= 0; index--) {
     const corner = corners[index]!;
-    const along = corner.x * nx + corner.y * ny + corner.z * nz;
+    let along = corner.x * nx + corner.y * ny + corner.z * nz;
+    if (along < 0 && mirrored) along = -along;
     if (along > farthest) {
       farthest = along;
-      best = corner;
-      sign = 1;
-    } else if (-along > farthest && mirrored) {
-      farthest = -along;
-      best = corner;
-      sign = -1;
+      best = index;
     }
   }
-  tip.x = sign * best.x;
-  tip.y = sign * best.y;
-  tip.z = sign * best.z;
-  return farthest;
+  return corners[best]!;
+}
+
+/** How far the body reaches from its centre along n, in lengths of n. */
+export function reach(body: Body, nx: number, ny: number, nz: number): number {
+  const { x, y, z } = farthestCorner(cornersOf(body), body.mirrored, nx, ny, nz);
+  const along = x * nx + y * ny + z * nz;
+  return along < 0 ? -along : along;
 }
 
 /**

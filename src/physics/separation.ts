@@ -1,13 +1,21 @@
-import { type Body, reach } from './body';
+import { type Body, cornersOf, farthestCorner } from './body';
 import { COLLISION } from './tuning';
 import { type Vec3, vec3 } from './vector';
 
 const { portalTolerance, maxPortalSteps } = COLLISION;
 const { sqrt } = Math;
 
-/** A point a − b of the Minkowski difference M, with a and b measured from their own centres. */
-interface PortalPoint extends Vec3 {
-  onA: Vec3;
+/**
+ * A point m = a − b of the Minkowski difference M, with a and b measured from their own centres. It
+ * has no `x`, because Hermes is slower when one function reads one name from two kinds of object.
+ */
+interface PortalPoint {
+  mx: number;
+  my: number;
+  mz: number;
+  ax: number;
+  ay: number;
+  az: number;
 }
 
 /** How two bodies lie to each other, and the working storage for finding that out. */
@@ -23,7 +31,7 @@ export interface Separation {
 }
 
 export function createSeparation(): Separation {
-  const point = () => ({ x: 0, y: 0, z: 0, onA: vec3() });
+  const point = () => ({ mx: 0, my: 0, mz: 0, ax: 0, ay: 0, az: 0 });
   return {
     normal: vec3(),
     gap: 0,
@@ -47,7 +55,9 @@ export function findSeparation(a: Body, b: Body, within: number, out: Separation
   const dy = b.y - a.y;
   // Bodies with the very same centre may be parted in any direction.
   const dz = dx === 0 && dy === 0 && b.z === a.z ? portalTolerance : b.z - a.z;
-  const { portal, onB } = out;
+  const cornersA = cornersOf(a);
+  const cornersB = cornersOf(b);
+  const { portal } = out;
   let p = portal[0];
   let q = portal[1];
   let r = portal[2];
@@ -62,15 +72,20 @@ export function findSeparation(a: Body, b: Body, within: number, out: Separation
     nx /= size;
     ny /= size;
     nz /= size;
-    const { onA } = next;
-    const extent = reach(a, nx, ny, nz, onA) + reach(b, -nx, -ny, -nz, onB);
+    const { x: ax, y: ay, z: az } = farthestCorner(cornersA, a.mirrored, nx, ny, nz);
+    const { x: bx, y: by, z: bz } = farthestCorner(cornersB, b.mirrored, -nx, -ny, -nz);
+    const alongA = ax * nx + ay * ny + az * nz;
+    const alongB = bx * nx + by * ny + bz * nz;
+    const signA = alongA < 0 ? -1 : 1;
+    const signB = alongB < 0 ? -1 : 1;
+    const extent = signA * alongA + signB * alongB;
     const gap = nx * dx + ny * dy + nz * dz - extent;
     if (gap > within) return false;
 
     if (steps === 0) {
       openPortal(a, b, nx, ny, nz, out);
     } else if (
-      extent - (nx * p.x + ny * p.y + nz * p.z) < portalTolerance ||
+      extent - (nx * p.mx + ny * p.my + nz * p.mz) < portalTolerance ||
       steps === maxPortalSteps
     ) {
       out.normal.x = nx;
@@ -81,20 +96,20 @@ export function findSeparation(a: Body, b: Body, within: number, out: Separation
       return true;
     }
 
-    const x = (next.x = onA.x - onB.x);
-    const y = (next.y = onA.y - onB.y);
-    const z = (next.z = onA.z - onB.z);
+    const x = (next.mx = (next.ax = signA * ax) + signB * bx);
+    const y = (next.my = (next.ay = signA * ay) + signB * by);
+    const z = (next.mz = (next.az = signA * az) + signB * bz);
     // The new point splits the portal in three. The ray's side of the planes through the new
     // point and p, q and r tells which part it passes through.
     const sx = dy * z - dz * y;
     const sy = dz * x - dx * z;
     const sz = dx * y - dy * x;
     const spare = next;
-    const leftOfQ = sx * q.x + sy * q.y + sz * q.z > 0;
-    if (leftOfQ && sx * r.x + sy * r.y + sz * r.z <= 0) {
+    const leftOfQ = sx * q.mx + sy * q.my + sz * q.mz > 0;
+    if (leftOfQ && sx * r.mx + sy * r.my + sz * r.mz <= 0) {
       next = p;
       p = spare;
-    } else if (!leftOfQ && sx * p.x + sy * p.y + sz * p.z > 0) {
+    } else if (!leftOfQ && sx * p.mx + sy * p.my + sz * p.mz > 0) {
       next = r;
       r = spare;
     } else {
@@ -102,13 +117,13 @@ export function findSeparation(a: Body, b: Body, within: number, out: Separation
       q = spare;
     }
 
-    const { x: px, y: py, z: pz } = p;
-    const ux = q.x - px;
-    const uy = q.y - py;
-    const uz = q.z - pz;
-    const vx = r.x - px;
-    const vy = r.y - py;
-    const vz = r.z - pz;
+    const { mx: px, my: py, mz: pz } = p;
+    const ux = q.mx - px;
+    const uy = q.my - py;
+    const uz = q.mz - pz;
+    const vx = r.mx - px;
+    const vy = r.my - py;
+    const vz = r.mz - pz;
     nx = uy * vz - uz * vy;
     ny = uz * vx - ux * vz;
     nz = ux * vy - uy * vx;
@@ -137,13 +152,12 @@ function openPortal(a: Body, b: Body, nx: number, ny: number, nz: number, out: S
     const y = 0.75 * ny + alongU * uy + alongV * vy;
     const z = 0.75 * nz + alongU * uz - alongV * ny;
     const point = out.portal[index]!;
-    const { onA } = point;
-    point.x = radius * x;
-    point.y = radius * y;
-    point.z = radius * z;
-    onA.x = radiusA * x;
-    onA.y = radiusA * y;
-    onA.z = radiusA * z;
+    point.mx = radius * x;
+    point.my = radius * y;
+    point.mz = radius * z;
+    point.ax = radiusA * x;
+    point.ay = radiusA * y;
+    point.az = radiusA * z;
     // A third of a turn.
     const turned = -0.5 * alongU - 0.866 * alongV;
     alongV = 0.866 * alongU - 0.5 * alongV;
@@ -161,9 +175,9 @@ function locateTouch(
   dz: number,
   { onA, onB }: Separation,
 ): void {
-  const { x: px, y: py, z: pz, onA: pA } = p;
-  const { x: qx, y: qy, z: qz, onA: qA } = q;
-  const { x: rx, y: ry, z: rz, onA: rA } = r;
+  const { mx: px, my: py, mz: pz } = p;
+  const { mx: qx, my: qy, mz: qz } = q;
+  const { mx: rx, my: ry, mz: rz } = r;
   let ofP = dx * (qy * rz - qz * ry) + dy * (qz * rx - qx * rz) + dz * (qx * ry - qy * rx);
   let ofQ = dx * (ry * pz - rz * py) + dy * (rz * px - rx * pz) + dz * (rx * py - ry * px);
   let ofR = dx * (py * qz - pz * qy) + dy * (pz * qx - px * qz) + dz * (px * qy - py * qx);
@@ -171,9 +185,9 @@ function locateTouch(
   ofP /= total;
   ofQ /= total;
   ofR /= total;
-  onA.x = ofP * pA.x + ofQ * qA.x + ofR * rA.x;
-  onA.y = ofP * pA.y + ofQ * qA.y + ofR * rA.y;
-  onA.z = ofP * pA.z + ofQ * qA.z + ofR * rA.z;
+  onA.x = ofP * p.ax + ofQ * q.ax + ofR * r.ax;
+  onA.y = ofP * p.ay + ofQ * q.ay + ofR * r.ay;
+  onA.z = ofP * p.az + ofQ * q.az + ofR * r.az;
   onB.x = onA.x - (ofP * px + ofQ * qx + ofR * rx);
   onB.y = onA.y - (ofP * py + ofQ * qy + ofR * ry);
   onB.z = onA.z - (ofP * pz + ofQ * qz + ofR * rz);

@@ -2,7 +2,6 @@ import { type Body, cornersOf, reach } from './body';
 import { type ContactPool, prepareContact } from './contact';
 import { displace } from './energy';
 import { COLLISION, MOTION, SURFACES } from './tuning';
-import { vec3 } from './vector';
 
 const { dt, gravity } = MOTION;
 const { margin } = COLLISION;
@@ -14,8 +13,6 @@ export interface Box {
   halfDepth: number;
   height: number;
 }
-
-const tip = vec3();
 
 /**
  * Puts the body back inside the tray, and adds a contact for each corner that nears a wall. The
@@ -48,7 +45,7 @@ function collideWithPlane(
   distance: number,
   contacts: ContactPool,
 ): void {
-  const depth = reach(body, -nx, -ny, -nz, tip) - distance;
+  const depth = reach(body, -nx, -ny, -nz) - distance;
   if (depth > 0) {
     displace(body, depth, nx, ny, nz);
     distance += depth;

@@ -1,6 +1,6 @@
 import { type Body, reach } from '../physics/body';
 import { type Quat, inverse, multiply, slerp } from '../physics/quaternion';
-import { type Vec3, lerp, vec3 } from '../physics/vector';
+import { type Vec3, lerp } from '../physics/vector';
 import { type World, collide } from '../physics/world';
 import type { BodyMotion } from './bodyMotion';
 import { modelOf } from './dieModel';
@@ -33,8 +33,8 @@ export function createPickUp(thrown: Throw, shown: World): PickUp {
   const startFloor = { ...thrown.floor };
   shown.bodies.forEach((body, index) => {
     place(body, paths[index]!.from.position, paths[index]!.from.orientation);
-    const width = Math.abs(body.x) + reach(body, Math.sign(body.x), 0, 0, vec3());
-    const depth = Math.abs(body.y) + reach(body, 0, Math.sign(body.y), 0, vec3());
+    const width = Math.abs(body.x) + reach(body, Math.sign(body.x), 0, 0);
+    const depth = Math.abs(body.y) + reach(body, 0, Math.sign(body.y), 0);
     startFloor.halfWidth = Math.max(startFloor.halfWidth, width);
     startFloor.halfDepth = Math.max(startFloor.halfDepth, depth);
   });
