@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { advance, startPlayback } from '../../throw/playback';
 import { throwsOf } from '../../throw/testing/series';
 import { createFeedback } from './feedback';
-import { SOUND_NAMES } from './sounds';
+import { SOUND_NAMES, VOICES } from './sounds';
 
 const hit = (strength, surface = 'felt', coin = false) => ({ strength, surface, coin });
 
@@ -78,9 +78,10 @@ test('each surface has its own sounds, and a coin rings on any', () => {
   expect(pulses.map(({ hard }) => hard)).toEqual([false, true, true, false]);
 });
 
-test.each(['felt', 'wall', 'die', 'coin'])('%s uses all its takes, none twice running', (voice) => {
+test.each(VOICES)('%s uses all its takes, none twice running', (voice) => {
   const { sounds, after } = setUp();
-  for (let count = 0; count < 60; count++) after(500, hit(1, voice, voice === 'coin'));
+  const impact = voice === 'tick' ? hit(0.2) : hit(1, voice, voice === 'coin');
+  for (let count = 0; count < 60; count++) after(500, impact);
   const names = sounds.map(({ name }) => name);
   expect(new Set(names)).toEqual(new Set(SOUND_NAMES.filter((name) => name.startsWith(voice))));
   expect(names.filter((name, index) => name === names[index - 1])).toEqual([]);

@@ -33,7 +33,7 @@ export function createFeedback({
   now = () => performance.now(),
 }: FeedbackOptions) {
   const admit = createLimiter();
-  const lastTake: Record<Voice, number> = { felt: 0, wall: 0, die: 0, coin: 0 };
+  const lastTake: Record<Voice, number> = { felt: 0, wall: 0, die: 0, coin: 0, tick: 0 };
   let played = 0;
 
   /** Steps on by one or two, so that no take follows itself. */
