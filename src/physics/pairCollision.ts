@@ -5,7 +5,7 @@ import { type Separation, findSeparation } from './separation';
 import { COLLISION, MOTION, REST, SURFACES } from './tuning';
 
 const { dt } = MOTION;
-const { margin, slop } = COLLISION;
+const { margin, slop, deepOverlap } = COLLISION;
 const { restingOverlap } = REST;
 const { die } = SURFACES;
 
@@ -63,6 +63,8 @@ function collidePair(a: Body, b: Body, separation: Separation, contacts: Contact
     const ofA = a.asleep ? 0 : b.asleep ? depth : depth / 2;
     displace(a, -ofA, nx, ny, nz);
     if (!b.asleep) displace(b, depth - ofA, nx, ny, nz);
+    // Jammed between a fixed body and something else, the only way out is up.
+    if (b.fixed && a.squeezed && -gap > deepOverlap) displace(a, depth / 2, 0, 0, 1);
     if (-gap > contacts.deepest) contacts.deepest = -gap;
     if (gap < -restingOverlap) {
       a.quietSteps = b.quietSteps = 0;
