@@ -72,7 +72,7 @@ for (const [width, height] of [
   });
 }
 
-test('during a roll the banner keeps its space and cannot be reached', async ({ player, page }) => {
+test('during a roll the banner keeps its space and cannot be reached', async ({ player }) => {
   await player.open();
   await player.trayIsDrawn();
   await player.add('d20');

@@ -57,7 +57,7 @@ test('a Yahtzee turn is three throws and a press for each die kept', async ({ pl
   const last = await player.roll();
   expect(last.results).toHaveLength(2);
   expect(await held()).toEqual(expect.arrayContaining(kept));
-  await expect(player.id('combined')).toHaveText(`${last.total + sum(await held())} with held`);
+  await expect(player.id('reading')).toHaveText(String(last.total + sum(await held())));
   expect(player.taps).toBe(6);
 
   await page.reload();
@@ -95,13 +95,13 @@ test('the set editor says what is wrong, and loses no typing without asking', as
 
   const dice = page.getByLabel('Dice', { exact: true });
   for (const [typed, error] of [
-    ['3d7', 'There is no d7'],
-    ['1d20+5', '+5 is a modifier'],
+    ['3d1', 'There is no d1'],
+    ['1d20+MOD', 'placeholder'],
     ['40d6', 'the table holds 30'],
   ]) {
     await dice.fill(typed);
     await dice.press('Enter');
-    await expect(dice).toHaveAccessibleDescription(new RegExp(error.replace('+', '\\+')));
+    await expect(dice).toHaveAccessibleDescription(new RegExp(error));
   }
   await player.back();
   await player.tap(player.button('Cancel'));

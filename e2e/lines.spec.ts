@@ -56,8 +56,10 @@ test('values that do not fit have a More button, which leads to the last of them
   await expect(player.id('more')).toHaveCount(0);
   await player.add(...many(8, 'd100'));
   await player.roll();
-  const last = player.id('breakdown').locator('span').last();
+  const last = player.id('entry').last();
   await expect(last).not.toBeInViewport();
-  await player.tap(player.button('More'));
-  await expect(last).toBeInViewport();
+  await expect(async () => {
+    await player.tap('more');
+    await expect(last).toBeInViewport({ timeout: 1000 });
+  }).toPass();
 });

@@ -125,7 +125,7 @@ test.describe('in a browser that withholds motion, as Safari does', () => {
   test.use({ hasTouch: true });
 
   for (const answers of [['granted'], ['denied', 'granted']]) {
-    test(`leave is asked for only when shake is turned on: ${answers.join(', then ')}`, async ({
+    test(`permission is asked for only when shake is turned on: ${answers.join(', then ')}`, async ({
       player,
       page,
     }) => {

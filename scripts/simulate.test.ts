@@ -19,13 +19,31 @@ test('200 rolls of a d100 are each tens + units, from 1 to 100', () => {
     const value = tens + units || 100;
     expect(roll).toEqual({
       total: value,
+      reading: value,
       results: [{ type: 'd100', value, tens, units }],
       seconds: expect.any(Number),
       capped: false,
+      tumbles: [expect.any(Number), expect.any(Number)],
+      glides: [expect.any(Number), expect.any(Number)],
       tilts: [expect.any(Number), expect.any(Number)],
     });
     expect(value).toBeLessThanOrEqual(100);
   }
+});
+
+test('a rule gives a reading beside the total, and a repeat gives a list', () => {
+  for (const { total, reading, results } of rollsOf(
+    simulate('2x 2d20kh1+5', '--rolls', '20', '--seed', '1'),
+  )) {
+    const [a, b, c, d] = results.map(({ value }) => value);
+    expect([total, reading]).toEqual([a + b + c + d, [Math.max(a, b) + 5, Math.max(c, d) + 5]]);
+  }
+});
+
+test('every explosion is a throw, with its own tilt, tumble and glide', () => {
+  const [{ results, tilts, tumbles, glides }] = rollsOf(simulate('30d6!', '--seed', '1'));
+  expect(results.length).toBeGreaterThan(30);
+  for (const list of [tilts, tumbles, glides]) expect(list).toHaveLength(results.length);
 });
 
 test('a seed repeats its rolls, however the notation is split into words', () => {
@@ -40,7 +58,7 @@ test('without a seed, no two runs are alike', () => {
 
 test.each([
   [[], /^Usage/],
-  [['3d7'], /no d7/],
+  [['1d8 + MOD'], /placeholder/],
   [['15d100+d4'], /holds 30/],
   [['d6', '--rolls', '0'], /--rolls takes a whole number/],
   [['d6', '--seed', '1.5'], /--seed takes a whole number/],

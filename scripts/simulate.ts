@@ -1,14 +1,14 @@
 import { randomFillSync } from 'node:crypto';
 import { pipeline } from 'node:stream/promises';
 import { parseArgs } from 'node:util';
-import type { DieType } from '../src/dice/dieType';
-import { parseNotation } from '../src/dice/notation';
+import type { Formula } from '../src/dice/formula';
+import { parseNotation } from '../src/dice/notation/parse';
 import type { RandomSource } from '../src/throw/random';
-import { rollDice } from '../src/throw/rollDice';
 import { seededRandom } from '../src/throw/testing/seededRandom';
 import { describeNotationError } from '../src/ui/words/notationError';
+import { createUnseenRoller } from './rollUnseen';
 
-const USAGE = 'Usage: npm run -s simulate -- 2d6+1d20 [--rolls 200] [--seed 7]';
+const USAGE = 'Usage: npm run -s simulate -- "2d20kh1+5" [--rolls 200] [--seed 7]';
 
 function wholeNumber(option: string, text: string, least: number): number {
   const value = Number(text);
@@ -18,8 +18,9 @@ function wholeNumber(option: string, text: string, least: number): number {
   );
 }
 
-function* rollLines(types: DieType[], rolls: number, random: RandomSource) {
-  for (let roll = 0; roll < rolls; roll++) yield `${JSON.stringify(rollDice(types, random))}\n`;
+function* rollLines(formula: Formula, rolls: number, random: RandomSource) {
+  const roll = createUnseenRoller(formula, random);
+  for (let count = 0; count < rolls; count++) yield `${JSON.stringify(roll())}\n`;
 }
 
 async function simulate(): Promise<void> {
@@ -34,11 +35,11 @@ async function simulate(): Promise<void> {
   if (values.help) return console.log(USAGE);
   if (positionals.length === 0) throw new Error(USAGE);
   const notation = parseNotation(positionals.join(' '));
-  if (!notation.ok) throw new Error(describeNotationError(notation.error));
+  if (notation.error) throw new Error(describeNotationError(notation.error));
   const rolls = wholeNumber('rolls', values.rolls, 1);
   const random: RandomSource =
     values.seed === undefined ? randomFillSync : seededRandom(wholeNumber('seed', values.seed, 0));
-  await pipeline(rollLines(notation.types, rolls, random), process.stdout);
+  await pipeline(rollLines(notation.formula, rolls, random), process.stdout);
 }
 
 simulate().catch((error: NodeJS.ErrnoException) => {

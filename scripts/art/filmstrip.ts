@@ -1,7 +1,7 @@
 import { writeFileSync } from 'node:fs';
 import { parseArgs } from 'node:util';
 import { bodyKindsOf } from '../../src/dice/dieType';
-import { parseNotation } from '../../src/dice/notation';
+import { parseNotation } from '../../src/dice/notation/parse';
 import { feltAspect } from '../../src/render/camera';
 import type { Scene } from '../../src/render/scene';
 import { SKINS, skinById } from '../../src/skins/skins';
@@ -13,6 +13,7 @@ import { PICK_UP_SECONDS } from '../../src/throw/tuning';
 import { colors } from '../../src/ui/theme';
 import { describeNotationError } from '../../src/ui/words/notationError';
 import { inStudio } from './studio';
+import { typesOf } from '../../src/dice/formula';
 
 const USAGE =
   'Usage: npm run -s filmstrip -- 2d6+1d20 [--seed 7] [--skin classic] [--out filmstrip.png]';
@@ -31,12 +32,12 @@ async function filmstrip(): Promise<void> {
   });
   if (positionals.length === 0) throw new Error(USAGE);
   const notation = parseNotation(positionals.join(' '));
-  if (!notation.ok) throw new Error(describeNotationError(notation.error));
+  if (notation.error) throw new Error(describeNotationError(notation.error));
   if (!/^\d{1,15}$/.test(values.seed)) throw new Error('--seed takes a whole number');
   const skin = skinById(values.skin);
   if (!skin) throw new Error(`--skin takes one of ${SKINS.map(({ id }) => id).join(', ')}`);
 
-  const bodies = notation.types
+  const bodies = typesOf(notation.formula)
     .flatMap(bodyKindsOf)
     .map((kind) => ({ kind, pair: null, scale: 1 }));
   const floor = floorFor(bodies.length, feltAspect(WIDTH, HEIGHT));

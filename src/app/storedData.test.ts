@@ -1,7 +1,10 @@
+import { plainFormula, typesOf } from '../dice/formula';
 import { sumOf } from '../dice/sum';
+import { formulaFrom } from '../dice/testing/formulas';
 import { createInstallIdentity } from '../platform/createInstallIdentity';
 import { SavedOrders } from '../purchase/savedOrders';
 import { memoryStorage, saverOn } from '../storage/testing/memoryStorage';
+import { describeRoll } from '../ui/words/roll';
 import paid from './testing/stored/ea71288-paid.json';
 import paying from './testing/stored/ea71288-paying.json';
 import version1 from './testing/stored/v1-every-field.json';
@@ -23,7 +26,10 @@ const contentsOf = (app) => ({
   history: { rolls: app.history.rolls },
   settings: app.settings.values,
   table: { dice: app.table.dice },
-  sets: { saved: app.sets.saved, recent: app.sets.recent },
+  sets: {
+    saved: app.sets.saved.map(({ id, name, formula }) => ({ id, name, dice: typesOf(formula) })),
+    recent: app.sets.recent.map(typesOf),
+  },
   tallies: app.tallies.lifetime,
   entitlement: {
     unlocked: app.entitlement.unlocked,
@@ -127,7 +133,7 @@ test('two tabs that act in the same instant lose no roll, count or set', () => {
   for (let round = 0; round < 25; round++) {
     disk.atOnce(() =>
       tabs.forEach(({ table, sets }) => {
-        table.rollHandful(['d6', 'd6']);
+        table.rollFormula(plainFormula(['d6', 'd6']));
         sets.save({ name: `Set ${round}`, notation: 'd4' });
       }),
     );
@@ -209,16 +215,22 @@ test.each(Object.entries({ ...version1, orders: ORDERS }))(
   },
 );
 
-test('no damage to a roll in the air stops the next one', () => {
-  const killed = launch();
-  killed.table.rollHandful(['d20']);
-  for (const text of damagedTexts(JSON.parse(killed.disk.values.get('table')))) {
-    const app = launch({ disk: memoryStorage({ table: text }), seed: 2 });
-    app.add('d6');
-    const roll = app.roll();
-    expect(app.relaunch().history.rolls[0]).toEqual(roll);
-  }
-});
+test.each(['table', 'history', 'sets'])(
+  'no damage to the rules or the roll in the air in %s stops the next roll',
+  (key) => {
+    const killed = launch();
+    killed.table.rollFormula(formulaFrom('2d6!kh1[fire]'));
+    killed.table.finishRoll();
+    killed.table.reroll([killed.table.dice[0].id]);
+    for (const text of damagedTexts(JSON.parse(killed.disk.values.get(key)))) {
+      const app = launch({ disk: memoryStorage({ [key]: text }), seed: 2 });
+      app.history.rolls.forEach(describeRoll);
+      app.add('d6');
+      const roll = app.roll();
+      expect(app.relaunch().history.rolls[0]).toEqual(roll);
+    }
+  },
+);
 
 test.each([
   ['cut short', '{"version":1,"data":{"rolls":[{"id"'],

@@ -1,8 +1,15 @@
 import { z } from 'zod/v3';
+import { MAX_BODIES } from '../dice/dieType';
 import { totalOf } from '../dice/result';
 import { type Roll, TRIGGERS } from '../dice/roll';
 import type { Format } from '../storage/format';
-import { idSchema, nameSchema, resultsSchema, storedObject } from '../storage/schemas';
+import {
+  idSchema,
+  nameSchema,
+  notationSchema,
+  resultsSchema,
+  storedObject,
+} from '../storage/schemas';
 
 export const MAX_ROLLS = 50;
 
@@ -18,12 +25,30 @@ export const rollStartSchema = storedObject({
   trigger: z.enum(TRIGGERS),
   skinId: idSchema,
   name: nameSchema.optional(),
-  held: resultsSchema.optional(),
+  rerolled: resultsSchema.optional(),
+});
+
+const isFaces = (faces: unknown) =>
+  Array.isArray(faces) &&
+  faces.length > 0 &&
+  faces.every((face) => Number.isInteger(face) && face >= 1);
+
+const workingsSchema = storedObject({
+  notation: notationSchema,
+  faces: z.custom<number[][]>((list) => Array.isArray(list) && list.every(isFaces)),
+  held: z.array(z.number()),
 });
 
 const rollSchema = rollStartSchema
-  .extend({ results: resultsSchema, total: z.number() })
-  .refine((roll) => roll.total === totalOf(roll.results));
+  .extend({
+    results: resultsSchema,
+    total: z.number(),
+    held: resultsSchema.optional(),
+    workings: workingsSchema.optional(),
+  })
+  .refine((roll) => roll.total === totalOf(roll.results))
+  // Only explosions give more results than the table holds dice.
+  .refine((roll) => roll.workings || roll.results.length + (roll.held?.length ?? 0) <= MAX_BODIES);
 
 export const HISTORY_FORMAT: Format<StoredHistory> = {
   key: 'history',

@@ -22,6 +22,14 @@ export class HistoryStore {
     );
   }
 
+  /** Gives a listed roll the workings of a new reading. Its results never change. */
+  amend({ id, workings }: Roll): void {
+    this.stored.update((history) => ({
+      ...history,
+      rolls: history.rolls.map((roll) => (roll.id === id ? { ...roll, workings } : roll)),
+    }));
+  }
+
   /** Returns false, and keeps the rolls, if that cannot be saved. */
   clear(): boolean {
     return this.stored.updateIfSaved((history) => ({ ...history, rolls: [] }));

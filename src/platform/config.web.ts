@@ -1,7 +1,7 @@
 import app from '../../app.json';
 import type { config as phoneConfig } from './config';
 
-/** Lets one static build serve any merchant: whoever hosts the page names it there. */
+/** Lets one static build serve any merchant: whoever hosts the page names it in this tag. */
 const hosted = document.querySelector<HTMLMetaElement>('meta[name="merchant-url"]')?.content;
 
 export const config: typeof phoneConfig = {

@@ -35,7 +35,7 @@ export function hasMotionSensor(): Promise<boolean> {
   });
 }
 
-/** Whether the browser wants the user's leave first. Known once `hasMotionSensor` has answered. */
+/** Whether the browser wants the user's permission first. Known once `hasMotionSensor` has answered. */
 export const needsMotionAccess = (): boolean => accessWithheld;
 
 /** Must be called during a tap. */

@@ -40,7 +40,7 @@ export interface SystemState {
 
 export interface MotionSensor {
   isPresent(): Promise<boolean>;
-  /** Whether the browser wants the user's leave first. Known once `isPresent` has answered. */
+  /** Whether the browser wants the user's permission first. Known once `isPresent` has answered. */
   needsAccess(): boolean;
   /** Must be called during a tap. Resolves to false when the user refuses. */
   requestAccess(): Promise<boolean>;

@@ -179,7 +179,7 @@ function badgeOn(die, color, skin = CHALK) {
 test("each colour's badge has a shape of its own", () => {
   const shapes = DIE_COLORS.map((color) => {
     const { picture, changed } = badgeOn({ kind: 'd12', label: 1 }, color);
-    return keysOf(changed.filter(({ x, y }) => picture.at(x, y)[0] < 25));
+    return keysOf(changed.filter(({ x, y }) => picture.at(x, y)[0] > 220));
   });
   const pairs = shapes.flatMap((one, at) =>
     shapes.slice(at + 1).map((other) => likeness(one, other)),

@@ -1,25 +1,35 @@
 import { z } from 'zod/v3';
-import type { DieType } from '../dice/dieType';
+import { type Formula, isPlain, plainFormula, typesOf } from '../dice/formula';
+import { formatNotation } from '../dice/notation/format';
+import { parseNotation } from '../dice/notation/parse';
 import type { Format } from '../storage/format';
 import {
   fieldsOf,
   handfulSchema,
   idSchema,
   nameSchema,
+  notationSchema,
   soundEntries,
   storedObject,
 } from '../storage/schemas';
 
 export const MAX_RECENT = 5;
 
-const setSchema = storedObject({ id: idSchema, name: nameSchema, dice: handfulSchema });
+/** `notation` is there when it says more than `dice` does. */
+const formulaSchema = storedObject({ dice: handfulSchema, notation: notationSchema.optional() });
 
-export type SavedSet = z.infer<typeof setSchema>;
+const setSchema = formulaSchema.extend({ id: idSchema, name: nameSchema });
+
+const recentSchema = z.union([handfulSchema, formulaSchema]);
+
+export type StoredFormula = z.infer<typeof recentSchema>;
+
+export type StoredSet = z.infer<typeof setSchema>;
 
 export interface StoredSets {
-  saved: SavedSet[];
+  saved: StoredSet[];
   /** Newest first. */
-  recent: DieType[][];
+  recent: StoredFormula[];
 }
 
 export const SETS_FORMAT: Format<StoredSets> = {
@@ -27,12 +37,24 @@ export const SETS_FORMAT: Format<StoredSets> = {
   migrations: [],
   schema: storedObject({
     saved: z.array(setSchema),
-    recent: z.array(handfulSchema).max(MAX_RECENT),
+    recent: z.array(recentSchema).max(MAX_RECENT),
   }),
   initial: { saved: [], recent: [] },
   salvage: (data) => ({
     ...fieldsOf(data),
     saved: soundEntries(fieldsOf(data).saved, setSchema),
-    recent: soundEntries(fieldsOf(data).recent, handfulSchema).slice(0, MAX_RECENT),
+    recent: soundEntries(fieldsOf(data).recent, recentSchema).slice(0, MAX_RECENT),
   }),
 };
+
+export function toStored(formula: Formula) {
+  return {
+    dice: typesOf(formula),
+    notation: isPlain(formula) ? undefined : formatNotation(formula),
+  };
+}
+
+export function fromStored(stored: StoredFormula): Formula {
+  if (Array.isArray(stored)) return plainFormula(stored);
+  return (stored.notation && parseNotation(stored.notation).formula) || plainFormula(stored.dice);
+}

@@ -1,8 +1,19 @@
-import type { DieType } from '../dice/dieType';
-import { type NotationError, formatNotation, parseNotation } from '../dice/notation';
+import { computed, makeObservable } from 'mobx';
+import type { Formula } from '../dice/formula';
+import type { NotationError } from '../dice/notation/errors';
+import { formatNotation } from '../dice/notation/format';
+import { parseNotation } from '../dice/notation/parse';
 import { Persisted, type Saver } from '../storage/persisted';
 import { MAX_NAME_LENGTH } from '../storage/schemas';
-import { MAX_RECENT, SETS_FORMAT, type SavedSet, type StoredSets } from './format';
+import {
+  MAX_RECENT,
+  SETS_FORMAT,
+  type StoredSet,
+  type StoredFormula,
+  type StoredSets,
+  fromStored,
+  toStored,
+} from './format';
 
 export const MAX_SETS = 50;
 
@@ -25,14 +36,21 @@ export interface SetReference {
   name?: string;
 }
 
-const isSame = (a: readonly DieType[], b: readonly DieType[]) =>
-  formatNotation(a) === formatNotation(b);
+export interface SavedSet {
+  id: string;
+  name: string;
+  formula: Formula;
+}
 
-const unsavedRecent = ({ saved, recent }: StoredSets) =>
-  recent.filter((dice) => !saved.some((set) => isSame(set.dice, dice)));
+const notationOf = (stored: StoredFormula) => formatNotation(fromStored(stored));
 
-const isListed = ({ saved, recent }: StoredSets, dice: readonly DieType[]) =>
-  [...recent, ...saved.map((set) => set.dice)].some((each) => isSame(each, dice));
+function unsavedRecent({ saved, recent }: StoredSets): StoredFormula[] {
+  const named = saved.map(notationOf);
+  return recent.filter((each) => !named.includes(notationOf(each)));
+}
+
+const isListed = ({ saved, recent }: StoredSets, notation: string) =>
+  [...recent, ...saved].some((each) => notationOf(each) === notation);
 
 /** A change to the saved sets is made only if it reaches storage. */
 export class SetsStore {
@@ -40,31 +58,41 @@ export class SetsStore {
 
   constructor(private readonly saver: Saver) {
     this.stored = new Persisted(saver, SETS_FORMAT);
+    makeObservable(this, { saved: computed, recent: computed });
   }
 
   get saved(): readonly SavedSet[] {
-    return this.stored.value.saved;
+    return this.stored.value.saved.map((set) => ({
+      id: set.id,
+      name: set.name,
+      formula: fromStored(set),
+    }));
   }
 
   /** Recent handfuls that no saved set already holds. */
-  get recent(): readonly DieType[][] {
-    return unsavedRecent(this.stored.value);
+  get recent(): readonly Formula[] {
+    return unsavedRecent(this.stored.value).map(fromStored);
   }
 
-  /** The set that is referred to, if it still exists and has exactly these dice. */
-  find({ setId, name }: SetReference, dice: readonly DieType[]): SavedSet | undefined {
+  /** The set that is referred to, if it still exists and has exactly this formula. */
+  find({ setId, name }: SetReference, formula: Formula): SavedSet | undefined {
     return this.saved.find(
-      (set) => (setId ? set.id === setId : set.name === name) && isSame(set.dice, dice),
+      (set) =>
+        (setId ? set.id === setId : set.name === name) &&
+        formatNotation(set.formula) === formatNotation(formula),
     );
   }
 
   /** A handful that is already listed keeps its place, so that no chip moves under a finger. */
-  noteHandful(dice: DieType[]): void {
-    if (isListed(this.stored.value, dice)) return;
+  noteHandful(formula: Formula): void {
+    const notation = formatNotation(formula);
+    if (isListed(this.stored.value, notation)) return;
+    const stored = toStored(formula);
+    const entry = stored.notation ? stored : stored.dice;
     this.stored.update((sets) =>
-      isListed(sets, dice)
+      isListed(sets, notation)
         ? sets
-        : { ...sets, recent: [dice, ...unsavedRecent(sets)].slice(0, MAX_RECENT) },
+        : { ...sets, recent: [entry, ...unsavedRecent(sets)].slice(0, MAX_RECENT) },
     );
   }
 
@@ -72,14 +100,14 @@ export class SetsStore {
   save(fields: SetFields, id = this.saver.createId()): SetErrors | undefined {
     const name = fields.name.replace(/\s+/g, ' ').trim();
     const parsed = parseNotation(fields.notation);
-    const isNewTo = (saved: readonly SavedSet[]) => !saved.some((set) => set.id === id);
-    const errors: SetErrors = parsed.ok ? {} : { notation: parsed.error };
+    const isNewTo = (saved: readonly { id: string }[]) => !saved.some((set) => set.id === id);
+    const errors: SetErrors = parsed.formula ? {} : { notation: parsed.error };
     if (name === '') errors.name = 'empty';
     if (name.length > MAX_NAME_LENGTH) errors.name = 'too-long';
     if (isNewTo(this.saved) && this.saved.length >= MAX_SETS) errors.set = 'no-room';
-    if (errors.name || errors.set || !parsed.ok) return errors;
+    if (errors.name || errors.set || !parsed.formula) return errors;
 
-    const set = { id, name, dice: parsed.types };
+    const set = { id, name, ...toStored(parsed.formula) };
     const done = this.changeSaved((saved) =>
       isNewTo(saved)
         ? [...saved, set]
@@ -101,7 +129,7 @@ export class SetsStore {
     });
   }
 
-  private changeSaved(change: (saved: SavedSet[]) => SavedSet[]): boolean {
+  private changeSaved(change: (saved: StoredSet[]) => StoredSet[]): boolean {
     return this.stored.updateIfSaved((sets) => ({ ...sets, saved: change(sets.saved) }));
   }
 }

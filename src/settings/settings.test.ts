@@ -39,7 +39,7 @@ test.each([
   [false, false, 'missing'],
   [true, true, 'withheld'],
   [true, false, 'ready'],
-])('a sensor (present %s, needing leave %s) is %s', async (present, needsAccess, state) => {
+])('a sensor (present %s, needing permission %s) is %s', async (present, needsAccess, state) => {
   const motionSensor = { isPresent: async () => present, needsAccess: () => needsAccess };
   const { device } = launch({ motionSensor });
   await flush();

@@ -31,7 +31,7 @@ export interface Stored<T> {
 }
 
 /** Several times the longest value that the app writes. Anything longer is damage. */
-const MAX_STORED_LENGTH = 500_000;
+const MAX_STORED_LENGTH = 2_000_000;
 
 export function nothingStored<T>({ migrations, initial }: Format<T>): Stored<T> {
   return { version: migrations.length + 1, data: initial, revision: 0, changes: [] };

@@ -69,6 +69,17 @@ test('changes with one ID are made once, in turn or at once', () => {
   expect(open(disk).value).toEqual(['a', 'b']);
 });
 
+test('a change that was repeated late is not made again when it leaves the list', () => {
+  const disk = holding(3, []);
+  const [busy, late] = [open(disk), open(disk)];
+  busy.update(adding('once'), 'once');
+  for (let count = 0; count < 40; count++) {
+    busy.update(adding('other'));
+    if (count === 10) late.update(adding('once'), 'once');
+  }
+  expect(busy.value.filter((word) => word === 'once')).toHaveLength(1);
+});
+
 test('however the writes of three tabs collide, each change is made exactly once', () => {
   const instants = fc.array(fc.array(fc.nat(2), { maxLength: 6 }), { maxLength: 40, size: 'max' });
   fc.assert(

@@ -83,9 +83,11 @@ export class Persisted<T> {
   /** Returns false if the value includes the change already. */
   private make({ id, apply, revision }: Change<T>): boolean {
     const { stored } = this;
-    const change = { id, apply, revision: Math.min(revision, stored.revision) };
+    const listedAt = stored.changes.indexOf(id);
+    const madeAt = stored.revision - (listedAt < 0 ? 0 : stored.changes.length - listedAt);
+    const change = { id, apply, revision: Math.min(revision, madeAt) };
     this.own = [...this.own, change].slice(-LISTED_CHANGES);
-    if (stored.changes.includes(id)) return false;
+    if (listedAt >= 0) return false;
     this.stored = {
       ...stored,
       data: apply(stored.data),

@@ -1,5 +1,5 @@
 import { z } from 'zod/v3';
-import { DIE_TYPES, MAX_BODIES, fitsOnTable, sidesOf } from '../dice/dieType';
+import { DIE_TYPES, fitsOnTable, sidesOf } from '../dice/dieType';
 import { type DieResult, resultShowing } from '../dice/result';
 
 export const MAX_NAME_LENGTH = 40;
@@ -12,6 +12,9 @@ export function storedObject<Shape extends z.ZodRawShape>(shape: Shape): z.ZodOb
 export const idSchema = z.string().min(1).max(100);
 
 export const nameSchema = z.string().min(1).max(MAX_NAME_LENGTH);
+
+/** A formula is stored as its notation. What this release cannot read is kept, and has no effect. */
+export const notationSchema = z.string().min(1);
 
 export const dieTypeSchema = z.enum(DIE_TYPES);
 
@@ -27,8 +30,7 @@ function isPossible(stored: Partial<DieResult> | null): boolean {
 
 /** A full History has 1,500 results, and a schema for each would take most of the time to open it. */
 export const resultsSchema = z.custom<DieResult[]>(
-  (list) =>
-    Array.isArray(list) && list.length > 0 && list.length <= MAX_BODIES && list.every(isPossible),
+  (list) => Array.isArray(list) && list.length > 0 && list.every(isPossible),
 );
 
 export const resultSchema = z.custom<DieResult>(isPossible);

@@ -1,31 +1,65 @@
 import { launch } from '../app/testing/testApp';
 import { sumOf } from '../dice/sum';
-import { saverOn } from '../storage/testing/memoryStorage';
-import { TableStore } from './table';
-
-/** A table on which the second die is thrown three times in every roll. */
-function openTable(app) {
-  const followUp = (landings) => (landings.length < 5 ? [landings[1].dieId] : []);
-  return new TableStore({ ...app, saver: saverOn(app.disk), toaster: { show() {} }, followUp });
-}
+import { formulaFrom } from '../dice/testing/formulas';
 
 test.each([
-  ['is watched', (app) => (app.land(), app.land())],
-  ['is left', (_, table) => table.finishRoll()],
-  ['is picked up by another launch', (app) => openTable(app)],
-])('a roll of three throws that %s is one entry, and counts every face', (_, finish) => {
-  const app = launch();
-  const table = openTable(app);
-  table.rollHandful(['d4', 'd100', 'd20']);
-  app.land();
-  const [d4, , d20] = table.dice.map(({ value }) => value);
-  expect([table.rolling, app.history.rolls]).toEqual([true, []]);
+  [
+    'is watched',
+    (app) => {
+      while (app.table.rolling) app.land();
+    },
+  ],
+  ['is left', (app) => app.table.finishRoll()],
+  ['is killed', () => {}],
+])(
+  'a full table of exploding dice that %s midway is one entry, and loses no explosion',
+  (_, finish) => {
+    const app = launch();
+    app.table.rollFormula(formulaFrom('30d6!'));
+    app.land();
+    const first = app.table.dice.map(({ value }) => value);
+    expect([app.table.rolling, app.history.rolls]).toEqual([true, []]);
 
-  finish(app, table);
-  const faces = app.disk.dataOf('table').dice.map(({ value }) => value);
-  expect([faces[0], faces[2]]).toEqual([d4, d20]);
-  expect(app.history.rolls.map(({ results }) => results.map(({ value }) => value))).toEqual([
-    faces,
+    finish(app);
+    const { history, tallies } = app.relaunch();
+    expect(history.rolls).toHaveLength(1);
+    const [{ results, total, workings }] = history.rolls;
+    expect(workings.faces.map(([face]) => face)).toEqual(first);
+    expect(workings.faces.filter((faces) => !/^6*[1-5]$/.test(faces.join('')))).toEqual([]);
+    expect(total).toBe(sumOf(workings.faces.flat()));
+    expect(sumOf(tallies.lifetime.d6)).toBe(results.length);
+  },
+);
+
+test('with Quick rolls, every throw of a roll is made at once', () => {
+  const app = launch();
+  app.settings.change({ quickRolls: true });
+  app.table.rollFormula(formulaFrom('10d6r<4'));
+  const { results, workings } = app.history.rolls[0];
+  expect(results.filter(({ value }) => value >= 4)).toHaveLength(10);
+  expect(sumOf(app.tallies.lifetime.d6)).toBe(workings.faces.flat().length);
+});
+
+test('if the random source fails midway, the faces so far are recorded', () => {
+  const app = launch();
+  app.table.rollFormula(formulaFrom('30d13'));
+  app.faults.random = true;
+  app.land();
+  expect([app.table.status, app.toasts]).toEqual(['settled', ["Couldn't roll, try again"]]);
+  expect(app.relaunch().history.rolls[0].results).toHaveLength(30);
+});
+
+test('a chosen re-roll is a new, marked entry, in which only those dice are thrown and counted', () => {
+  const app = launch();
+  app.table.rollFormula(formulaFrom('10d20+3'));
+  app.land();
+  app.table.reroll([2, 7].map((index) => app.table.dice[index].id));
+  app.land();
+  const [second, first] = app.history.rolls;
+  const others = ({ results }) => results.filter((_, index) => index !== 2 && index !== 7);
+  expect([second.rerolled, others(second)]).toEqual([
+    [first.results[2], first.results[7]],
+    others(first),
   ]);
-  expect(Object.values(app.tallies.lifetime).map(sumOf)).toEqual([1, 3, 1]);
+  expect([second.workings.notation, sumOf(app.tallies.lifetime.d20)]).toEqual(['10d20+3', 12]);
 });

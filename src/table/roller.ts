@@ -1,6 +1,8 @@
 import { action } from 'mobx';
-import { totalOf } from '../dice/result';
-import type { Roll } from '../dice/roll';
+import { evaluate } from '../dice/evaluate';
+import type { Formula } from '../dice/formula';
+import { facesOf, handfulOf, heldSlotsOf } from '../dice/handful';
+import { type Roll, outcomeOf } from '../dice/roll';
 import type { TableDie } from '../dice/tableDie';
 import {
   type Flick,
@@ -11,12 +13,8 @@ import {
 } from '../tray/thrower';
 import type { Landing, UnfinishedRoll } from './unfinishedRoll';
 
-/** Given every face that a roll has thrown so far, the IDs of the dice that it throws next. */
-export type FollowUp = (landings: readonly Landing[]) => string[];
-
 interface RollerParts {
   tray: Thrower;
-  followUp: FollowUp;
   /** Whether throws should be run without being shown. */
   isUnseen(): boolean;
   /** Called before each throw leaves the hand. */
@@ -26,18 +24,21 @@ interface RollerParts {
   onFailure(): void;
 }
 
-type RollSoFar = Omit<UnfinishedRoll, 'inAir'>;
+interface RollSoFar extends Omit<UnfinishedRoll, 'inAir'> {
+  laidOut: Formula;
+  dice: TableDie[];
+}
 
-/** Takes a roll through its throws. */
+/** Takes a roll through its throws: the first, then any explosions and re-rolls. */
 export class Roller {
   private flight: Flight | undefined;
   private hurried = false;
 
   constructor(private readonly parts: RollerParts) {}
 
-  start(dice: TableDie[], ids: readonly string[], start: RollSoFar['start'], flick?: Flick): void {
+  start(roll: Omit<RollSoFar, 'landings'>, ids: readonly string[], flick?: Flick): void {
     this.hurried = false;
-    this.throwDice(dice, ids, { start, landings: [] }, flick);
+    this.throwDice({ ...roll, landings: [] }, ids, flick);
   }
 
   /** Runs the rest of the roll unseen, with the results that it would have had. */
@@ -47,45 +48,49 @@ export class Roller {
   }
 
   /** Finishes a roll that an earlier launch left in the air. */
-  resume(dice: TableDie[], rolling: UnfinishedRoll): void {
+  resume(laidOut: Formula, dice: TableDie[], rolling: UnfinishedRoll): void {
     this.hurried = true;
-    this.land(dice, rolling, resultsById(rolling.inAir));
+    this.land({ ...rolling, laidOut, dice }, resultsById(rolling.inAir));
   }
 
   /** Returns false if the throw could not be made, as when the random source fails. */
-  private throwDice(
-    dice: TableDie[],
-    ids: readonly string[],
-    roll: RollSoFar,
-    flick?: Flick,
-  ): boolean {
+  private throwDice(roll: RollSoFar, ids: readonly string[], flick?: Flick): boolean {
     const { tray, isUnseen, onThrow, onFailure } = this.parts;
     try {
-      this.flight = tray.throwDice(dice, ids, flick);
+      this.flight = tray.throwDice(roll.dice, ids, flick);
     } catch {
       onFailure();
       return false;
     }
     const { start, finish, ...inAir } = this.flight;
-    onThrow(dice, { ...roll, inAir });
+    onThrow(roll.dice, { start: roll.start, landings: roll.landings, inAir });
     start(
       this.hurried || isUnseen(),
-      action((results) => this.land(dice, roll, results)),
+      action((results) => this.land(roll, results)),
     );
     return true;
   }
 
-  private land(
-    before: TableDie[],
-    { start, landings: earlier }: RollSoFar,
-    landed: ResultsById,
-  ): void {
-    const dice = before.map((die) => ({ ...die, value: (landed.get(die.id) ?? die).value }));
-    const landings = [...earlier, ...Array.from(landed, ([dieId, result]) => ({ dieId, result }))];
-    const next = this.parts.followUp(landings);
-    if (next.length > 0 && this.throwDice(dice, next, { start, landings })) return;
+  private land(before: RollSoFar, landed: ResultsById): void {
+    const landings = [
+      ...before.landings,
+      ...Array.from(landed, ([dieId, result]) => ({ dieId, result })),
+    ];
+    const facesThrownBy = ({ id }: TableDie) =>
+      landings.filter(({ dieId }) => dieId === id).map(({ result }) => result.value);
+    const dice = before.dice.map((die) => {
+      if (!landed.has(die.id)) return die;
+      const faces = facesThrownBy(die);
+      return { ...die, value: faces.pop(), earlier: faces.length > 0 ? faces : undefined };
+    });
 
-    const results = [...new Map(landings.map(({ dieId, result }) => [dieId, result])).values()];
-    this.parts.onFinished(dice, { ...start, results, total: totalOf(results) }, landings);
+    const handful = handfulOf(before.laidOut, dice);
+    const faces = facesOf(handful);
+    const again = evaluate(handful.formula, faces)
+      .unfinished.map((slot) => handful.dice[slot]!.id)
+      .filter((id) => landed.has(id));
+    if (again.length > 0 && this.throwDice({ ...before, dice, landings }, again)) return;
+    const outcome = outcomeOf(handful.formula, faces, heldSlotsOf(handful));
+    this.parts.onFinished(dice, { ...before.start, ...outcome }, landings);
   }
 }

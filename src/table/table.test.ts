@@ -1,4 +1,5 @@
 import { launch } from '../app/testing/testApp';
+import { plainFormula } from '../dice/formula';
 
 const many = (count, type) => Array(count).fill(type);
 const types = (dice) => dice.map(({ type }) => type);
@@ -27,7 +28,7 @@ describe('the limit', () => {
   test('held dice count', () => {
     app.add('d6');
     app.roll();
-    table.hold(table.dice[0].id);
+    table.hold([table.dice[0].id]);
     app.add(...many(30, 'd4'));
     expect(table.countOf('d4')).toBe(29);
     expect(app.toasts).toEqual(['Table is full (30 dice)']);
@@ -47,11 +48,11 @@ describe('a roll', () => {
     const before = table.dice;
     app.add('d4');
     table.tap(before[0].id);
-    table.hold(before[0].id);
+    table.hold([before[0].id]);
     table.removeNewest('d20');
     table.clear();
     table.undo();
-    table.rollHandful(['d8']);
+    table.rollFormula(plainFormula(['d8']));
     table.roll('shake');
     expect(table.dice).toBe(before);
     app.land();
@@ -95,7 +96,7 @@ describe('removing', () => {
     app.add('d6', 'd6', 'd6', 'd8');
     app.roll();
     const [first, , third, d8] = table.dice.map(({ id }) => id);
-    table.hold(third);
+    table.hold([third]);
     table.removeNewest('d6');
     expect(table.dice.map(({ id }) => id)).toEqual([first, third, d8]);
     table.removeNewest('d6');
@@ -106,7 +107,7 @@ describe('removing', () => {
   test('is undone step by step, faces and holds included', () => {
     app.add('d6', 'd8', 'd20');
     app.roll();
-    table.hold(table.dice[2].id);
+    table.hold([table.dice[2].id]);
     const whole = table.dice;
     table.tap(whole[0].id);
     table.clear();
@@ -128,7 +129,7 @@ describe('a held die', () => {
   beforeEach(() => {
     app.add('d20', 'd6', 'd6');
     app.roll();
-    table.hold(table.dice[0].id);
+    table.hold([table.dice[0].id]);
   });
 
   test('keeps its face, and is recorded beside the thrown dice', () => {
@@ -147,18 +148,18 @@ describe('a held die', () => {
   });
 
   test('is replaced by a set, like any other die', () => {
-    table.rollHandful(['d20', 'd6', 'd6']);
+    table.rollFormula(plainFormula(['d20', 'd6', 'd6']));
     app.land();
     expect([types(table.lastRoll.results), table.held]).toEqual([['d20', 'd6', 'd6'], []]);
   });
 
   test('is counted with the last roll only until it is returned', () => {
     app.roll();
-    table.hold(table.dice[1].id);
-    expect(table.keepsHeldDice).toBe(true);
+    table.hold([table.dice[1].id]);
+    expect(table.hasStaleReading).toBe(false);
     table.returnHeld();
-    table.hold(table.dice[2].id);
-    expect(table.keepsHeldDice).toBe(false);
+    table.hold([table.dice[2].id]);
+    expect(table.hasStaleReading).toBe(true);
   });
 
   test('returns on a tap', () => {
@@ -168,14 +169,14 @@ describe('a held die', () => {
 
   test('must have been rolled', () => {
     app.add('d4');
-    table.hold(table.dice[3].id);
+    table.hold([table.dice[3].id]);
     expect(types(table.held)).toEqual(['d20']);
     expect(app.toasts).toEqual(['Roll this die before holding it']);
   });
 
   test('makes no recent handful of the rest', () => {
     app.roll();
-    expect(app.sets.recent).toEqual([['d20', 'd6', 'd6']]);
+    expect(app.sets.recent).toEqual([plainFormula(['d20', 'd6', 'd6'])]);
   });
 });
 
@@ -192,7 +193,7 @@ describe('Undo', () => {
     'brings back the dice and faces that a set of %j replaced, and leaves History alone',
     (set) => {
       for (let tap = 0; tap < 2; tap++) {
-        table.rollHandful(set);
+        table.rollFormula(plainFormula(set));
         app.land();
       }
       table.undo();
@@ -202,9 +203,9 @@ describe('Undo', () => {
   );
 
   test('brings back held dice that their own set threw again', () => {
-    table.hold(whole[0].id);
+    table.hold([whole[0].id]);
     const before = table.dice;
-    table.rollHandful(many(8, 'd8'));
+    table.rollFormula(plainFormula(many(8, 'd8')));
     app.land();
     table.undo();
     expect(faces(table.dice)).toEqual(faces(before));
@@ -212,7 +213,7 @@ describe('Undo', () => {
 
   test('brings back a removed die, and keeps what was held and added since', () => {
     table.tap(whole[3].id);
-    table.hold(whole[0].id);
+    table.hold([whole[0].id]);
     app.add('d4');
     table.undo();
     expect(values(table.dice)).toEqual([...values(whole), undefined]);
@@ -232,13 +233,13 @@ describe("a set's name", () => {
   beforeEach(() => {
     for (const name of ['Lightning', 'Fireball']) app.sets.save({ name, notation: '8d6' });
     id = app.sets.saved[1].id;
-    table.rollHandful(many(8, 'd6'), { setId: id });
+    table.rollFormula(plainFormula(many(8, 'd6')), { setId: id });
     app.land();
   });
 
   test.each([
     ['nothing changes', () => {}, 'Fireball'],
-    ['a die is held', () => table.hold(table.dice[0].id), 'Fireball'],
+    ['a die is held', () => table.hold([table.dice[0].id]), 'Fireball'],
     ['a removal is undone', () => (table.clear(), table.undo()), 'Fireball'],
     ['it is renamed', () => app.sets.save({ name: 'Blast', notation: '8d6' }, id), 'Blast'],
     [
@@ -269,7 +270,8 @@ describe('a roll that is cut short', () => {
   let expected;
   beforeEach(() => {
     const watched = launch();
-    for (const each of [watched, app]) each.table.rollHandful(['d20', 'd100', 'd2', 'd6']);
+    for (const each of [watched, app])
+      each.table.rollFormula(plainFormula(['d20', 'd100', 'd2', 'd6']));
     watched.land();
     expected = summary(watched);
   });
@@ -307,7 +309,7 @@ test('when the random source fails, nothing is rolled, the player is told, and t
 
 test('a result that equals the last one is counted as a streak', () => {
   app.add('d2');
-  const rolls = Array.from({ length: 20 }, () => [app.roll().total, table.streak]);
+  const rolls = Array.from({ length: 20 }, () => [app.roll().total, table.last.streak]);
   const expected = rolls.map(
     ([total], at) => at - rolls.slice(0, at).findLastIndex(([each]) => each !== total),
   );

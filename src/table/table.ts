@@ -1,7 +1,11 @@
 import { makeAutoObservable, observableRef, reaction } from 'mobx';
+import type { DieColor } from '../dice/dieColor';
 import { type DieType, MAX_BODIES, fitsOnTable } from '../dice/dieType';
-import { formatNotation } from '../dice/notation';
-import { resultShowing } from '../dice/result';
+import type { Formula } from '../dice/formula';
+import { type Handful, dieColorsOf, handfulOf, withPartners } from '../dice/handful';
+import { checkFormula } from '../dice/notation/check';
+import { formatNotation } from '../dice/notation/format';
+import { type DieResult, resultShowing } from '../dice/result';
 import type { Roll, Trigger } from '../dice/roll';
 import type { TableDie } from '../dice/tableDie';
 import type { TalliesStore } from '../fairness/tallies';
@@ -12,9 +16,11 @@ import type { SetReference, SetsStore } from '../sets/sets';
 import type { SettingsStore } from '../settings/settings';
 import { Persisted, type Saver } from '../storage/persisted';
 import type { Flick, Thrower } from '../tray/thrower';
+import { describeNotationError } from '../ui/words/notationError';
+import { type Loss, adding, changingRule, laidOutFor, layingOut, removing, undoing } from './edits';
 import { TABLE_FORMAT, type TableContents } from './format';
-import { type FollowUp, Roller } from './roller';
-import { type Loss, withoutLoss } from './undo';
+import { type LastRoll, following, fromEarlierLaunch, hasLostHeldDie, readAgain } from './lastRoll';
+import { Roller } from './roller';
 import type { Landing } from './unfinishedRoll';
 
 interface TableParts {
@@ -26,26 +32,16 @@ interface TableParts {
   sets: SetsStore;
   settings: SettingsStore;
   tallies: TalliesStore;
-  followUp?: FollowUp;
 }
 
 /** Enough to bring back a full table that was removed die by die. */
 const MAX_UNDO = MAX_BODIES;
 
-const NO_SET: SetReference = { setId: undefined, name: undefined };
-
-const typesOf = (dice: readonly { type: DieType }[]) => dice.map(({ type }) => type);
 const idsOf = (dice: readonly TableDie[]) => dice.map(({ id }) => id);
 
-/** The dice on the table: their values, holds and undo. Nothing can be changed during a roll. */
+/** The dice on the table: their values, rule, holds and undo. Nothing changes during a roll. */
 export class TableStore {
-  /** Stays as it was rolled when the table is edited. */
-  lastRoll: Roll | undefined;
-  /** How many rolls in a row have had the last one's dice and total. */
-  streak = 1;
-  private editedSinceRoll = true;
-  /** The IDs of the dice that were held during the last roll. */
-  private satOut: string[] = [];
+  last: LastRoll | undefined;
   /** Each tab has its own table, so the stored one is read only at launch. */
   private contents: TableContents;
   /** Oldest first. */
@@ -54,20 +50,20 @@ export class TableStore {
   private readonly roller: Roller;
 
   constructor(private readonly parts: TableParts) {
-    const { saver, tray, toaster, device, history, settings, followUp = () => [] } = parts;
+    const { saver, tray, toaster, device, history, settings } = parts;
     this.stored = new Persisted(saver, TABLE_FORMAT);
     this.contents = this.stored.value;
-    this.lastRoll = history.rolls[0];
+    const [roll] = history.rolls;
+    this.last = roll && fromEarlierLaunch(roll);
     this.roller = new Roller({
       tray,
-      followUp,
       isUnseen: () => settings.values.quickRolls || device.reduceMotion,
       onThrow: (dice, rolling) => this.save({ dice, rolling }),
-      onFinished: (dice, roll, landings) => this.record(dice, roll, landings),
+      onFinished: (...finished) => this.record(...finished),
       onFailure: () => toaster.show("Couldn't roll, try again", 'error'),
     });
     makeAutoObservable<this, 'contents' | 'losses' | 'stored' | 'roller' | 'parts'>(this, {
-      lastRoll: observableRef,
+      last: observableRef,
       contents: observableRef,
       losses: observableRef,
       stored: false,
@@ -79,11 +75,16 @@ export class TableStore {
       () => this.finishRoll(),
     );
     const { dice, rolling } = this.contents;
-    if (rolling) this.roller.resume(dice, rolling);
+    if (rolling) this.roller.resume(laidOutFor(this.contents), dice, rolling);
   }
 
   get dice(): readonly TableDie[] {
     return this.contents.dice;
+  }
+
+  /** What the Roll button would roll. */
+  get handful(): Handful {
+    return handfulOf(laidOutFor(this.contents), this.dice);
   }
 
   get held(): TableDie[] {
@@ -99,12 +100,16 @@ export class TableStore {
   }
 
   get status(): 'idle' | 'rolling' | 'settled' {
-    return this.rolling ? 'rolling' : this.editedSinceRoll ? 'idle' : 'settled';
+    return this.rolling ? 'rolling' : this.last?.isCurrent ? 'settled' : 'idle';
   }
 
-  /** Whether the last roll had held dice, and every one of them is still held. */
-  get keepsHeldDice(): boolean {
-    return this.satOut.length > 0;
+  get lastRoll(): Roll | undefined {
+    return this.last?.roll;
+  }
+
+  /** Whether the last roll's reading counts a held die that is held no longer. */
+  get hasStaleReading(): boolean {
+    return this.last !== undefined && hasLostHeldDie(this.last, this.held);
   }
 
   get canRoll(): boolean {
@@ -119,70 +124,109 @@ export class TableStore {
     return this.dice.filter((die) => die.type === type).length;
   }
 
-  add(type: DieType): void {
+  /** The dice of one type and colour. With no colour, those that have the skin's own. */
+  diceLike(type: DieType, color: DieColor | undefined): TableDie[] {
+    const { formula, dice } = this.handful;
+    const colors = dieColorsOf(formula);
+    return dice.filter((die, slot) => die.type === type && colors[slot] === color);
+  }
+
+  add(type: DieType, count = 1, color?: DieColor): void {
     if (this.rolling) return;
-    if (fitsOnTable([...typesOf(this.dice), type])) this.edit([...this.dice, this.createDie(type)]);
-    else this.parts.toaster.show(`Table is full (${MAX_BODIES} dice)`, 'error');
+    const edit = adding(
+      this.contents,
+      Array.from({ length: count }, () => this.createDie(type, color)),
+    );
+    if (!fitsOnTable(edit.dice.map((die) => die.type)))
+      this.parts.toaster.show(`Table is full (${MAX_BODIES} dice)`, 'error');
+    else if (this.accepts(handfulOf(laidOutFor(edit), edit.dice).formula)) this.edit(edit);
   }
 
-  remove(id: string): void {
-    this.lose(this.dice.filter((die) => die.id === id));
+  setCount(type: DieType, color: DieColor | undefined, count: number): void {
+    const alike = this.diceLike(type, color);
+    if (count > alike.length) this.add(type, count - alike.length, color);
+    else this.remove(idsOf(this.heldFirst.filter((die) => alike.includes(die)).slice(count)));
   }
 
-  /** Takes a held die only when no loose die of the type is left. */
+  remove(ids: readonly string[]): void {
+    const lost = withPartners(this.handful, ids);
+    if (this.rolling || lost.length === 0) return;
+    this.noteLoss(lost, []);
+    this.edit(removing(this.contents, lost));
+  }
+
   removeNewest(type: DieType): void {
-    this.lose([...this.held, ...this.loose].filter((die) => die.type === type).slice(-1));
+    this.remove(idsOf(this.heldFirst.filter((die) => die.type === type).slice(-1)));
   }
 
   clear(): void {
-    this.lose(this.dice);
+    this.remove(idsOf(this.dice));
   }
 
   undo(): void {
     const loss = this.losses.at(-1);
     if (this.rolling || !loss) return;
     this.losses = this.losses.slice(0, -1);
-    this.edit(withoutLoss(this.dice, loss), loss.before);
+    this.edit(undoing(this.contents, loss));
   }
 
   /** A tap in the tray removes a loose die and returns a held one. */
   tap(id: string): void {
-    if (idsOf(this.held).includes(id)) this.setHeld([id], false);
-    else this.remove(id);
+    if (idsOf(this.held).includes(id)) this.returnHeld([id]);
+    else this.remove([id]);
   }
 
-  hold(id: string): void {
-    const die = this.loose.find((each) => each.id === id);
-    if (this.rolling || !die) return;
-    if (die.value === undefined) this.parts.toaster.show('Roll this die before holding it');
-    else this.setHeld([id], true);
-  }
-
-  returnHeld(): void {
-    this.setHeld(idsOf(this.held), false);
-  }
-
-  /** Replaces every die, held ones too, with these, and rolls them. */
-  rollHandful(types: readonly DieType[], reference = NO_SET): void {
+  hold(ids: readonly string[]): void {
+    const dice = withPartners(this.handful, ids);
     if (this.rolling) return;
-    // Dice that are already in the tray are thrown again, not swapped for new ones of their type.
-    const spare = [...this.dice];
-    const dice = types.map((type) => {
-      const index = spare.findIndex((die) => die.type === type);
-      return index < 0 ? this.createDie(type) : { ...spare.splice(index, 1)[0]!, held: false };
-    });
-    const isSameHandful = spare.length === 0 && dice.length === this.loose.length;
-    if (!isSameHandful) this.noteLoss(this.dice, dice);
-    const set = this.parts.sets.find(reference, types);
-    this.edit(dice, { setId: set?.id, name: set?.name });
-    this.startRoll('tap');
+    if (dice.every(({ value }) => value !== undefined)) this.setHeld(dice, true);
+    else this.parts.toaster.show('Roll this die before holding it');
+  }
+
+  returnHeld(ids = idsOf(this.held)): void {
+    if (!this.rolling) this.setHeld(withPartners(this.handful, ids), false);
+  }
+
+  /** Puts the same dice under another rule. A roll that is on show is read again by it. */
+  setRule(formula: Formula): void {
+    if (this.rolling || !this.accepts(formula)) return;
+    this.save(changingRule(this.contents, formula));
+    if (!this.last?.isCurrent) return;
+    this.last = readAgain(this.last, this.handful);
+    if (this.last.isCurrent) this.parts.history.amend(this.last.roll);
+  }
+
+  /** Replaces every die, held ones too, with a formula's, and rolls them. */
+  rollFormula(formula: Formula, reference: SetReference = {}): void {
+    if (this.rolling || !this.accepts(formula)) return;
+    const edit = layingOut(this.contents, formula, (type) => this.createDie(type));
+    const isSame =
+      this.held.length === 0 && formatNotation(formula) === formatNotation(this.handful.formula);
+    if (!isSame) this.noteLoss(this.dice, edit.dice);
+    const set = this.parts.sets.find(reference, formula);
+    this.edit({ ...edit, setId: set?.id, name: set?.name });
+    this.startRoll(this.dice, { trigger: 'tap' });
   }
 
   /** Rolling accepts the table as it is, so there is nothing left to undo. */
   roll(trigger: Trigger, flick?: Flick): void {
     if (!this.canRoll) return;
     this.losses = [];
-    this.startRoll(trigger, flick);
+    this.startRoll(this.loose, { trigger }, flick);
+  }
+
+  /** A new roll in which only these dice, and any that were never thrown, get new faces. */
+  reroll(ids: readonly string[]): void {
+    const chosen = withPartners(this.handful, ids);
+    const rerolled = chosen.flatMap(({ type, value }) => (value ? resultShowing(type, value) : []));
+    if (this.rolling || rerolled.length === 0) return;
+    this.losses = [];
+    this.setHeld(chosen, false);
+    const thrown = this.dice.filter(({ id, value }) => !value || idsOf(chosen).includes(id));
+    this.startRoll(thrown, {
+      trigger: 'tap',
+      rerolled,
+    });
   }
 
   /** Completes a roll that nobody is watching any more. */
@@ -190,18 +234,30 @@ export class TableStore {
     this.roller.finish();
   }
 
-  private startRoll(trigger: Trigger, flick?: Flick): void {
+  /** Dice are taken off from the end of this, so a held die goes only when no loose one is left. */
+  private get heldFirst(): TableDie[] {
+    return [...this.held, ...this.loose];
+  }
+
+  private startRoll(
+    thrown: readonly TableDie[],
+    cause: { trigger: Trigger; rerolled?: DieResult[] },
+    flick?: Flick,
+  ): void {
     const { saver, sets, settings } = this.parts;
-    const held = this.held.flatMap(({ type, value }) => (value ? resultShowing(type, value) : []));
+    const { contents } = this;
     const start = {
       id: saver.createId(),
       createdAt: new Date().toISOString(),
-      trigger,
+      ...cause,
       skinId: settings.skin.id,
-      name: sets.find(this.contents, typesOf(this.dice))?.name,
-      held: held.length > 0 ? held : undefined,
+      name: sets.find(contents, this.handful.formula)?.name,
     };
-    this.roller.start(this.contents.dice, idsOf(this.loose), start, flick);
+    this.roller.start(
+      { laidOut: laidOutFor(contents), dice: contents.dice, start },
+      idsOf(thrown),
+      flick,
+    );
   }
 
   /** The table is saved last, so that an app killed in between comes back to record the rest. */
@@ -213,22 +269,20 @@ export class TableStore {
       landings.map(({ result }) => result),
     );
     // What is thrown beside held dice is part of a turn, and no handful of its own.
-    if (!roll.held) sets.noteHandful(typesOf(roll.results));
-    this.streak = repeats(roll, this.lastRoll) ? this.streak + 1 : 1;
-    this.lastRoll = roll;
-    this.editedSinceRoll = false;
-    this.satOut = idsOf(this.held);
+    if (!roll.held && !roll.rerolled) sets.noteHandful(this.handful.formula);
     this.save({ dice, rolling: undefined });
+    this.last = following(this.last, roll, this.handful);
   }
 
-  private createDie(type: DieType): TableDie {
-    return { id: this.parts.saver.createId(), type, addedAt: Date.now() };
+  /** Tells the player why not, if a formula is past one of the limits. */
+  private accepts(formula: Formula): boolean {
+    const error = checkFormula(formula);
+    if (error) this.parts.toaster.show(describeNotationError(error), 'error');
+    return !error;
   }
 
-  private lose(lost: readonly TableDie[]): void {
-    if (this.rolling || lost.length === 0) return;
-    this.noteLoss(lost, []);
-    this.edit(this.dice.filter((die) => !lost.includes(die)));
+  private createDie(type: DieType, color?: DieColor): TableDie {
+    return { id: this.parts.saver.createId(), type, addedAt: Date.now(), color };
   }
 
   private noteLoss(lost: readonly TableDie[], brought: readonly TableDie[]): void {
@@ -237,24 +291,17 @@ export class TableStore {
   }
 
   /** Holding changes no value, so the total on show stays current. */
-  private setHeld(ids: readonly string[], held: boolean): void {
-    if (this.rolling) return;
-    this.save({ dice: this.dice.map((die) => (ids.includes(die.id) ? { ...die, held } : die)) });
+  private setHeld(dice: readonly TableDie[], held: boolean): void {
+    this.save({ dice: this.dice.map((die) => (dice.includes(die) ? { ...die, held } : die)) });
   }
 
-  private edit(dice: TableDie[], { setId, name } = NO_SET): void {
-    this.editedSinceRoll = true;
-    this.save({ dice, setId, name });
+  private edit(changes: Partial<TableContents>): void {
+    this.last = this.last && { ...this.last, isCurrent: false };
+    this.save(changes);
   }
 
   private save(changes: Partial<TableContents>): void {
     const contents = (this.contents = { ...this.contents, ...changes });
-    if (!this.satOut.every((id) => idsOf(this.held).includes(id))) this.satOut = [];
     this.stored.update(() => contents);
   }
-}
-
-function repeats(roll: Roll, previous: Roll | undefined): boolean {
-  const summary = ({ results, total }: Roll) => `${formatNotation(typesOf(results))} ${total}`;
-  return previous !== undefined && previous.id !== roll.id && summary(previous) === summary(roll);
 }

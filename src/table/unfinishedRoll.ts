@@ -1,7 +1,7 @@
 import { z } from 'zod/v3';
 import { MAX_BODIES, bodyKindsOf, BODY_KINDS } from '../dice/dieType';
 import type { DieResult } from '../dice/result';
-import type { Roll } from '../dice/roll';
+import type { Roll, RollOutcome } from '../dice/roll';
 import { rollStartSchema } from '../history/format';
 import { dieTypeSchema, idSchema, resultSchema, storedObject } from '../storage/schemas';
 import { modelOf } from '../throw/dieModel';
@@ -15,7 +15,7 @@ export interface Landing {
 
 /** A roll with dice in the air. It is stored, so that a killed app finishes the same roll. */
 export interface UnfinishedRoll {
-  start: Omit<Roll, 'results' | 'total'>;
+  start: Omit<Roll, keyof RollOutcome>;
   /** From its earlier throws, oldest first. */
   landings: Landing[];
   inAir: DiceThrow;

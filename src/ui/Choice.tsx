@@ -6,7 +6,7 @@ import { Touchable } from './Touchable';
 interface Props<T> {
   label: string;
   options: readonly { value: T; label: string }[];
-  value: T;
+  value: T | undefined;
   onChange: (value: T) => void;
   /** The most options on one line. */
   columns?: number;

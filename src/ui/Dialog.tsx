@@ -8,12 +8,14 @@ interface Props {
   title: string;
   /** Called for Escape and for Android's Back. */
   onDismiss: () => void;
+  /** For a dialog whose height changes as the user types, so that its field stays still. */
+  atTop?: boolean;
   buttons: ReactNode;
   children: ReactNode;
 }
 
 /** A panel over the screen. It is open for as long as it is mounted. */
-export function Dialog({ title, onDismiss, buttons, children }: Props) {
+export function Dialog({ title, onDismiss, atTop, buttons, children }: Props) {
   return (
     <Modal
       transparent
@@ -22,7 +24,7 @@ export function Dialog({ title, onDismiss, buttons, children }: Props) {
       onRequestClose={onDismiss}
     >
       <SafeAreaView style={styles.scrim}>
-        <KeyboardAvoidingView behavior="padding" style={styles.centre}>
+        <KeyboardAvoidingView behavior="padding" style={[styles.centre, atTop && styles.top]}>
           <View style={styles.panel} onAccessibilityEscape={onDismiss}>
             <Text variant="heading" role="heading" aria-level={2} style={styles.title}>
               {title}
@@ -37,8 +39,9 @@ export function Dialog({ title, onDismiss, buttons, children }: Props) {
 }
 
 const styles = StyleSheet.create({
-  scrim: { flex: 1, padding: space.l, backgroundColor: colors.scrim },
+  scrim: { flex: 1, padding: space.s, backgroundColor: colors.scrim },
   centre: { flex: 1, alignItems: 'center', justifyContent: 'center' },
+  top: { justifyContent: 'flex-start' },
   panel: {
     width: '100%',
     maxWidth: 400,

@@ -1,4 +1,4 @@
-import { type ReactNode, useId } from 'react';
+import { useId } from 'react';
 import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 import { Announcement } from './Announcement';
 import { Text } from './Text';
@@ -8,7 +8,7 @@ import { useTypography } from './typography';
 interface Props extends TextInputProps {
   label: string;
   /** Shown under the field while there is no error. */
-  hint?: ReactNode;
+  hint?: string;
   error?: string;
 }
 

@@ -17,6 +17,15 @@ export interface TouchableProps extends Omit<PressableProps, 'style'> {
   countsTaps?: boolean;
 }
 
+/** Wraps a press handler so that it is not called for the second half of a double tap. */
+export function onSingleTap(onPress: PressableProps['onPress'], countsTaps = false) {
+  return (event: GestureResponderEvent) => {
+    const { pageX: x, pageY: y, timestamp = event.timeStamp } = event.nativeEvent;
+    // A press by keyboard or screen reader has no place, and is never a slip of the finger.
+    if (!(x || y) || acceptTap({ x, y, time: timestamp }, countsTaps)) onPress?.(event);
+  };
+}
+
 /** The base of every control: large enough for a thumb, and visibly pressed or disabled. */
 export function Touchable({
   style,
@@ -25,11 +34,6 @@ export function Touchable({
   countsTaps,
   ...props
 }: TouchableProps) {
-  function onPress(event: GestureResponderEvent) {
-    const { pageX: x, pageY: y, timestamp = event.timeStamp } = event.nativeEvent;
-    // A press by keyboard or screen reader has no place, and is never a slip of the finger.
-    if (!(x || y) || acceptTap({ x, y, time: timestamp }, countsTaps)) props.onPress?.(event);
-  }
   return (
     <Pressable
       role="button"
@@ -37,7 +41,7 @@ export function Touchable({
       {...props}
       // An explicit false would override `aria-disabled`.
       disabled={props.disabled || undefined}
-      onPress={busy ? undefined : onPress}
+      onPress={busy ? undefined : onSingleTap(props.onPress, countsTaps)}
       style={({ pressed }) => [
         styles.target,
         style,

@@ -11,7 +11,9 @@ export { default as ChevronRight } from 'lucide-react-native/icons/chevron-right
 export { default as ChevronUp } from 'lucide-react-native/icons/chevron-up';
 export { default as Dices } from 'lucide-react-native/icons/dices';
 export { default as Hand } from 'lucide-react-native/icons/hand';
+export { default as Keyboard } from 'lucide-react-native/icons/keyboard';
 export { default as Lock } from 'lucide-react-native/icons/lock';
+export { default as Minus } from 'lucide-react-native/icons/minus';
 export { default as Plus } from 'lucide-react-native/icons/plus';
 export { default as History } from 'lucide-react-native/icons/rotate-ccw-clock';
 export { default as Gear } from 'lucide-react-native/icons/settings';

@@ -1,3 +1,5 @@
+import type { DieColor } from '../dice/dieColor';
+
 export const colors = {
   table: '#15110E',
   raised: '#221C17',
@@ -14,6 +16,18 @@ export const colors = {
   scrim: 'rgba(8, 6, 4, 0.72)',
 } as const;
 
+/** Each die colour as text or a swatch on the dark ground. */
+export const groupColors: Record<DieColor, string> = {
+  blue: '#86AEFF',
+  yellow: '#FFD83A',
+  purple: '#CC9CF8',
+  green: '#9CF070',
+  orange: '#FFA850',
+  white: '#FFFFFF',
+  black: '#A4A4B0',
+  red: '#FF8078',
+};
+
 export const fonts = {
   display: 'BreeSerif-Regular',
   body: 'Barlow-Medium',
@@ -25,9 +39,11 @@ export const textVariants = {
   giant: { font: fonts.display, size: 128, line: 136, max: 1 },
   hero: { font: fonts.display, size: 60, line: 64, max: 1.2 },
   total: { font: fonts.display, size: 42, line: 46, max: 1.2 },
+  figure: { font: fonts.display, size: 32, line: 38, max: 1.2 },
   title: { font: fonts.display, size: 24, line: 30, max: 1.5 },
   heading: { font: fonts.display, size: 19, line: 25, max: 2 },
   body: { font: fonts.body, size: 17, line: 23, max: 2 },
+  small: { font: fonts.body, size: 15, line: 22, max: 2 },
   label: { font: fonts.strong, size: 16, line: 21, max: 2 },
   caption: { font: fonts.body, size: 14, line: 19, max: 2 },
   tag: { font: fonts.strong, size: 13, line: 16, max: 1.5 },

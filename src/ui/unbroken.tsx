@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
+import type { TextStyle } from 'react-native';
 
-const NO_BREAK_SPACE = '\u00A0';
-const ZERO_WIDTH_SPACE = '\u200B';
+/** The style of a nested `Text` in which no line may break. Its strings go through `unbroken`. */
+export const UNBROKEN: TextStyle = {};
 
-/** The children of a `Text` whose lines may break after each piece, and nowhere inside one. */
-export function unbroken(pieces: readonly string[]): ReactNode {
-  return pieces.map((piece) => piece.replace(/ (?!$)/g, NO_BREAK_SPACE)).join(ZERO_WIDTH_SPACE);
-}
+export const unbroken = (text: string): string => text.replace(/ /g, '\u00A0');
+
+/** A place between two such texts, with no space, at which a line may break. */
+export const BREAK: ReactNode = '\u200B';

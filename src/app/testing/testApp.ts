@@ -61,12 +61,13 @@ export function launch({
     add: (...types) => types.forEach((type) => table.add(type)),
     roll() {
       table.roll('tap');
-      land();
+      while (table.rolling) land();
       return table.lastRoll;
     },
     /** Kills the app, with no chance to tidy up, and starts it again. */
     relaunch() {
       disk.closeTabs();
+      jest.clearAllTimers();
       return launch({ disk, payments, seed: seed + 1, ...overrides });
     },
   };

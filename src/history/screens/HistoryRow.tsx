@@ -1,11 +1,12 @@
 import { StyleSheet, View } from 'react-native';
-import { type Roll, combinedTotal } from '../../dice/roll';
+import { type Roll, evaluationOf } from '../../dice/roll';
+import { Entries } from '../../ui/Entries';
 import { Text } from '../../ui/Text';
 import { colors, space } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
-import { formatBreakdown } from '../../ui/words/breakdown';
-import { formatReadings } from '../../ui/words/roll';
-import { wrapBetweenDice } from '../../ui/wrapBetweenDice';
+import { entriesOf } from '../../ui/words/breakdown';
+import { remarksOn } from '../../ui/words/roll';
+import { RollFigures } from './RollFigures';
 import { formatTime } from './rollText';
 import { RollTitle } from './RollTitle';
 
@@ -19,21 +20,20 @@ export function HistoryRow({ roll, today, onPress }: Props) {
   const notes = [
     formatTime(roll.createdAt, new Date(today)),
     roll.trigger === 'shake' && 'Shake',
-    formatReadings(roll),
-    roll.held && `${combinedTotal(roll)} with held`,
+    ...remarksOn(roll),
   ];
   return (
     <Touchable testID="history-row" onPress={onPress} style={styles.row}>
       <View style={styles.text}>
         <RollTitle roll={roll} />
-        <Text>{wrapBetweenDice(formatBreakdown(roll.results))}</Text>
+        <Text>
+          <Entries entries={entriesOf(evaluationOf(roll))} />
+        </Text>
         <Text variant="caption" color="muted">
           {notes.filter(Boolean).join(' · ')}
         </Text>
       </View>
-      <Text testID="history-total" variant="total" style={styles.total}>
-        {roll.total}
-      </Text>
+      <RollFigures roll={roll} size="figure" align="right" />
     </Touchable>
   );
 }
@@ -49,5 +49,4 @@ const styles = StyleSheet.create({
     borderColor: colors.line,
   },
   text: { flex: 1, gap: 2 },
-  total: { fontSize: 32 },
 });

@@ -24,6 +24,6 @@ test('a shared roll is one line with its name, total, faces and held dice', () =
   const lines = shareText([roll, roll]).split('\n');
   expect(lines).toHaveLength(2);
   expect(lines[0].replace(/^.*? · /, '')).toBe(
-    'Attack · 2d20 · Total 22. d20: 7, 15. High 15 · Low 7. 26 with held d6: 4',
+    'Attack · 2d20 · With held: 26. Total 22. d20: 7, 15. High 15 · Low 7. Held d6: 4',
   );
 });

@@ -1,5 +1,5 @@
-import { formatNotation } from '../../dice/notation';
-import type { Roll } from '../../dice/roll';
+import { formatNotation } from '../../dice/notation/format';
+import { type Roll, formulaOf } from '../../dice/roll';
 import { describeRoll } from '../../ui/words/roll';
 
 /** The time in the user's locale and zone, with the date when it is not today. */
@@ -22,7 +22,7 @@ function formatterFor(options: Intl.DateTimeFormatOptions, date: Date): Intl.Dat
 }
 
 export function notationOf(roll: Roll): string {
-  return formatNotation(roll.results.map(({ type }) => type));
+  return formatNotation(formulaOf(roll));
 }
 
 /** One line a roll. Shared text outlives the day, so it always carries the date. */

@@ -5,7 +5,7 @@ export type ShakeSensitivity = keyof typeof SHAKE_THRESHOLDS;
 
 /**
  * Time above the threshold that makes a shake: 100 ms, less the rounding of a browser's clock. It is
- * known only to one sample, since a knock that much shorter can give the very same readings.
+ * known only to one sample, since a knock that much shorter can give the very same samples.
  * Interpolating the crossings would lengthen a hard knock and shorten a gentle push.
  */
 const FIRE_MS = 99;
@@ -18,12 +18,12 @@ const COOLDOWN_MS = 1000;
 /** The lull that ends a shake, so that one long shake is one roll. */
 const QUIET_MS = 500;
 
-/** A reading stands until the next, but no longer than this: a stalled thread is not a long push. */
-const LONGEST_READING_MS = 40;
+/** A sample counts until the next, but for no longer than this: a stalled thread is not a long push. */
+const LONGEST_SAMPLE_MS = 40;
 
 /**
- * Returns a function that takes each reading and says whether it completes a shake. Of a run of
- * readings under the threshold, all but the first may be left out.
+ * Returns a function that takes each sample and says whether it completes a shake. Of a run of
+ * samples under the threshold, all but the first may be left out.
  */
 export function createShakeDetector(sensitivity: ShakeSensitivity) {
   const threshold = SHAKE_THRESHOLDS[sensitivity];
@@ -36,7 +36,7 @@ export function createShakeDetector(sensitivity: ShakeSensitivity) {
 
   return (g: number, timeMs: number): boolean => {
     if (wasAbove) {
-      const heldMs = Math.min(timeMs - previousAt, LONGEST_READING_MS);
+      const heldMs = Math.min(timeMs - previousAt, LONGEST_SAMPLE_MS);
       countedMs += heldMs;
       aboveUntil = previousAt + heldMs;
     }

@@ -6,7 +6,7 @@ export interface ShakeListenerProps {
   onShake: () => void;
 }
 
-/** Where a sensor sends its readings. A new `onShake` does not restart the cooldown. */
+/** Where a sensor sends its samples. A new `onShake` does not restart the cooldown. */
 export function useShakeDetector({ sensitivity, onShake }: ShakeListenerProps) {
   const latest = useRef(onShake);
   useEffect(() => {

@@ -14,7 +14,7 @@ import { Pitch } from './Pitch';
 import { PurchaseNotice } from './PurchaseNotice';
 import { Restore } from './Restore';
 
-/** The provider's word can reach the merchant some seconds after the buyer is back. */
+/** The provider's report can reach the merchant some seconds after the buyer is back. */
 const POLL_MS = 2000;
 
 const Actions = observer(function Actions() {
@@ -56,7 +56,7 @@ export const PurchaseScreen = observer(function PurchaseScreen() {
       if (unlocked) return undefined;
       const close = purchase.open();
       const poller = setInterval(() => {
-        // Out of sight, the news is left for the buyer's return, so that its toast is seen.
+        // The app does not check while it is in the background, where a toast would go unseen.
         if (device.inFront) void purchase.poll();
       }, POLL_MS);
       return () => {

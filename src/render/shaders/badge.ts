@@ -1,4 +1,4 @@
-/** A pale disc with a colour's symbol, so that groups can be told apart without their colours. */
+/** A dark disc with a colour's symbol, so that groups can be told apart without their colours. */
 export const BADGE = `
 // The centre and the radius in the view, and the size of a pixel as a share of that radius.
 uniform float4 spot;
@@ -27,7 +27,7 @@ float outside(float2 p) {
 
 half4 main(float2 xy) {
   float2 p = (xy - spot.xy) / spot.z;
-  float ink = saturate(max(-outside(p), length(p) - 0.88) / spot.w + 0.5);
-  float3 color = mix(float3(0.96, 0.92, 0.87), float3(0.07, 0.05, 0.04), ink);
+  float ink = saturate(-outside(p) / spot.w + 0.5);
+  float3 color = mix(float3(0.07, 0.05, 0.04), float3(0.96, 0.92, 0.87), ink);
   return half4(color, 1) * saturate((1.0 - length(p)) / spot.w);
 }`;

@@ -1,20 +1,19 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { formatNotation, parseNotation } from '../../dice/notation';
+import { formatNotation } from '../../dice/notation/format';
 import { toaster } from '../../platform/toaster';
 import { MAX_NAME_LENGTH } from '../../storage/schemas';
 import { Button } from '../../ui/Button';
 import { Field } from '../../ui/Field';
 import { IconButton } from '../../ui/IconButton';
 import { Trash } from '../../ui/icons';
+import { NotationField } from '../../ui/NotationField';
 import { Page } from '../../ui/Page';
 import { useStore } from '../../ui/stores';
 import { Text } from '../../ui/Text';
 import { space } from '../../ui/theme';
 import { useConfirmation } from '../../ui/useConfirmation';
-import { describeNotationError } from '../../ui/words/notationError';
-import { wrapBetweenDice } from '../../ui/wrapBetweenDice';
 import { MAX_SETS, type SetErrors, type SetFields, SetsStore } from '../sets';
 
 /** `id` edits a saved set; `notation` starts a new one from those dice. */
@@ -37,7 +36,7 @@ export function SetEditorScreen({ route }: { route: { params?: SetEditorParams }
   const [original] = useState(() => sets.saved.find(({ id }) => id === route.params?.id));
   const initial = {
     name: original?.name ?? '',
-    notation: original ? formatNotation(original.dice) : (route.params?.notation ?? ''),
+    notation: original ? formatNotation(original.formula) : (route.params?.notation ?? ''),
   };
   const [fields, setFields] = useState<SetFields>(initial);
   const [errors, setErrors] = useState<SetErrors>({});
@@ -77,20 +76,14 @@ export function SetEditorScreen({ route }: { route: { params?: SetEditorParams }
         else toaster.show("Couldn't delete the set", 'error');
       },
     });
-  const messages = {
-    name: errors.name && MESSAGES[errors.name],
-    notation: errors.notation && describeNotationError(errors.notation),
-  };
   const bind = (field: keyof SetFields) => ({
     value: fields[field],
-    error: messages[field],
     onSubmitEditing: save,
     onChangeText(text: string) {
       setFields((previous) => ({ ...previous, [field]: text }));
       setErrors((previous) => ({ ...previous, [field]: undefined }));
     },
   });
-  const parsed = parseNotation(fields.notation);
 
   return (
     <Page
@@ -117,20 +110,17 @@ export function SetEditorScreen({ route }: { route: { params?: SetEditorParams }
       }
     >
       <View style={styles.form}>
-        <Field label="Name" placeholder="Fireball" autoFocus={!original} {...bind('name')} />
         <Field
+          label="Name"
+          placeholder="Fireball"
+          autoFocus={!original}
+          error={errors.name && MESSAGES[errors.name]}
+          {...bind('name')}
+        />
+        <NotationField
           label="Dice"
-          placeholder="8d6"
-          hint={
-            parsed.ok ? (
-              <>Rolls {wrapBetweenDice(formatNotation(parsed.types))}</>
-            ) : (
-              'Like 8d6, d20 + 2d6 or d%'
-            )
-          }
-          autoCapitalize="none"
-          autoCorrect={false}
-          spellCheck={false}
+          placeholder="8d6 fire"
+          wasSubmitted={errors.notation !== undefined}
           {...bind('notation')}
         />
       </View>

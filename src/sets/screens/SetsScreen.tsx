@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { observer } from 'mobx-react-lite';
 import { StyleSheet, View } from 'react-native';
-import { formatNotation } from '../../dice/notation';
+import { formatNotation } from '../../dice/notation/format';
 import { toaster } from '../../platform/toaster';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
@@ -41,13 +41,13 @@ export const SetsScreen = observer(() => {
           message="Name a handful that you roll often, like Fireball for 8d6. One tap on the table then rolls it."
         />
       )}
-      {saved.map(({ id, name, dice }, index) => (
+      {saved.map(({ id, name, formula }, index) => (
         <View key={id} style={styles.set}>
           <Row
             testID="set-row"
             title={name}
-            detail={wrapBetweenDice(formatNotation(dice))}
-            aria-label={`Edit ${name} ${formatNotation(dice)}`}
+            detail={wrapBetweenDice(formatNotation(formula))}
+            aria-label={`Edit ${name} ${formatNotation(formula)}`}
             onPress={() => navigation.navigate('SetEditor', { id })}
             style={styles.name}
           />

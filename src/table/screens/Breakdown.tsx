@@ -1,62 +1,119 @@
 import { observer } from 'mobx-react-lite';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { hasRule } from '../../dice/formula';
+import { formatNotation } from '../../dice/notation/format';
 import { HistoryStore } from '../../history/history';
+import { Entries } from '../../ui/Entries';
+import { IconButton } from '../../ui/IconButton';
+import { Hand } from '../../ui/icons';
 import { PagedLines } from '../../ui/PagedLines';
 import { useStore } from '../../ui/stores';
 import { Text } from '../../ui/Text';
+import { Touchable } from '../../ui/Touchable';
 import { useTypography } from '../../ui/typography';
-import { formatBreakdown } from '../../ui/words/breakdown';
-import { formatReadings } from '../../ui/words/roll';
+import { type Entry, entriesOf } from '../../ui/words/breakdown';
+import { remarksOn } from '../../ui/words/roll';
 import { wrapBetweenDice } from '../../ui/wrapBetweenDice';
 import { TableStore } from '../table';
+import type { OpenDialog } from './TableDialog';
 import { useTableLayout } from './useTableLayout';
 
-/** The tip about holding is shown under a newcomer's first few rolls. */
-const ROLLS_WITH_TIP = 3;
+/** One of these is shown under each of a newcomer's first rolls. */
+const TIPS = [
+  'Long-press a die to hold it',
+  'Tap the total for highest, hits or a bonus',
+  'Tap a number to re-roll that die',
+];
 
 function hintFor(table: TableStore, history: HistoryStore): string | undefined {
   if (table.rolling) return 'Rolling…';
   if (!table.lastRoll) return table.canRoll ? 'Tap Roll, or flick across the tray' : undefined;
   if (table.held.length > 0) return table.canRoll ? undefined : 'Tap a held die to return it';
-  const canHold = table.status === 'settled' && table.dice.length > 1;
-  return canHold && history.rolls.length <= ROLLS_WITH_TIP
-    ? 'Long-press a die to hold it'
+  return table.status === 'settled' && table.dice.length > 1
+    ? TIPS[history.rolls.length - 1]
     : undefined;
 }
 
-/** Every die's value, then the readings or a hint. Two lines show, and More leads to the rest. */
-export const Breakdown = observer(() => {
+function remarksFor({ last, status, handful }: TableStore): string[] {
+  if (status === 'idle' && hasRule(handful.formula))
+    return [`Next roll: ${formatNotation(handful.formula)}`];
+  if (!last || status === 'rolling') return [];
+  const { roll, streak } = last;
+  const inARow = streak < 2 ? [] : [streak === 2 ? 'Twice in a row' : `${streak} times in a row`];
+  return [...inARow, ...remarksOn(roll)];
+}
+
+/** Every die's value, then remarks or a hint. Two lines show, and More leads to the rest. */
+export const Breakdown = observer(({ open }: { open: OpenDialog }) => {
   const table = useStore(TableStore);
   const history = useStore(HistoryStore);
   const { compact, sideBySide } = useTableLayout();
-  const variant = compact ? 'caption' : 'body';
+  const variant = compact ? 'small' : 'body';
   const flexBasis = 2 * useTypography(variant).lineHeight;
-  const roll = table.rolling ? undefined : table.lastRoll;
+  const last = table.rolling ? undefined : table.last;
   const current = table.status === 'settled';
-  const notes =
-    roll && [formatStreak(table.streak), formatReadings(roll)].filter(Boolean).join(' · ');
+  const remarks = remarksFor(table).join(' · ');
+  const canPick = last && table.dice.some(({ value }) => value !== undefined);
+  const pick = (entry?: Entry) =>
+    open({
+      kind: 'pick',
+      ids:
+        entry?.dice.flatMap(({ slots }) => slots.flatMap((slot) => last?.dice[slot]?.id ?? [])) ??
+        [],
+    });
+
+  const lines = (
+    <>
+      {last && (
+        <Text testID="breakdown" variant={variant} color={current ? 'text' : 'muted'}>
+          <Entries
+            entries={entriesOf(last.evaluation, true)}
+            onPress={canPick ? pick : undefined}
+          />
+        </Text>
+      )}
+      {remarks ? (
+        <Text testID="readings" variant={variant} color={current ? 'accent' : 'muted'}>
+          {wrapBetweenDice(remarks)}
+        </Text>
+      ) : (
+        <Text variant={variant} color="muted">
+          {hintFor(table, history)}
+        </Text>
+      )}
+    </>
+  );
   return (
-    <View style={{ flexBasis, flexGrow: sideBySide ? 1 : 0 }}>
-      <PagedLines key={roll?.id} label="Result">
-        {roll && (
-          <Text testID="breakdown" variant={variant} color={current ? 'text' : 'muted'}>
-            {wrapBetweenDice(formatBreakdown(roll.results))}
-          </Text>
-        )}
-        {notes ? (
-          <Text testID="readings" variant={variant} color={current ? 'accent' : 'muted'}>
-            {wrapBetweenDice(notes)}
-          </Text>
-        ) : (
-          <Text variant={variant} color="muted">
-            {hintFor(table, history)}
-          </Text>
-        )}
-      </PagedLines>
+    <View style={[styles.row, { flexBasis, flexGrow: sideBySide ? 1 : 0 }]}>
+      <View style={styles.lines}>
+        <PagedLines key={last?.roll.id} label="Result">
+          {canPick ? (
+            <Touchable
+              accessibilityHint="Picks dice to re-roll, hold or remove"
+              onPress={() => pick()}
+            >
+              {lines}
+            </Touchable>
+          ) : (
+            lines
+          )}
+        </PagedLines>
+      </View>
+      {table.dice.length > 0 && (
+        <IconButton
+          testID="list-dice"
+          icon={Hand}
+          label="Hold or remove dice"
+          onPress={() => open({ kind: 'list' })}
+          style={styles.hand}
+        />
+      )}
     </View>
   );
 });
 
-function formatStreak(streak: number): string {
-  return streak < 2 ? '' : streak === 2 ? 'Twice in a row' : `${streak} times in a row`;
-}
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row' },
+  lines: { flex: 1 },
+  hand: { alignSelf: 'flex-start' },
+});

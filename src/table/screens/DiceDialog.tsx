@@ -41,13 +41,13 @@ export const DiceDialog = observer(({ onClose }: { onClose: () => void }) => {
                   kind={held ? 'primary' : 'secondary'}
                   maxScale={1.3}
                   disabled={shown === undefined}
-                  onPress={() => (held ? table.tap(id) : table.hold(id))}
+                  onPress={() => (held ? table.tap(id) : table.hold([id]))}
                   style={styles.hold}
                 />
                 <IconButton
                   icon={Trash}
                   label={`Remove ${name}`}
-                  onPress={() => table.remove(id)}
+                  onPress={() => table.remove([id])}
                 />
               </>
             }

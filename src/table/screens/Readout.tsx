@@ -1,5 +1,4 @@
 import { observer } from 'mobx-react-lite';
-import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { displayName } from '../../../app.json';
 import { useStore } from '../../ui/stores';
@@ -8,15 +7,18 @@ import { space } from '../../ui/theme';
 import { useTypography } from '../../ui/typography';
 import { TableStore } from '../table';
 import { Breakdown } from './Breakdown';
-import { Total } from './Total';
+import { Figures, LABEL_ROOM } from './Figures';
+import { TableActions } from './TableActions';
+import type { OpenDialog } from './TableDialog';
 import { useTableLayout } from './useTableLayout';
 
 /** The header and the result. Its height never changes, so nothing below it moves. */
-export const Readout = observer(({ actions }: { actions: ReactNode }) => {
+export const Readout = observer(({ open }: { open: OpenDialog }) => {
   const table = useStore(TableStore);
   const { compact, sideBySide, roomy } = useTableLayout();
   const size = compact ? 'total' : 'hero';
-  const height = useTypography(size).lineHeight;
+  const height = useTypography(size).lineHeight + LABEL_ROOM;
+  const chooseReading = () => open({ kind: 'reading' });
   // Where room is short, the total takes the title's place from the first roll on.
   const showsTitle = roomy || (!table.lastRoll && !table.rolling);
   return (
@@ -29,15 +31,15 @@ export const Readout = observer(({ actions }: { actions: ReactNode }) => {
             </Text>
           )}
         </View>
-        {!showsTitle && <Total size={size} />}
-        {actions}
+        {!showsTitle && <Figures onPress={chooseReading} size={size} />}
+        <TableActions />
       </View>
       {roomy && (
         <View style={styles.header}>
-          <Total size="giant" />
+          <Figures onPress={chooseReading} size="giant" />
         </View>
       )}
-      <Breakdown />
+      <Breakdown open={open} />
     </View>
   );
 });

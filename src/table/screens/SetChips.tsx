@@ -1,61 +1,68 @@
 import { useNavigation } from '@react-navigation/native';
 import { observer } from 'mobx-react-lite';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { formatNotation } from '../../dice/notation';
+import { formatNotation } from '../../dice/notation/format';
 import { SetsStore } from '../../sets/sets';
 import { IconButton } from '../../ui/IconButton';
-import { Bookmark } from '../../ui/icons';
+import { Bookmark, Keyboard } from '../../ui/icons';
 import { useStore } from '../../ui/stores';
 import { space } from '../../ui/theme';
 import { TableStore } from '../table';
 import { Chip } from './Chip';
 
-/** Saved sets, then recent handfuls. A first-time user has none and sees no row. */
-export const SetChips = observer(() => {
+/** The way to any other roll, then saved sets, then recent handfuls. */
+export const SetChips = observer(({ onAnyRoll }: { onAnyRoll: () => void }) => {
   const sets = useStore(SetsStore);
   const table = useStore(TableStore);
   const navigation = useNavigation();
   const anyHeld = table.held.length > 0;
-  // The row must be there before a die is held, or holding one would resize the tray.
-  const canHold = table.dice.some(({ value }) => value !== undefined);
-  if (sets.saved.length + sets.recent.length === 0 && !canHold) return null;
+  const hasChips = sets.saved.length + sets.recent.length > 0;
+  const anyRoll = {
+    testID: 'open-notation',
+    label: 'Any roll',
+    busy: table.rolling,
+    onPress: onAnyRoll,
+  };
 
   return (
     <View style={styles.row}>
+      {hasChips ? <IconButton icon={Keyboard} color="muted" {...anyRoll} /> : <Chip {...anyRoll} />}
       <ScrollView horizontal showsHorizontalScrollIndicator={false}>
-        {sets.saved.map(({ id, name, dice }) => (
+        {sets.saved.map(({ id, name, formula }) => (
           <Chip
             key={id}
             testID="chip"
             label={name}
-            note={formatNotation(dice)}
-            aria-label={`Roll ${name} ${formatNotation(dice)}`}
-            onPress={() => table.rollHandful(dice, { setId: id })}
+            note={formatNotation(formula)}
+            aria-label={`Roll ${name} ${formatNotation(formula)}`}
+            onPress={() => table.rollFormula(formula, { setId: id })}
             onLongPress={() => navigation.navigate('SetEditor', { id })}
           />
         ))}
-        {sets.recent.map((dice) => {
-          const notation = formatNotation(dice);
+        {sets.recent.map((formula) => {
+          const notation = formatNotation(formula);
           return (
             <Chip
               key={notation}
               testID="chip"
               label={notation}
               aria-label={`Roll ${notation}`}
-              onPress={() => table.rollHandful(dice)}
+              onPress={() => table.rollFormula(formula)}
               onLongPress={() => navigation.navigate('SetEditor', { notation })}
             />
           );
         })}
       </ScrollView>
       {anyHeld && <Chip label="Return held" accented onPress={() => table.returnHeld()} />}
-      <IconButton
-        testID="open-sets"
-        icon={Bookmark}
-        label="Sets"
-        color="muted"
-        onPress={() => navigation.navigate('Sets')}
-      />
+      {hasChips && (
+        <IconButton
+          testID="open-sets"
+          icon={Bookmark}
+          label="Sets"
+          color="muted"
+          onPress={() => navigation.navigate('Sets')}
+        />
+      )}
     </View>
   );
 });

@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { observer } from 'mobx-react-lite';
 import { IconButton } from '../../ui/IconButton';
-import { Gear, Hand, History, Undo } from '../../ui/icons';
+import { Gear, History, Undo } from '../../ui/icons';
 import { useStore } from '../../ui/stores';
 import { TableStore } from '../table';
 
-/** The header's icons. Those that come and go are first, so the others never move. */
-export const TableActions = observer(({ onListDice }: { onListDice: () => void }) => {
+/** The header's icons. Undo comes and goes, so it is first and the others never move. */
+export const TableActions = observer(() => {
   const table = useStore(TableStore);
   const navigation = useNavigation();
   return (
@@ -18,14 +18,6 @@ export const TableActions = observer(({ onListDice }: { onListDice: () => void }
           label="Undo"
           color="accent"
           onPress={() => table.undo()}
-        />
-      )}
-      {table.dice.length > 0 && (
-        <IconButton
-          testID="list-dice"
-          icon={Hand}
-          label="Hold or remove dice"
-          onPress={onListDice}
         />
       )}
       <IconButton

@@ -15,11 +15,10 @@ import { colors, space } from '../../ui/theme';
 import { useFocusOnShow } from '../../ui/useFocusOnShow';
 import { TableStore } from '../table';
 import { Controls } from './Controls';
-import { DiceDialog } from './DiceDialog';
 import { Readout } from './Readout';
 import { SetChips } from './SetChips';
-import { TableActions } from './TableActions';
 import { TableAnnouncement } from './TableAnnouncement';
+import { type DialogRequest, TableDialog } from './TableDialog';
 import { TrayArea } from './TrayArea';
 import { useRollKey } from './useRollKey';
 import { SIDE_WIDTH, useTableLayout } from './useTableLayout';
@@ -33,15 +32,15 @@ export const TableScreen = observer(({ tray }: { tray: Tray }) => {
   const { sideBySide } = useTableLayout();
   const main = useFocusOnShow();
   const inFront = useIsFocused() && device.inFront;
-  const [listingDice, setListingDice] = useState(false);
-  const uncovered = inFront && !listingDice;
+  const [dialog, setDialog] = useState<DialogRequest>();
+  const uncovered = inFront && !dialog;
   const [touched, setTouched] = useState(false);
   const { shakeEnabled, shakeSensitivity, keepAwake } = settings.values;
 
   useFocusEffect(useCallback(() => () => table.finishRoll(), [table]));
   useRollKey(uncovered, () => table.roll('tap'));
 
-  const readout = <Readout actions={<TableActions onListDice={() => setListingDice(true)} />} />;
+  const readout = <Readout open={setDialog} />;
 
   return (
     <SafeAreaView style={styles.screen}>
@@ -60,7 +59,7 @@ export const TableScreen = observer(({ tray }: { tray: Tray }) => {
             onTouchEnd={() => setTouched(false)}
             onTouchCancel={() => setTouched(false)}
           >
-            <SetChips />
+            <SetChips onAnyRoll={() => setDialog({ kind: 'any-roll' })} />
             <Controls />
           </View>
           {!entitlement.unlocked && (
@@ -75,7 +74,7 @@ export const TableScreen = observer(({ tray }: { tray: Tray }) => {
         </ScrollView>
         <TableAnnouncement />
       </View>
-      {listingDice && <DiceDialog onClose={() => setListingDice(false)} />}
+      <TableDialog request={dialog} onClose={() => setDialog(undefined)} />
       {inFront && keepAwake && <KeepAwake />}
       {uncovered && shakeEnabled && device.sensor === 'ready' && (
         <ShakeListener sensitivity={shakeSensitivity} onShake={() => table.roll('shake')} />

@@ -1,7 +1,6 @@
 import { observer } from 'mobx-react-lite';
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { naturalOf } from '../../dice/readings';
 import { DeviceStore } from '../../platform/device';
 import { SettingsStore } from '../../settings/settings';
 import type { Tray } from '../../tray/tray';
@@ -9,27 +8,17 @@ import { TrayView } from '../../tray/TrayView';
 import { useStore } from '../../ui/stores';
 import { Text } from '../../ui/Text';
 import { space } from '../../ui/theme';
+import { highlightsOf, marksOf } from '../marks';
 import { TableStore } from '../table';
 
 export const TrayArea = observer(({ tray }: { tray: Tray }) => {
   const table = useStore(TableStore);
   const settings = useStore(SettingsStore);
   const device = useStore(DeviceStore);
-  const settledRoll = table.status === 'settled' ? table.lastRoll : undefined;
-  // Keyed by the roll, so that holding a die afterwards does not repeat the flourish.
-  const highlights = useMemo(
-    () =>
-      (settledRoll ? table.loose : []).flatMap((die) => {
-        const kind = naturalOf(die);
-        return kind ? [{ dieId: die.id, kind }] : [];
-      }),
-    [table, settledRoll],
-  );
-  const { dice } = table;
-  const marks = useMemo(
-    () => Object.fromEntries(dice.map(({ id, held }) => [id, { held }])),
-    [dice],
-  );
+  const { handful } = table;
+  const shown = table.status === 'settled' ? table.last : undefined;
+  const highlights = useMemo(() => highlightsOf(shown), [shown]);
+  const marks = useMemo(() => marksOf(handful, shown), [handful, shown]);
   return (
     <View testID="tray" style={styles.tray}>
       <TrayView
@@ -40,7 +29,7 @@ export const TrayArea = observer(({ tray }: { tray: Tray }) => {
         marks={marks}
         touchable={!table.rolling}
         onTapDie={(id) => table.tap(id)}
-        onHoldDie={(id) => table.hold(id)}
+        onHoldDie={(id) => table.hold([id])}
         onFlick={(flick) => table.roll('tap', flick)}
       />
       {table.dice.length === 0 && (
