@@ -66,7 +66,7 @@ export class Shop {
     return { orderId: id, ...this.price };
   }
 
-  /** Only reads: the purchase was made when the provider's word was recorded. */
+  /** Only reads: the purchase was made when the provider's report was recorded. */
   async confirm(installId: string, orderId: string): Promise<ConfirmReply> {
     const sale = await this.find(orderId);
     if (sale?.order.installHash !== hashCredential(installId)) {

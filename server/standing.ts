@@ -45,7 +45,7 @@ export function standingOf(order: Order, events: PaymentEvent[], now: Date): Sta
     return payments.some((payment) => isKept(order, payment, events)) ? 'paid' : 'refunded';
   }
 
-  // The latest attempt counts. At the same instant, an outcome beats the wait for it.
+  // The latest attempt counts. Of two at the same instant, a finished one wins over a pending one.
   let standing: Standing = now < expiryOf(order) ? 'open' : 'expired';
   let latest = '';
   for (const kind of ['pending', 'cancelled', 'refused'] as const) {

@@ -2,7 +2,7 @@ import { resolve } from 'node:path';
 import type { Plugin } from 'vite' with { 'resolution-mode': 'import' };
 import { bundledFiles, PLATFORMS } from '../bundle/release';
 
-/** These reach users by another road than the app's own JavaScript. */
+/** These ship with the app, though no bundle imports them. */
 const OUTSIDE_THE_BUNDLES = ['expo', 'hermes-compiler', 'workbox-core'];
 
 /** The folder of the package that a file belongs to, if it belongs to one. */

@@ -47,7 +47,7 @@ export class Ledger {
       .execute();
   }
 
-  /** The first session stays, so two tabs cannot each pay one order. Gives that one's page. */
+  /** Keeps the order's first session, so two tabs cannot both pay it. Returns that session's page. */
   async keepSession(id: string, session: { id: string; url: string }): Promise<string | undefined> {
     const kept = await this.db
       .updateTable('orders')

@@ -8,7 +8,7 @@ import type { Database } from './schema';
 
 function postgres(connectionString: string) {
   const pool = new Pool({ connectionString, connectionTimeoutMillis: 5000 });
-  // A dropped connection fails its query and is replaced, but unheard it would end the process.
+  // A dropped connection fails its query and is replaced, but with no listener it would end the process.
   pool.on('error', () => {});
   pool.on('connect', (client) => client.on('error', () => {}));
   return new PostgresDialect({ pool });

@@ -45,13 +45,13 @@ export function addCheckoutRoutes(
   app.get('/checkout/:orderId/return', async (request, reply) => {
     const order = await ledger.orderById(orderParams.parse(request.params).orderId);
     if (!order) return sendPage(reply, unknownOrderPage);
-    // This only spares the buyer the wait for the webhook, which brings the same news.
+    // The webhook will report the same outcome. Asking now only spares the buyer the wait.
     const events = await gateway
       .verifyReturn(order, request.query)
       .catch((error) => logProviderFailure(request, error));
     await shop.record(events ?? []);
     const { standing } = await shop.saleOf(order);
-    // With no word from the provider, the refusal on record may be of an earlier try.
+    // If the provider did not answer, the refusal on record may be from an earlier attempt.
     const unsure = !events && standing === 'refused';
     return sendPage(reply, statusPage({ order, standing: unsure ? 'open' : standing }));
   });
