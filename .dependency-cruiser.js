@@ -16,7 +16,7 @@ const FEATURES = {
 const LAYERS = {
   dice: [],
   physics: [],
-  skins: [],
+  skins: ['dice'],
   throw: ['dice', 'physics'],
   render: ['dice', 'physics', 'throw', 'skins'],
   ui: ['dice'],

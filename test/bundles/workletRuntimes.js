@@ -77,7 +77,13 @@ export function startRuntimes(code, reactNative) {
    * Native itself needs a phone, so `loadReactNative` takes the place of its index.
    */
   function load(globals, loadReactNative) {
-    const context = vm.createContext({ __workletsModuleProxy: proxy, performance, ...globals });
+    const context = vm.createContext({
+      setTimeout,
+      clearTimeout,
+      __workletsModuleProxy: proxy,
+      performance,
+      ...globals,
+    });
     const runtime = vm.runInContext('globalThis.global = globalThis', context);
     const metro = {};
     const intercept = (name, standIn) =>
