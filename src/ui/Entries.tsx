@@ -1,8 +1,9 @@
+import { Fragment } from 'react';
 import { StyleSheet, Text } from 'react-native';
 import { scoreOf } from '../dice/evaluate';
 import { colors, fonts, groupColors } from './theme';
 import { onSingleTap } from './Touchable';
-import { UNBROKEN, unbroken } from './unbroken';
+import { Unbroken, unbroken } from './unbroken';
 import { type Entry, formatDie, formatNumber, formatReplaced } from './words/breakdown';
 
 const MOST_SPREAD = 10;
@@ -24,14 +25,9 @@ export function Entries({ entries, onPress }: Props) {
   const gap = isSpread ? <Text style={styles.gap}> </Text> : ' ';
   return entries.map((entry, index) => {
     const { title, color, separator } = entry;
-    return (
-      <Text
-        key={index}
-        testID={onPress && 'entry'}
-
-        onPress={onPress && onSingleTap(() => onPress(entry))}
-      >
-        <Text style={UNBROKEN}>
+    const content = (
+      <Fragment key={index}>
+        <Unbroken>
           {color && title ? (
             <Text style={{ color: groupColors[color] }}>{unbroken(title)}</Text>
           ) : (
@@ -39,8 +35,14 @@ export function Entries({ entries, onPress }: Props) {
           )}
           {valueOf(entry)}
           {unbroken(separator.trimEnd())}
-        </Text>
+        </Unbroken>
         {separator.endsWith(' ') && gap}
+      </Fragment>
+    );
+    if (!onPress) return content;
+    return (
+      <Text key={index} testID="entry" onPress={onSingleTap(() => onPress(entry))}>
+        {content}
       </Text>
     );
   });

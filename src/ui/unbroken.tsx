@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import type { TextStyle } from 'react-native';
+import { Text } from 'react-native';
 
-/** The style of a nested `Text` in which no line may break. Its strings go through `unbroken`. */
-export const UNBROKEN: TextStyle = {};
+/** A part of a `Text` in which no line may break. Its strings go through `unbroken`. */
+export const Unbroken = ({ children }: { children: ReactNode }) => <Text>{children}</Text>;
 
 export const unbroken = (text: string): string => text.replace(/ /g, '\u00A0');
 
