@@ -1,4 +1,6 @@
 import { plainFormula, typesOf } from '../dice/formula';
+import { formatNotation } from '../dice/notation/format';
+import { readingOf } from '../dice/readings';
 import { sumOf } from '../dice/sum';
 import { formulaFrom } from '../dice/testing/formulas';
 import { createInstallIdentity } from '../platform/createInstallIdentity';
@@ -9,6 +11,7 @@ import paid from './testing/stored/ea71288-paid.json';
 import paying from './testing/stored/ea71288-paying.json';
 import version1 from './testing/stored/v1-every-field.json';
 import basics from './testing/stored/v1-fewest-fields.json';
+import withRules from './testing/stored/v1-with-rules.json';
 import { flush, launch, stored } from './testing/testApp';
 
 const mapValues = (object, map) =>
@@ -52,6 +55,7 @@ describe.each([
   ['version 1 with every field', version1],
   ["a buyer's data from ea71288", parsed(paid)],
   ['open orders from ea71288', parsed(paying)],
+  ['version 1 with rules', parsed(withRules)],
 ])('%s', (_, fixture) => {
   test.each(Object.keys(fixture))('has every field after it is opened and saved: %s', (key) => {
     const disk = diskOf(fixture);
@@ -82,6 +86,14 @@ test('all that ea71288 stored is in use', async () => {
   expect(app.roll()).toMatchObject({ name: 'Five dice', held: history.rolls[0].held });
   const identity = createInstallIdentity({ read: async () => paid['dice.installId'] });
   expect(await identity.get()).toBe(paid['dice.installId']);
+});
+
+test('stored rules keep their meanings', () => {
+  const { history, table } = launch({ disk: memoryStorage(withRules) });
+  expect(history.rolls.map((roll) => readingOf(roll).values.join())).toEqual(
+    '21 16 24 3 2 1 15,14 35 30'.split(' '),
+  );
+  expect(formatNotation(table.handful.formula)).toBe('2d20kh1+1d4+7+1d4[blue]');
 });
 
 /** Makes every store write. */
