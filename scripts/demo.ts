@@ -5,11 +5,12 @@ import os from 'node:os';
 import path from 'node:path';
 import { type Page, chromium } from '@playwright/test';
 import fastify from 'fastify';
+import { STALLED_MS } from '../src/tray/tray';
 import { launchOptions } from './chromium';
 import { serveWeb } from './serveWeb';
 
 const FPS = 25;
-const FRAMES = 70;
+const FRAMES = 75;
 
 /** After this, the tray's frames come only from `nextFrame`, a fixed time apart. */
 const FRAME_BY_FRAME = `
@@ -23,6 +24,13 @@ const FRAME_BY_FRAME = `
     waiting.splice(0).forEach((callback) => callback(now));
     await new Promise(request);
   };`;
+
+/** Recording is slow, and the tray would otherwise take its view to have stopped. */
+const NEVER_STALLED = `{
+  const wait = setTimeout;
+  setTimeout = (work, ms) => (ms === ${STALLED_MS} ? 0 : wait(work, ms));
+  undefined;
+}`;
 
 const scratch = fs.mkdtempSync(path.join(os.tmpdir(), 'dice-demo-'));
 
@@ -38,12 +46,15 @@ async function record(page: Page): Promise<void> {
     await page.waitForTimeout(1500);
     await shoot(`screen${index}`);
   };
-  await page.locator('canvas').waitFor();
-  for (const type of ['d6', 'd6', 'd20', 'd8', 'd12']) {
-    await tap(`add-${type}`);
-    await tap('roll');
+  const roll = async (notation: string) => {
+    await tap('open-notation');
+    await page.getByTestId('notation').fill(notation);
+    await tap('roll-notation');
     await page.getByTestId('total').waitFor();
-  }
+  };
+  await page.locator('canvas').waitFor();
+  for (const notation of ['d100', '4d6dl1', '12d6>=5', 'd20 adv + 7', '2d6 cold + 3d8 radiant + 4'])
+    await roll(notation);
   await still(0);
   await tap('open-history');
   await still(1);
@@ -54,9 +65,11 @@ async function record(page: Page): Promise<void> {
   await page.goBack();
   await page.goBack();
 
+  await roll('d6 + d12 + d20');
   await page.waitForTimeout(1500);
   const worker = page.workers()[0]!;
   await worker.evaluate(FRAME_BY_FRAME);
+  await page.evaluate(NEVER_STALLED);
   await tap('roll');
   for (let frame = 0; frame < FRAMES; frame++) {
     await worker.evaluate('nextFrame()');
@@ -68,7 +81,10 @@ async function main(): Promise<void> {
   const server = fastify({ forceCloseConnections: true });
   await serveWeb(server, path.resolve(process.env.DIST ?? 'dist', 'web'), '');
   const browser = await chromium.launch(launchOptions());
-  const page = await browser.newPage({ viewport: { width: 390, height: 780 } });
+  const page = await browser.newPage({
+    viewport: { width: 390, height: 780 },
+    deviceScaleFactor: 2,
+  });
   await page.goto(await server.listen({ host: '127.0.0.1', port: 0 }));
   await record(page);
   await browser.close();
@@ -76,7 +92,11 @@ async function main(): Promise<void> {
 
   const palette = 'split[a][b];[a]palettegen[p];[b][p]paletteuse=dither=none';
   ffmpeg('frame%d.png', `scale=300:-1:flags=lanczos,${palette}`, 'roll.gif');
-  ffmpeg('screen%d.png', 'tile=3x1:padding=16:color=0x3A3028', 'screens.png');
+  ffmpeg(
+    'screen%d.png',
+    'scale=390:-1:flags=lanczos,tile=3x1:padding=16:color=0x3A3028',
+    'screens.png',
+  );
   fs.rmSync(scratch, { recursive: true });
 }
 
