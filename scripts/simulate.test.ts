@@ -56,6 +56,12 @@ test('without a seed, no two runs are alike', () => {
   expect(rollsOf(simulate('30d20'))).not.toEqual(rollsOf(simulate('30d20')));
 });
 
+test('--odds prints one line, in ascending order and without impossible readings', () => {
+  expect(rollsOf(simulate('1d4r2-3', '--odds'))).toEqual([
+    { odds: [-2, 0, 1].map((reading) => [reading, expect.closeTo(1 / 3, 12)]) },
+  ]);
+});
+
 test.each([
   [[], /^Usage/],
   [['1d8 + MOD'], /placeholder/],
@@ -63,6 +69,8 @@ test.each([
   [['d6', '--rolls', '0'], /--rolls takes a whole number/],
   [['d6', '--seed', '1.5'], /--seed takes a whole number/],
   [['d6', '--rolls', '-3'], /--rolls/],
+  [['5d1000000', '--odds'], /too many ways/],
+  [['d6', '--odds', '--rolls', '5'], /--odds rolls no dice/],
   [['d6', '--loaded'], /--loaded/],
 ])('%j is refused in one line', (words, message) => {
   const { status, stdout, stderr } = simulate(...words);

@@ -2,6 +2,7 @@ import { matches } from './comparison';
 import {
   type BracesTerm,
   type DiceTerm,
+  type Extreme,
   type Formula,
   type Selection,
   type Term,
@@ -106,14 +107,24 @@ function scoreAll(candidates: readonly Candidate[], selection: Selection): numbe
   return sumOf(candidates.map((each) => scoreOf(each, selection)));
 }
 
-/** Keeping and dropping each rank all the candidates, whatever the other has dropped. */
-function markDropped(candidates: readonly Candidate[], { keep, drop }: Selection): void {
-  if (!keep && !drop) return;
+/**
+ * `rankFrom` counts the candidates between this one and each end. Keeping and dropping each rank
+ * all the candidates, whatever the other has dropped.
+ */
+export function isDropped(
+  rankFrom: Record<Extreme['end'], number>,
+  { keep, drop }: Selection,
+): boolean {
+  if (keep && rankFrom[keep.end] >= keep.count) return true;
+  return drop !== undefined && rankFrom[drop.end] < drop.count;
+}
+
+function markDropped(candidates: readonly Candidate[], selection: Selection): void {
+  if (!selection.keep && !selection.drop) return;
   [...candidates]
     .sort((a, b) => a.value - b.value)
     .forEach((candidate, lowest) => {
       const rankFrom = { lowest, highest: candidates.length - 1 - lowest };
-      if (keep && rankFrom[keep.end] >= keep.count) candidate.dropped = true;
-      if (drop && rankFrom[drop.end] < drop.count) candidate.dropped = true;
+      if (isDropped(rankFrom, selection)) candidate.dropped = true;
     });
 }

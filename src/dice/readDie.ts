@@ -76,7 +76,8 @@ export function readDie(
   return { values, unfinished };
 }
 
-function valueOf({ sides, spareTens }: DiceTerm, shown: number[]): number | undefined {
+/** What one throw of a die is worth, given a face of each of its physical dice. */
+export function valueOf({ sides, spareTens }: DiceTerm, shown: number[]): number | undefined {
   if (!spareTens) return readFaces(sides, shown);
   const [own = 0, ...spares] = shown;
   const others = spares.map((spare) => (spare % 10) * 10 + (own % 10) || 100);

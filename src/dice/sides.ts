@@ -48,6 +48,13 @@ export function readFaces(sides: Sides, faces: readonly number[]): number | unde
   return value <= sides ? value : undefined;
 }
 
+/** How likely a throw is to give one of the numbers left over. */
+export function chanceOfNoValue(sides: Sides): number {
+  if (sides === 'F' || sides === D66) return 0;
+  const outcomes = typesFor(sides).reduce((product, type) => product * sidesOf(type), 1);
+  return (outcomes % sides) / outcomes;
+}
+
 export function rangeOf(sides: Sides): { lowest: number; highest: number } {
   if (sides === 'F') return { lowest: -1, highest: 1 };
   return { lowest: sides === D66 ? 11 : 1, highest: sides };
