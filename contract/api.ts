@@ -31,6 +31,8 @@ export type OrderReply = z.infer<typeof orderReply>;
 const purchase = z.object({
   purchaseRef: referenceSchema,
   recoveryCode: referenceSchema.nullish(),
+  /** The owner has issued a new code, so any that this install holds no longer works. */
+  codeReplaced: z.boolean().optional(),
 });
 export type Purchase = z.infer<typeof purchase>;
 
@@ -53,6 +55,8 @@ export const restoreRequest = z.object({ installId, recoveryCode: recoveryCodeSc
 
 export const restoreReply = z.object({
   purchase: purchase.nullable(),
+  /** An order of this install whose payment is on its way. */
+  pending: referenceSchema.optional(),
   /** This install's purchases that were refunded or charged back. */
   refunded: z.array(referenceSchema),
 });

@@ -7,12 +7,16 @@ export const priceSchema = z.object({
 });
 export type Price = z.infer<typeof priceSchema>;
 
+export function isSamePrice(a: Price, b: Price): boolean {
+  return a.amount === b.amount && a.currency === b.currency;
+}
+
 // ISO 4217's exceptions to two decimals. Intl is not asked, because it gives the decimals that
 // shops print, and where those differ (IQD, RSD) the price would be shown 100 times too high.
 const NO_DECIMALS = 'BIF CLP DJF GNF ISK JPY KMF KRW PYG RWF UGX VND VUV XAF XOF XPF'.split(' ');
 const THREE_DECIMALS = 'BHD IQD JOD KWD LYD OMR TND'.split(' ');
 
-function decimalsOf(currency: string): number {
+export function decimalsOf(currency: string): number {
   if (NO_DECIMALS.includes(currency)) return 0;
   return THREE_DECIMALS.includes(currency) ? 3 : 2;
 }

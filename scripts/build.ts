@@ -57,7 +57,11 @@ async function buildWeb(): Promise<void> {
 
 async function buildServers(): Promise<void> {
   await esbuild.build({
-    entryPoints: { serve: 'scripts/serve.ts', 'merchant/main': 'server/main.ts' },
+    entryPoints: {
+      serve: 'scripts/serve.ts',
+      'merchant/main': 'server/main.ts',
+      'merchant/shop': 'server/cli/main.ts',
+    },
     outdir: options.out,
     outExtension: { '.js': '.cjs' },
     bundle: true,
@@ -69,7 +73,7 @@ async function buildServers(): Promise<void> {
     name: `${manifest.name}-merchant`,
     version: manifest.version,
     private: true,
-    scripts: { start: 'node main.cjs' },
+    scripts: { start: 'node main.cjs', shop: 'node shop.cjs' },
     dependencies: { [NATIVE_MODULE]: manifest.dependencies[NATIVE_MODULE] },
   };
   fs.writeFileSync(out('merchant/package.json'), JSON.stringify(merchant, null, 2));

@@ -26,6 +26,7 @@ test('values are taken as people write them', () => {
 
 test.each([
   ['sqlite:///srv/m.sqlite', '/srv/m.sqlite'],
+  ['POSTGRES://a:B@localhost/d?ssl=1', 'postgres://a:B@localhost/d?ssl=1'],
   ['file:m.sqlite', 'm.sqlite'],
   ['postgresql://dice@localhost/dice', 'postgresql://dice@localhost/dice'],
 ])('DATABASE_URL=%s is %s', (DATABASE_URL, location) => {
@@ -43,6 +44,19 @@ test.each([
   ['PRICE_CURRENCY', { PRICE_CURRENCY: 'XYZ' }],
   ['PRICE_CURRENCY', { PRICE_CURRENCY: 'IDR' }],
   ['DATABASE_URL', { DATABASE_URL: 'mysql://root:secret@localhost/dice' }],
+  ['DATABASE_URL', { DATABASE_URL: '"postgres://dice:secret@localhost/dice"' }],
+  ['DATABASE_URL', { DATABASE_URL: "'/srv/secret.sqlite'" }],
+  ['DATABASE_URL', { DATABASE_URL: 'postgres:/dice:secret@localhost/dice' }],
+  ['DATABASE_URL', { DATABASE_URL: 'dice:secret@localhost/dice' }],
+  ['DATABASE_URL', { DATABASE_URL: 'jdbc:postgresql://localhost/secret' }],
+  ['DATABASE_URL', { GATEWAY: 'sandbox', DATABASE_URL: 'host=localhost password=secret' }],
+  ['DATABASE_URL', { DATABASE_URL: ':memory:' }],
+  ['DATABASE_URL', { DATABASE_URL: 'sqlite:///:memory:' }],
+  ['DATABASE_URL', { DATABASE_URL: 'file:dice?mode=memory' }],
+  ['DATABASE_URL', { DATABASE_URL: 'sqlite://' }],
+  ['ADYEN_MERCHANT_ACCOUNT', { ADYEN_MERCHANT_ACCOUNT: '“secret”' }],
+  ['ADYEN_PREVIOUS_HMAC_KEY', { ADYEN_PREVIOUS_HMAC_KEY: 'secret' }],
+  ['ADYEN_COUNTRY_CODE', { ADYEN_COUNTRY_CODE: 'NLD' }],
   ['HOST', { GATEWAY: 'sandbox', HOST: '0.0.0.0' }],
 ])('a bad %s is named, and no value is repeated', (name, changes) => {
   const read = () => readConfig({ ...adyen, ...changes });

@@ -1,12 +1,15 @@
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { ZodError } from 'zod/v3';
 import type { Refusal } from '../contract/api';
-import { CODE_INSTALLS } from '../contract/recoveryCode';
+import { CODE_RATE } from '../contract/recoveryCode';
 
 const CAUSES = {
   unknown_order: [404, 'This install has no such order'],
   unknown_code: [404, 'No purchase has this recovery code'],
-  code_used_up: [409, `This recovery code has unlocked ${CODE_INSTALLS} installs already`],
+  code_used_up: [
+    409,
+    `This recovery code has unlocked ${CODE_RATE.installs} installs in ${CODE_RATE.days} days`,
+  ],
   code_refunded: [410, 'The purchase with this recovery code was refunded'],
   bad_signature: [401, 'The HMAC signature is missing or wrong'],
 } as const satisfies Record<Refusal | 'bad_signature', readonly [number, string]>;
@@ -27,17 +30,22 @@ export function describeIssues({ issues }: ZodError, separator: string): string 
     .join(separator);
 }
 
-/** Every error leaves as `{error, message}`. Only the merchant's own faults are logged. */
-export function replyWithError(error: FastifyError, request: FastifyRequest, reply: FastifyReply) {
+/** What to tell the caller. The merchant's own faults are logged here, and their cause is not told. */
+export function explain(error: FastifyError, request: FastifyRequest) {
   if (error instanceof ZodError) {
-    return reply.code(400).send({ error: 'bad_request', message: describeIssues(error, '; ') });
+    return { status: 400, error: 'bad_request', message: describeIssues(error, '; ') };
   }
-  const { statusCode = 500, message } = error;
-  if (statusCode < 500) {
-    const general = statusCode === 429 ? 'rate_limited' : 'bad_request';
-    const code = error instanceof RefusedRequest ? error.code : general;
-    return reply.code(statusCode).send({ error: code, message });
+  const { statusCode: status = 500, message } = error;
+  if (status < 500) {
+    const general = status === 429 ? 'rate_limited' : 'bad_request';
+    return { status, error: error instanceof RefusedRequest ? error.code : general, message };
   }
   request.log.error({ route: request.routeOptions.url, stack: error.stack }, 'Request failed');
-  return reply.code(500).send({ error: 'server_error', message: 'The merchant failed; try again' });
+  return { status: 500, error: 'server_error', message: 'The merchant failed; try again' };
+}
+
+/** Every error of the API leaves as `{error, message}`. */
+export function replyWithError(error: FastifyError, request: FastifyRequest, reply: FastifyReply) {
+  const { status, ...body } = explain(error, request);
+  return reply.code(status).send(body);
 }

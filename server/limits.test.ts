@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { createSandboxMerchant } from './sandboxMerchant';
+import { adyenShop } from './testing/adyenShop';
 import { postJson } from './testing/buyer';
 import { describeEachDatabase } from './testing/databases';
 import { startMerchant, withMerchant } from './testing/merchants';
@@ -91,5 +92,29 @@ describeEachDatabase('bad requests', (database) => {
     await app.close();
     expect(body).toBe('the app');
     expect([...response.headers.keys()].join()).not.toMatch(/ratelimit|access-control/);
+  });
+});
+
+describeEachDatabase('buyers behind one address', (database) => {
+  const shop = adyenShop(database);
+  beforeAll(() => shop.start({ requestsPerMinute: 3 }));
+  afterAll(() => shop.stop());
+
+  test('may all poll and be paid for, and a refused checkout is a page', async () => {
+    const buyers = [shop.buyer(), shop.buyer()];
+    const orders = await Promise.all(buyers.map((buyer) => buyer.order()));
+    const poll = () => Promise.all(buyers.map((buyer, i) => buyer.confirm(orders[i])));
+    for (let i = 0; i < 30; i++) await poll();
+    expect((await shop.checkout(orders[0])).status).toBe(303);
+
+    const page = await shop.checkout(orders[1]);
+    expect([page.status, page.headers.get('content-type')]).toEqual([
+      429,
+      'text/html; charset=utf-8',
+    ]);
+    expect(await page.text()).toContain('Try again in a minute');
+
+    for (const order of [...orders, ...orders]) await shop.pay(order, `psp-${order.orderId}`);
+    for (const { resultCode } of await poll()) expect(resultCode).toBe('Authorised');
   });
 });

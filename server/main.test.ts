@@ -3,6 +3,7 @@ import { once } from 'node:events';
 import { request } from 'node:http';
 import { text } from 'node:stream/consumers';
 import { openDatabase } from './database/open';
+import { adyenShop } from './testing/adyenShop';
 import { ADYEN, notification, signedItem } from './testing/adyenStandIn';
 import { newBuyer, postJson } from './testing/buyer';
 import { asPostgresAdmin, describeEachDatabase, describePostgres } from './testing/databases';
@@ -40,7 +41,20 @@ test('it refuses to start without credentials, and says how to try it', async ()
   expect(output).toContain('GATEWAY=sandbox');
 });
 
-describeEachDatabase('the process', (database) => {
+const init = (database) => adyenShop(database).run('init');
+
+describeEachDatabase('the process', (database, another) => {
+  const empty = another();
+  beforeAll(() => init(database));
+
+  test('it refuses a place with no shop, until the command line has made one', async () => {
+    const refused = await start(empty).exited;
+    expect(refused).toEqual({ code: 1, output: expect.stringContaining('shop -- init') });
+    const env = { GATEWAY: 'sandbox', DATABASE_URL: empty };
+    expect((await spawnMerchant(env, ['server/cli/main.ts', 'init']).exited).code).toBe(0);
+    expect((await fetch(`${await start(empty).origin()}/health`)).status).toBe(200);
+  });
+
   test('killed in the middle of purchases, it loses none that it acknowledged', async () => {
     const first = start(database);
     const origin = await first.origin();
@@ -92,6 +106,8 @@ describeEachDatabase('the process', (database) => {
 });
 
 describePostgres('two instances', (database) => {
+  beforeAll(() => init(database));
+
   test('100 confirms at once, amid repeated webhooks, make one purchase', async () => {
     const origins = await Promise.all([start(database).origin(), start(database).origin()]);
     const installId = randomUUID();

@@ -1,30 +1,17 @@
 import closeWithGrace from 'close-with-grace';
-import { readConfig, type Config } from './config';
-import { createAdyenGateway } from './gateways/adyen';
-import type { Gateway } from './gateways/gateway';
-import { sandboxGateway } from './gateways/sandbox';
+import { readConfig } from './config';
+import { gatewayFor } from './gateways/fromConfig';
 import { createMerchant } from './merchant';
 
 /** Longer than a call to the provider may take, so that requests under way can finish. */
 const SHUTDOWN_MS = 15_000;
-
-function gatewayFor(config: Config): Gateway {
-  if (config.GATEWAY === 'sandbox') return sandboxGateway;
-  return createAdyenGateway({
-    environment: config.ADYEN_ENVIRONMENT,
-    apiKey: config.ADYEN_API_KEY,
-    merchantAccount: config.ADYEN_MERCHANT_ACCOUNT,
-    hmacKey: config.ADYEN_HMAC_KEY,
-    liveUrlPrefix: config.ADYEN_LIVE_URL_PREFIX,
-    themeId: config.ADYEN_THEME_ID,
-  });
-}
 
 async function main() {
   const config = readConfig(process.env);
   const gateway = gatewayFor(config);
   const app = await createMerchant({
     database: config.DATABASE_URL,
+    createDatabase: config.GATEWAY === 'sandbox',
     gateway,
     price: { amount: config.PRICE_AMOUNT, currency: config.PRICE_CURRENCY },
     publicUrl: config.GATEWAY === 'adyen' ? config.PUBLIC_URL : undefined,

@@ -10,6 +10,7 @@ import { createMerchant } from './merchant';
 export function createSandboxMerchant(databasePath: string): Promise<FastifyInstance> {
   return createMerchant({
     database: databasePath,
+    createDatabase: true,
     gateway: sandboxGateway,
     price: DEFAULT_PRICE,
     // Every tab and test on this machine shares one address.

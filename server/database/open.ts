@@ -1,47 +1,50 @@
-import { mkdirSync } from 'node:fs';
-import { dirname } from 'node:path';
-import Sqlite from 'better-sqlite3';
-import { CamelCasePlugin, Kysely, Migrator, PostgresDialect, SqliteDialect } from 'kysely';
-import { Pool } from 'pg';
+import { CamelCasePlugin, Kysely, Migrator } from 'kysely';
+import type { Engine } from './engine';
 import { migrations } from './migrations';
+import { postgresAt } from './postgres';
 import type { Database } from './schema';
+import { sqliteAt } from './sqlite';
 
-function postgres(connectionString: string) {
-  const pool = new Pool({ connectionString, connectionTimeoutMillis: 5000 });
-  // A dropped connection fails its query and is replaced, but with no listener it would end the process.
-  pool.on('error', () => {});
-  pool.on('connect', (client) => client.on('error', () => {}));
-  return new PostgresDialect({ pool });
+export const POSTGRES_URL = /^postgres(ql)?:\/\//;
+
+/** A location is a `postgres://` URL or an SQLite file's path. */
+export function engineAt(location: string): Engine {
+  return POSTGRES_URL.test(location) ? postgresAt(location) : sqliteAt(location);
 }
 
-function sqlite(path: string) {
-  mkdirSync(dirname(path), { recursive: true });
-  const database = new Sqlite(path);
-  database.pragma('journal_mode = WAL');
-  // The provider never repeats an acknowledged webhook, so each write must outlast a power cut.
-  database.pragma('synchronous = FULL');
-  // Mapped pages are read with no system call, which keeps a large file as quick as a small one.
-  database.pragma(`mmap_size = ${2 ** 31}`);
-
-  // Kysely prepares a statement for every query, which costs more than running it.
-  const statements = new Map<string, Sqlite.Statement>();
-  function prepare(sql: string) {
-    const statement = statements.get(sql) ?? database.prepare(sql);
-    statements.set(sql, statement);
-    return statement;
-  }
-  return new SqliteDialect({ database: { prepare, close: () => database.close() } });
+export function connect(engine: Engine): Database {
+  return new Kysely({ dialect: engine.connect(), plugins: [new CamelCasePlugin()] });
 }
 
-/** Opens a `postgres://` URL or an SQLite file's path, and brings its tables up to date. */
-export async function openDatabase(location: string): Promise<Database> {
-  const db: Database = new Kysely({
-    dialect: /^postgres(ql)?:\/\//.test(location) ? postgres(location) : sqlite(location),
-    plugins: [new CamelCasePlugin()],
-  });
-  const provider = { getMigrations: async () => migrations };
-  const { error } = await new Migrator({ db, provider }).migrateToLatest();
-  if (error) {
+/** Whether the merchant's tables are there. It makes and changes nothing. */
+export async function holdsShop(engine: Engine): Promise<boolean> {
+  if (engine.isAbsent?.()) return false;
+  const db = connect(engine);
+  const tables = await db.introspection.getTables().finally(() => db.destroy());
+  return tables.some(({ name }) => name === 'orders');
+}
+
+/** A mistaken location must not pass for a shop that has sold nothing. */
+export async function requireShop(engine: Engine): Promise<void> {
+  if (await holdsShop(engine)) return;
+  throw new Error(
+    `DATABASE_URL: There is no shop at ${engine.place}.\n` +
+      'Check the setting and the working folder. For a new shop, run "npm run shop -- init".',
+  );
+}
+
+/** Opens a database and brings its tables up to date. It makes a new one only with `create`. */
+export async function openDatabase(location: string, { create = false } = {}): Promise<Database> {
+  const engine = engineAt(location);
+  if (!create) await requireShop(engine);
+  const db = connect(engine);
+  const migrator = new Migrator({ db, provider: { getMigrations: async () => migrations } });
+  try {
+    await engine.migrateWhole(db, async () => {
+      const { error } = await migrator.migrateToLatest();
+      if (error) throw error;
+    });
+  } catch (error) {
     await db.destroy();
     throw error;
   }

@@ -1,4 +1,5 @@
 import { hmacValidator as HmacValidator, Types } from '@adyen/api-library';
+import type { FastifyBaseLogger } from 'fastify';
 import { z } from 'zod/v3';
 import type { EventKind, PaymentEvent } from '../database/schema';
 import { RefusedRequest } from '../errors';
@@ -16,6 +17,7 @@ const item = z.object({
   merchantReference: z.string().default(''),
   originalReference: z.string().optional(),
   pspReference: z.string(),
+  reason: z.string().catch(''),
   success: z.nativeEnum(Success),
 });
 
@@ -23,54 +25,88 @@ const notification = z.object({
   notificationItems: z.array(z.object({ NotificationRequestItem: item })).min(1),
 });
 
-const KIND_ON_SUCCESS = new Map<Item['eventCode'], EventKind>([
-  [Code.Authorisation, 'authorised'],
-  [Code.Pending, 'pending'],
-  [Code.OfferClosed, 'cancelled'],
-  [Code.Refund, 'refunded'],
-  [Code.CancelOrRefund, 'refunded'],
-  [Code.RefundFailed, 'refund-undone'],
-  [Code.RefundedReversed, 'refund-undone'],
-  [Code.Chargeback, 'charged-back'],
-  [Code.ChargebackReversed, 'chargeback-undone'],
-  [Code.SecondChargeback, 'voided'],
-  [Code.PrearbitrationLost, 'voided'],
-  [Code.Cancellation, 'voided'],
-  [Code.TechnicalCancel, 'voided'],
-  [Code.CaptureFailed, 'voided'],
+// As text, because the library's list of codes lacks those of arbitration.
+const KIND_ON_SUCCESS = new Map<string, EventKind>([
+  ['AUTHORISATION', 'authorised'],
+  ['PENDING', 'pending'],
+  ['OFFER_CLOSED', 'cancelled'],
+  ['CAPTURE', 'captured'],
+  ['EXPIRE', 'not-captured'],
+  ['CAPTURE_FAILED', 'voided'],
+  ['CANCELLATION', 'voided'],
+  ['TECHNICAL_CANCEL', 'voided'],
+  ['REFUND', 'refunded'],
+  ['CANCEL_OR_REFUND', 'refunded'],
+  ['REFUND_FAILED', 'refund-undone'],
+  ['REFUNDED_REVERSED', 'refund-undone'],
+  ['CHARGEBACK', 'charged-back'],
+  ['CHARGEBACK_REVERSED', 'chargeback-undone'],
+  ['ISSUER_RESPONSE_TIMEFRAME_EXPIRED', 'chargeback-undone'],
+  ['PREARBITRATION_ISSUER_WITHDRAWN', 'chargeback-undone'],
+  ['SECOND_CHARGEBACK', 'dispute-lost'],
+  ['PREARBITRATION_LOST', 'dispute-lost'],
+  ['SCHEME_ARBITRATION_LOST', 'dispute-lost'],
+  ['PREARBITRATION_WON', 'dispute-won'],
+  ['SCHEME_ARBITRATION_WON', 'dispute-won'],
 ]);
 
-function kindOf({ eventCode, success }: Item): EventKind | undefined {
-  if (success === Success.True) return KIND_ON_SUCCESS.get(eventCode);
-  return eventCode === Code.Authorisation ? 'refused' : undefined;
+const KIND_ON_FAILURE = new Map<string, EventKind>([
+  ['AUTHORISATION', 'refused'],
+  ['CAPTURE', 'not-captured'],
+  ['REFUND', 'refund-refused'],
+  ['CANCEL_OR_REFUND', 'refund-refused'],
+]);
+
+/** Adyen's own second try at a capture must not be dropped as a repeat of the first. */
+function referenceOf({ eventCode, pspReference, reason }: Item): string {
+  const isRetry = eventCode === Code.Capture && reason === 'Transaction Recaptured';
+  return isRetry ? `${pspReference}-again` : pspReference;
 }
 
 function eventsOf(item: Item): PaymentEvent[] {
-  const kind = kindOf(item);
+  const kind = (item.success === Success.True ? KIND_ON_SUCCESS : KIND_ON_FAILURE).get(
+    item.eventCode,
+  );
   if (!kind) return [];
   return [
     {
       paymentRef: item.originalReference || item.pspReference,
       kind,
-      reference: item.pspReference,
+      reference: referenceOf(item),
       orderId: item.merchantReference,
       amount: item.eventCode === Code.CancelOrRefund ? null : (item.amount.value ?? null),
       currency: item.amount.currency ?? null,
-      // Not signed, so it orders unpaid attempts and never decides whether an order is paid.
+      // Not signed, so it only puts signed events in order.
       occurredAt: new Date(item.eventDate).toISOString(),
     },
   ];
 }
 
+export interface WebhookSettings {
+  merchantAccount: string;
+  hmacKey: string;
+  /** Adyen goes on signing with a replaced key for some time. */
+  previousHmacKey?: string;
+}
+
 /** The events in a standard webhook. One bad signature refuses all of it. */
 export function readNotification(
   body: unknown,
-  { hmacKey, merchantAccount }: { hmacKey: string; merchantAccount: string },
+  { merchantAccount, hmacKey, previousHmacKey }: WebhookSettings,
+  log: FastifyBaseLogger,
 ): PaymentEvent[] {
   const items = notification.parse(body).notificationItems.map((n) => n.NotificationRequestItem);
   const validator = new HmacValidator();
   const isSigned = (signed: Item) =>
-    signed.additionalData?.hmacSignature && validator.validateHMAC(signed, hmacKey);
+    signed.additionalData?.hmacSignature &&
+    [hmacKey, previousHmacKey].some((key) => key && validator.validateHMAC(signed, key));
   if (!items.every(isSigned)) throw new RefusedRequest('bad_signature');
-  return items.filter((own) => own.merchantAccountCode === merchantAccount).flatMap(eventsOf);
+
+  // A company's webhook also reports on its other accounts, and those must be accepted too.
+  return items.flatMap((signed) => {
+    const { merchantAccountCode: account, eventCode, pspReference } = signed;
+    if (account.toLowerCase() === merchantAccount.toLowerCase()) return eventsOf(signed);
+    log.warn({ account, eventCode, pspReference }, 'A webhook for another account was ignored');
+    return [];
+  });
 }

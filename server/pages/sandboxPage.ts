@@ -1,5 +1,5 @@
 import { formatPrice } from '../../contract/price';
-import type { Sale } from '../shop';
+import type { Sale } from '../standing';
 import type { Page } from './page';
 import { statusPage } from './statusPage';
 
@@ -9,7 +9,7 @@ function button(outcome: string, label: string, look = ''): string {
 
 /** The sandbox's checkout, with a button for each way that a real one can end. */
 export function sandboxPage(sale: Sale): Page {
-  if (sale.standing === 'expired' || sale.standing === 'refunded') return statusPage(sale);
+  if (['expired', 'duplicate', 'refunded'].includes(sale.standing)) return statusPage(sale);
 
   const price = formatPrice(sale.order, 'en');
   const buttons =

@@ -44,14 +44,22 @@ export function notification(...items) {
 }
 
 /**
- * The two Checkout API calls that the merchant makes, on loopback. `httpClient` is the library's
+ * The Checkout API calls that the merchant makes, on loopback. `httpClient` is the library's
  * own, with each socket led here whatever host it asks for, so no test can reach Adyen.
  */
 export async function startAdyenStandIn() {
   const app = Fastify();
   const sessions = [];
   const results = new Map();
-  const standIn = { sessions, down: false, close: () => app.close() };
+  const standIn = {
+    sessions,
+    close: () => app.close(),
+    reset() {
+      sessions.length = 0;
+      Object.assign(standIn, { down: false, losesReplies: false, refunds: [], refundRequests: 0 });
+    },
+  };
+  standIn.reset();
 
   const refuse = (reply, status, message) =>
     reply.code(status).send({ status, errorCode: '000', message, errorType: 'validation' });
@@ -74,6 +82,20 @@ export async function startAdyenStandIn() {
     app.get(`${base}/sessions/:id`, async ({ params, query }, reply) => {
       const result = results.get(query.sessionResult);
       return result?.id === params.id ? result : refuse(reply, 422, 'Invalid session result');
+    });
+
+    app.post(`${base}/payments/:payment/:kind(reversals|refunds)`, async (request, reply) => {
+      const { body, params, headers } = request;
+      const key = headers['idempotency-key'] ?? randomUUID();
+      const isComplete = body.merchantAccount && (params.kind === 'reversals' || body.amount);
+      if (!isComplete || key.length > 64) return refuse(reply, 422, 'Invalid request');
+      standIn.refundRequests++;
+      if (!standIn.refunds.some((refund) => refund.key === key)) {
+        standIn.refunds.push({ key, body, ...params });
+      }
+      if (standIn.losesReplies) return refuse(reply, 504, 'Gateway timeout');
+      const references = { paymentPspReference: params.payment, pspReference: key };
+      return reply.code(201).send({ ...body, ...references, status: 'received' });
     });
   }
 

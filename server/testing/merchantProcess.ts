@@ -3,8 +3,8 @@ import { once } from 'node:events';
 import { join } from 'node:path';
 
 /** What `npm run merchant` runs, with only these variables set, on a free loopback port. */
-export function spawnMerchant(env) {
-  const child = spawn(process.execPath, ['--import', 'tsx', 'server/main.ts'], {
+export function spawnMerchant(env, args = ['server/main.ts']) {
+  const child = spawn(process.execPath, ['--import', 'tsx', ...args], {
     cwd: join(__dirname, '../..'),
     env: { PORT: '0', RATE_LIMIT: '1000000', ...env },
   });

@@ -6,6 +6,7 @@ export async function startMerchant(database, options = {}) {
   const log = [];
   const app = await createMerchant({
     database,
+    createDatabase: true,
     gateway: sandboxGateway,
     price: { amount: 499, currency: 'USD' },
     requestsPerMinute: 1e6,
