@@ -18,6 +18,8 @@ export interface Case {
 
 const MAX_SPAN = 1_000_000;
 
+const STEPS_PER_MIX = 100;
+
 const ONE = Float64Array.of(1);
 
 export const IMPOSSIBLE: Distribution = { lowest: 0, chances: new Float64Array(0) };
@@ -64,6 +66,7 @@ export function* mix(cases: readonly Case[]): Work<Distribution> {
   }
   const result = blank(lowest, highest);
   for (const each of possible) yield* addCase(result, each);
+  yield STEPS_PER_MIX;
   return result;
 }
 

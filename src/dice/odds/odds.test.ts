@@ -39,7 +39,9 @@ test.each([
   ['10d10!>=9', 55 / 0.8],
   ['30d6!!', 30 * 4.2],
   ['30d6!>=2', 30 * 21],
+  ['3d4!ro4', 3 * 2 + 2.5],
   ['10d10!=10>=8', 3 / 0.9],
+  ['{9d2!+9d2!+9d2!}dl2', 27 * 3 - 2],
   ['3d10000-3d9999', 1.5],
 ])('the mean of %s is %d', (notation, mean) => {
   expect(meanOf(oddsFor(notation)) / mean).toBeCloseTo(1, 8);
@@ -55,6 +57,7 @@ test.each([
   '1d20-10d4!',
   '1d10!>=2',
   '{1d4!+1d6!+1d8!+1d10!+1d12!}kh2',
+  '{5d4!+5d6!+5d8!+5d10!+5d12!+5d20!}dl1',
   '{3d6,3d6,3d6,3d6,3d6,3d6,3d6,3d6,3d6,3d6}kh6',
 ])('%s loses under one in a billion, and both its ends are possible', (notation) => {
   const { chances } = oddsFor(notation);
@@ -107,6 +110,7 @@ describe('limits', () => {
     ['1d1000000!', 'spans over a million readings'],
     ['2d1000000kh1', 'takes too many steps'],
     ['7d10000kh4', 'takes too many steps'],
+    ['{2d4!+2d6!+2d8!+2d10!}kh7dl1', 'has too many states at once'],
     ['30d10!>=2', 'may reach the last throw allowed'],
     ['1d6!<5r<5', 'may reach the last throw allowed'],
     ['1d100!>20 penalty 2', 'may reach the last throw allowed'],

@@ -49,6 +49,7 @@ function* oddsOfSum(terms: Term[], held: readonly Faces[]): Work<Odds> {
   const whole = yield* distributionOf(terms, evaluate({ repeat: 1, terms }, held).dice);
   const { length } = whole.chances;
 
+  /** How many readings at one end have at `most` this chance between them. */
   function* countTail(from: number, way: number, most: number): Work<number> {
     let count = 0;
     for (let sum = 0; (sum += whole.chances[from + way * count]!) <= most; count++) yield 1;
@@ -58,8 +59,8 @@ function* oddsOfSum(terms: Term[], held: readonly Faces[]): Work<Odds> {
   const above = yield* countTail(length - 1, -1, terms.some(explodes) ? TAIL : 0);
 
   const chances: number[] = [];
-  yield* inChunks(length - below - above, 3, (from, to) => {
-    for (let at = from; at < to; at++) chances[at] = whole.chances[below + at]!;
+  yield* inChunks(length - below - above, 8, (from, to) => {
+    for (let at = from; at < to; at++) chances[at] = Math.min(1, whole.chances[below + at]!);
   });
   return { lowest: whole.lowest + below, chances };
 }
@@ -70,7 +71,7 @@ function explodes(term: Term): boolean {
 
 /** False only if an explosion is sure not to lower the term. */
 function mayExplodeDownwards(term: Term): boolean {
-  if (term.kind === 'number' || !explodes(term)) return false;
-  if (term.negative || term.hit || term.keep?.end === 'lowest') return true;
-  return term.kind === 'dice' ? term.sides === 'F' : term.sums.flat().some(mayExplodeDownwards);
+  if (!explodes(term)) return false;
+  if (term.kind !== 'dice' || term.negative || term.hit) return true;
+  return term.sides === 'F' || term.keep?.end === 'lowest';
 }

@@ -1,11 +1,13 @@
 import { isDropped } from '../evaluate';
-import type { Extreme, Selection } from '../formula';
-import type { Batch } from './batches';
-import { type Case, type Distribution, certain, highestOf, mix } from './distribution';
-import { type Work, expectSteps } from './work';
+import type { Selection } from '../formula';
+import { sumOf } from '../sum';
+import { type Batch, addBatch } from './batch';
+import { type Case, type Distribution, certain, mix } from './distribution';
+import { type Turn, scoresOver, turnsOf } from './turns';
+import { type Work, expectSteps, giveUp, withMoreToCome } from './work';
 
 export interface RankedBatch extends Batch {
-  /** The rules that keep or drop among its values, and perhaps among other batches' too. Outermost first. */
+  /** The rules that keep or drop among its values, outermost first. Batches may share a rule. */
   rules: Selection[];
   /** What a value adds to the result if no rule drops it. */
   score(value: number): number;
@@ -15,7 +17,7 @@ export interface RankedBatch extends Batch {
 interface Progress {
   /** By batch, how many values are still to be ranked. */
   left: number[];
-  /** By rule, how many have been, up to the most that the rule tells apart. */
+  /** By rule, how many have been ranked, up to the most that the rule tells apart. */
   ranked: number[];
 }
 
@@ -24,90 +26,90 @@ interface State extends Progress {
   scores: Distribution;
 }
 
+/** One way to reach a state. */
 type Move = Progress & Case;
 
-/** That each value left in a batch is `value` with this chance, and otherwise comes later. */
-interface Turn {
-  batch: number;
-  value: number;
-  chance: number;
-  later: number;
-}
+// These were found by timing on Hermes.
+const STEPS_PER_VALUE = 20;
+const STEPS_PER_MOVE = 150;
+const LEAST_STEPS_PER_TURN = 1500;
+const MANY_STATES = 100;
 
-const STEPS_PER_MOVE = 200;
-const MOST_CASES = 200;
+// These bound the memory in use, and so the pauses for garbage collection.
+const MAX_MOVES_PER_TURN = 10_000;
+const MAX_FINISHED = 200;
+
+const extremesOf = ({ keep, drop }: Selection) => [keep ?? [], drop ?? []].flat();
 
 /**
  * The total score of the values that are kept. It goes through the possible values from one end to
  * the other, and at each asks how many of a batch's values are that one. So values are met in
- * order of rank, and the many ways of making the same progress go on as one.
+ * order of rank, and all the ways of making the same progress go on as one state.
  */
 export function* scoreRanked(batches: readonly RankedBatch[]): Work<Distribution> {
   const rules = [...new Set(batches.flatMap((batch) => batch.rules))];
-  const outermost = rules[0]!;
-  const { end } = (outermost.keep ?? outermost.drop)!;
-  const extremesOf = ({ keep, drop }: Selection) => [keep ?? [], drop ?? []].flat();
+  const rulesOf = batches.map((batch) => batch.rules.map((rule) => rules.indexOf(rule)));
+  const { keep, drop } = rules[0]!;
+  const { end } = (keep ?? drop)!;
   const mostRanked = rules.map((rule) =>
     Math.max(...extremesOf(rule).map((each) => (each.end === end ? each.count : 0))),
   );
-  const rulesOf = batches.map((batch) => batch.rules.map((rule) => rules.indexOf(rule)));
+  /** Once the outermost rule has all that it keeps, no later value matters. */
+  const isFinished = (ranked: number[]) => keep !== undefined && ranked[0]! >= keep.count;
 
   let states: State[] = [
     { left: batches.map(() => 0), ranked: rules.map(() => 0), scores: certain(0) },
   ];
   let finished: Case[] = [];
 
-  /** Takes every move from every state. `again` is how many turns like this one will follow. */
-  function* advance(
-    movesFrom: (state: State) => Iterable<Move>,
-    again = 0,
-    growth = 1,
-  ): Work<void> {
-    const alike = new Map<string, Move[]>();
-    let steps = 0;
+  function* advance(batch: number, movesFrom: (state: State) => Move[]): Work<void> {
+    const byProgress = new Map<string, Move[]>();
+    let count = 0;
     for (const state of states) {
-      for (const move of movesFrom(state)) {
-        if (move.ranked[0]! >= (outermost.keep?.count ?? Infinity)) finished.push(move);
-        else {
-          const key = String.fromCharCode(...move.left, ...move.ranked);
-          if (!alike.get(key)?.push(move)) alike.set(key, [move]);
-        }
-        if (finished.length > MOST_CASES) finished = [{ chance: 1, of: yield* mix(finished) }];
-        steps += STEPS_PER_MOVE + growth * (move.of.chances.length - 1);
-        yield STEPS_PER_MOVE;
+      const moves = movesFrom(state);
+      for (const move of moves) {
+        const key = String.fromCharCode(...move.left, ...move.ranked);
+        const alike = isFinished(move.ranked) ? finished : byProgress.get(key);
+        if (alike) alike.push(move);
+        else byProgress.set(key, [move]);
       }
-      yield* expectSteps(again * steps);
+      count += moves.length;
+      if (count > MAX_MOVES_PER_TURN) giveUp();
+      yield STEPS_PER_MOVE * moves.length + STEPS_PER_VALUE * state.left[batch]!;
     }
     states = [];
-    for (const moves of alike.values()) {
+    for (const moves of byProgress.values()) {
       const { left, ranked } = moves[0]!;
       states.push({ left, ranked, scores: yield* mix(moves) });
     }
   }
 
-  function* count({ left, ranked, scores }: State, batch: number): Iterable<Move> {
-    const { lowest, chances } = batches[batch]!.count;
-    for (const [at, chance] of chances.entries())
-      yield { left: replaced(left, batch, lowest + at), ranked, chance, of: scores };
-  }
-
-  function* rank(state: State, { batch, value, chance, later }: Turn): Iterable<Move> {
+  /** A move for each number of the batch's values that may be this turn's: a binomial distribution. */
+  function takeTurn(state: State, { batch, value, chance, later }: Turn): Move[] {
     const score = batches[batch]!.score(value);
     const all = state.left[batch]!;
     const ranked = state.ranked.slice();
-    const leftUnder = rulesOf[batch]!.map((rule) =>
-      state.left.reduce((sum, left, each) => (rulesOf[each]!.includes(rule) ? sum + left : sum), 0),
+    const leftByRule = rulesOf[batch]!.map((rule) =>
+      sumOf(state.left.filter((_, each) => rulesOf[each]!.includes(rule))),
     );
+    const moves: Move[] = [];
+    let ways = 1;
+    let likelihood = 0;
     let shift = 0;
-    for (let taken = 0, ways = 1; taken <= all; ways *= (all - taken) / ++taken) {
-      const likelihood = ways * chance ** taken * later ** (all - taken);
+    for (let taken = 0; taken <= all; taken++) {
+      likelihood += ways * chance ** taken * later ** (all - taken);
+      ways *= (all - taken) / (taken + 1);
+      // Taking more than finishes the ranking changes nothing, so those make one move.
+      if (isFinished(ranked) && taken < all) continue;
       if (likelihood > 0) {
         const left = replaced(state.left, batch, all - taken);
-        yield { left, ranked: ranked.slice(), chance: likelihood, of: state.scores, shift };
+        moves.push({ left, ranked: ranked.slice(), chance: likelihood, of: state.scores, shift });
+        likelihood = 0;
       }
       let isKept = true;
-      for (const [at, rule] of rulesOf[batch]!.entries()) {
-        const behind = leftUnder[at]! - taken - 1;
+      for (let at = 0; at < leftByRule.length; at++) {
+        const rule = rulesOf[batch]![at]!;
+        const behind = leftByRule[at]! - taken - 1;
         const rankFrom = { lowest: behind, highest: behind };
         rankFrom[end] = ranked[rule]!;
         if (isDropped(rankFrom, rules[rule]!)) isKept = false;
@@ -115,25 +117,58 @@ export function* scoreRanked(batches: readonly RankedBatch[]): Work<Distribution
       }
       if (isKept) shift += score;
     }
+    return moves;
   }
 
   // Each possible count makes a state of its own, so a batch is counted as late as can be: at its
   // first turn, unless a rule counts from the far end and must know how many values are behind.
-  const counted = new Set<number>();
+  const uncounted = new Set(batches.keys());
   function* countOnce(batch: number): Work<void> {
-    if (!counted.has(batch)) yield* advance((state) => count(state, batch));
-    counted.add(batch);
+    if (!uncounted.delete(batch)) return;
+    const { lowest, chances } = batches[batch]!.count;
+    yield* advance(batch, ({ left, ranked, scores }) =>
+      Array.from(chances, (chance, at) => {
+        return { left: replaced(left, batch, lowest + at), ranked, chance, of: scores };
+      }),
+    );
   }
   for (const [batch, each] of batches.entries())
     if (each.rules.flatMap(extremesOf).some((one) => one.end !== end)) yield* countOnce(batch);
 
-  const turns = yield* turnsOf(batches, end);
+  // Once nothing more can be dropped, the values that are left can be added with no ranking. That
+  // is the quicker way only when so many batches vary that their states would multiply.
+  const mostStates = batches
+    .filter(({ value }) => value.chances.length > 1)
+    .reduce((product, { count }) => product * (count.lowest + 1), 1);
+  const keepsTheRest = ({ ranked }: State) =>
+    rules.every(({ keep, drop }, rule) => !keep && ranked[rule] === drop!.count);
+  function* addTheRest({ left, scores }: State, rest: readonly Turn[]): Work<Case> {
+    for (const [batch, { count, score }] of batches.entries()) {
+      scores = yield* addBatch(scores, {
+        value: yield* scoresOver(rest, batch, score),
+        count: uncounted.has(batch) ? count : certain(left[batch]!),
+      });
+    }
+    return { chance: 1, of: scores };
+  }
+
+  const values = batches.map(({ value }) => value);
+  yield* expectSteps(LEAST_STEPS_PER_TURN * sumOf(values.map(({ chances }) => chances.length)));
+  const turns = yield* turnsOf(values, end);
   let last = 0;
   for (const [at, turn] of turns.entries()) {
     yield* countOnce(turn.batch);
-    // Until a batch has had its last turn, the states get no fewer and their scores widen steadily.
+    // Turns get no quicker until some batch has had its last.
     while (last < at || turns[last]!.later > 0) last++;
-    yield* advance((state) => rank(state, turn), last - at, (at + last) / (2 * at + 2));
+    const work = advance(turn.batch, (state) => takeTurn(state, turn));
+    yield* withMoreToCome(last - at, work);
+    if (mostStates > MANY_STATES) {
+      for (const state of states.filter(keepsTheRest))
+        finished.push(yield* withMoreToCome(last - at, addTheRest(state, turns.slice(at + 1))));
+      states = states.filter((state) => !keepsTheRest(state));
+    }
+    if (states.length === 0) break;
+    if (finished.length > MAX_FINISHED) finished = [{ chance: 1, of: yield* mix(finished) }];
   }
   return yield* mix([...finished, ...states.map(({ scores }) => ({ chance: 1, of: scores }))]);
 }
@@ -142,36 +177,4 @@ function replaced(numbers: readonly number[], index: number, number: number): nu
   const copy = numbers.slice();
   copy[index] = number;
   return copy;
-}
-
-/** Every value that each batch can give, from this end. Of equal values, the first written ranks lowest. */
-function* turnsOf(batches: readonly Batch[], end: Extreme['end']): Work<Turn[]> {
-  yield* expectSteps(
-    3 * STEPS_PER_MOVE * batches.reduce((sum, { value }) => sum + value.chances.length, 0),
-  );
-  // Starting from the far end, the chance of coming later is a running sum.
-  const way = end === 'highest' ? 1 : -1;
-  const cursors = batches.map(({ value: of }, batch) => ({
-    batch,
-    of,
-    value: way > 0 ? of.lowest : highestOf(of),
-    passed: 0,
-  }));
-  if (way < 0) cursors.reverse();
-  const turns: Turn[] = [];
-  while (cursors.length > 0) {
-    const next = cursors.reduce((best, each) =>
-      way * each.value < way * best.value ? each : best,
-    );
-    const { batch, of, value, passed } = next;
-    const chance = of.chances[value - of.lowest];
-    if (chance === undefined) cursors.splice(cursors.indexOf(next), 1);
-    else if (chance > 0) {
-      next.passed += chance;
-      turns.push({ batch, value, chance: chance / next.passed, later: passed / next.passed });
-    }
-    next.value += way;
-    yield 5 * cursors.length;
-  }
-  return turns.reverse();
 }

@@ -7,7 +7,7 @@ import {
   diceTermsOf,
   signOf,
 } from '../formula';
-import { type Batch, addBatch, batchOfOne, throwDice } from './batches';
+import { type Batch, addBatch, batchOf } from './batch';
 import {
   type Case,
   type Distribution,
@@ -18,6 +18,7 @@ import {
   totalOf,
 } from './distribution';
 import { type RankedBatch, scoreRanked } from './ranking';
+import { throwDice } from './throws';
 import { type Work, giveUp } from './work';
 
 /** The most that may be misplaced by ignoring `MAX_THROWS`. With the cut tails, it is under one in a billion. */
@@ -37,7 +38,7 @@ export function* distributionOf(
   let overrun = 0;
 
   function* batchesOfDice(term: DiceTerm): Work<Batch[]> {
-    const fixed = heldOf(term).map(({ value }) => batchOfOne(certain(value)));
+    const fixed = heldOf(term).map(({ value }) => batchOf(certain(value)));
     const dice = term.count - new Set(heldOf(term).map(({ slots }) => slots[0])).size;
     if (dice === 0) return fixed;
     const thrown = yield* throwDice(term, dice);
@@ -53,7 +54,7 @@ export function* distributionOf(
     const batches: Batch[] = [];
     for (const key of new Set(keys)) {
       const value = yield* sumOfTerms(term.sums[keys.indexOf(key)]!, among);
-      batches.push({ value, count: certain(keys.filter((each) => each === key).length) });
+      batches.push(batchOf(value, keys.filter((each) => each === key).length));
     }
     return batches;
   }
@@ -64,7 +65,7 @@ export function* distributionOf(
     const pooled: RankedBatch[] = [];
     for (const term of terms) {
       if (term.kind === 'number') {
-        added.push(batchOfOne(certain(signOf(term) * term.value)));
+        added.push(batchOf(certain(signOf(term) * term.value)));
         continue;
       }
       const batches = yield* term.kind === 'dice' ? batchesOfDice(term) : batchesOfBraces(term);
@@ -73,12 +74,12 @@ export function* distributionOf(
       const score = (value: number) => signOf(term) * scoreOf({ value, dropped: false }, term);
       const ranked = batches.map((batch) => ({ ...batch, rules, score }));
       if (braces) pooled.push(...ranked);
-      else if (ranksItsOwn) added.push(batchOfOne(yield* scoreRanked(ranked)));
+      else if (ranksItsOwn) added.push(batchOf(yield* scoreRanked(ranked)));
       else
         for (const { value, count } of batches)
           added.push({ value: yield* scored(value, term), count });
     }
-    if (braces) added.push(batchOfOne(yield* scoreRanked(pooled)));
+    if (braces) added.push(batchOf(yield* scoreRanked(pooled)));
 
     // Taking the narrowest first keeps the running sum short for longest.
     added.sort((a, b) => a.value.chances.length - b.value.chances.length);

@@ -22,6 +22,15 @@ export function* expectSteps(steps: number): Work<void> {
   if (steps > left) giveUp();
 }
 
+/** Does the work, and then gives up if there are too few steps left to do as much `again` more times. */
+export function* withMoreToCome<Result>(again: number, work: Work<Result>): Work<Result> {
+  const before = yield 0;
+  const result = yield* work;
+  const left = yield 0;
+  if (again * (before - left) > left) giveUp();
+  return result;
+}
+
 /** Loops from 0 to `length`, a part at a time. */
 export function* inChunks(
   length: number,

@@ -2,49 +2,18 @@ import { sidesOf } from '../dieType';
 import { type DiceTerm, typesPerDie } from '../formula';
 import { MAX_THROWS, valueOf } from '../readDie';
 import { D66, chanceOfNoValue, rangeOf } from '../sides';
-import {
-  type Distribution,
-  IMPOSSIBLE,
-  add,
-  blank,
-  caseOf,
-  certain,
-  expectSpan,
-  highestOf,
-  mix,
-} from './distribution';
+import { type Batch, addBatch, batchOf } from './batch';
+import { type Distribution, IMPOSSIBLE, blank, caseOf, mix } from './distribution';
 import { type Work, inChunks } from './work';
 
-/** Independent values that all have one distribution. Explosions leave their number to chance too. */
-export interface Batch {
-  value: Distribution;
-  count: Distribution;
-}
-
-/** Explosions are followed until one more is this unlikely, which is far past what is shown. */
+/** Explosions are followed until one more is this unlikely. That is far past the cut, so the tail is right up to it. */
 const NEGLIGIBLE = 1e-18;
 
-export const batchOfOne = (value: Distribution): Batch => ({ value, count: certain(1) });
-
-/** The sum of `start` and all of a batch's values. The possible counts share their additions, by Horner's rule. */
-export function* addBatch(start: Distribution, { value, count }: Batch): Work<Distribution> {
-  expectSpan(start.chances.length + highestOf(count) * (value.chances.length - 1));
-  let sum = IMPOSSIBLE;
-  for (let left = highestOf(count); left >= 0; left--) {
-    const chance = count.chances[left - count.lowest];
-    if (chance)
-      sum = yield* mix([
-        { chance: 1, of: sum },
-        { chance, of: start },
-      ]);
-    if (left > 0) sum = yield* add(sum, value);
-  }
-  return sum;
-}
+const STEPS_TO_READ_A_THROW = 100;
 
 /**
- * The values that `dice` of a term's dice give, as `readDie` reads them: each die's last value, and
- * the values that exploded. They ignore `MAX_THROWS`, and `overrun` is the chance that this matters.
+ * The values that `dice` of a term's dice give, as `readDie` reads them: each die's own, and an extra
+ * one for each plain explosion. They ignore `MAX_THROWS`, and `overrun` is the chance that this matters.
  */
 export function* throwDice(
   term: DiceTerm,
@@ -53,9 +22,10 @@ export function* throwDice(
   const { explode, reroll } = term;
   const thrown = yield* oneThrow(term);
   const exploded = yield* caseOf(thrown, explode?.on, true);
-  const last = yield* caseOf(thrown, explode?.on, false);
+  const stopped = yield* caseOf(thrown, explode?.on, false);
   const replacement = yield* caseOf(thrown, reroll?.once ? undefined : reroll?.on, false);
 
+  /** The chance that a value is re-rolled, and what it ends as either way. */
   function* rerolled(first: Distribution): Work<{ chance: number; value: Distribution }> {
     if (!reroll) return { chance: 0, value: first };
     const { chance } = yield* caseOf(first, reroll.on, true);
@@ -63,37 +33,40 @@ export function* throwDice(
     return { chance, value: yield* mix([standing, { chance, of: replacement.of }]) };
   }
 
-  const explosions = (among: number) => countExplosions(among, exploded.chance, last.chance);
+  const explosions = (among: number) => countExplosions(among, exploded.chance, stopped.chance);
   const own = yield* rerolled(
     explode?.compound
-      ? yield* addBatch(last.of, { value: exploded.of, count: explosions(1) })
-      : last.of,
+      ? yield* addBatch(stopped.of, { value: exploded.of, count: explosions(1) })
+      : stopped.of,
   );
   const extra = yield* rerolled(explode?.compound ? IMPOSSIBLE : exploded.of);
-  const batches = [{ value: own.value, count: certain(dice) }];
+  const batches = [batchOf(own.value, dice)];
   if (extra.value !== IMPOSSIBLE) batches.push({ value: extra.value, count: explosions(dice) });
 
-  // After each throw, how likely a die is to need a new value, or a re-roll of either kind of value.
+  // After each throw, how likely a die is to need a fresh value, or a re-roll of either kind of value.
   let [fresh, ofExtra, ofOwn] = [1, 0, 0];
   const read = 1 - chanceOfNoValue(term.sides);
   const replaced = read * replacement.chance;
   for (let throws = 0; throws < MAX_THROWS; throws++) {
     const exploding = fresh * read * exploded.chance;
-    ofOwn = ofOwn * (1 - replaced) + fresh * read * last.chance * own.chance;
+    ofOwn = ofOwn * (1 - replaced) + fresh * read * stopped.chance * own.chance;
     fresh = fresh * (1 - read) + exploding * (1 - extra.chance) + ofExtra * replaced;
     ofExtra = ofExtra * (1 - replaced) + exploding * extra.chance;
   }
   return { batches, overrun: dice * (fresh + ofExtra + ofOwn) };
 }
 
+/** Every value in a die's range is equally likely, but for a d66 and a d100 with spare tens. */
 function* oneThrow(term: DiceTerm): Work<Distribution> {
   const { lowest, highest } = rangeOf(term.sides);
   const { chances } = blank(lowest, highest);
+  if (term.sides !== D66 && !term.spareTens) {
+    yield* inChunks(chances.length, 1, (from, to) => chances.fill(1 / chances.length, from, to));
+    return { lowest, chances };
+  }
   const bases = typesPerDie(term).map(sidesOf);
-  const isUniform = term.sides !== D66 && !term.spareTens;
-  const outcomes = isUniform ? chances.length : bases.reduce((product, base) => product * base);
-  yield* inChunks(outcomes, isUniform ? 1 : 200, (from, to) => {
-    if (isUniform) return void chances.fill(1 / outcomes, from, to);
+  const outcomes = bases.reduce((product, base) => product * base);
+  yield* inChunks(outcomes, STEPS_TO_READ_A_THROW, (from, to) => {
     for (let outcome = from; outcome < to; outcome++) {
       let place = outcomes;
       const faces = bases.map((base) => 1 + (Math.floor(outcome / (place /= base)) % base));
