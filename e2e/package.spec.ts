@@ -51,8 +51,10 @@ test("the tarball's command serves the app, and it rolls", async ({ player }) =>
   await expectDiceInSight(player, 1);
 });
 
-test("the built merchant runs without the app's dependencies", async () => {
+test("the built merchant and its command line run without the app's dependencies", async () => {
   fs.cpSync(path.join(DIST, 'merchant'), folder, { recursive: true });
   const url = await start('main.cjs', { GATEWAY: 'sandbox' });
   expect((await fetch(`${url}/health`)).status).toBe(200);
+  const options = { cwd: folder, env: { GATEWAY: 'sandbox' }, encoding: 'utf8' };
+  expect(execFileSync(process.execPath, ['shop.cjs', 'export'], options)).toMatch(/^paid_at,/);
 });

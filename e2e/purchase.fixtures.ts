@@ -31,7 +31,7 @@ async function startStandIn() {
 }
 
 /** What a player does and sees around the purchase. */
-class Buyer {
+export class Buyer {
   constructor(player) {
     this.player = player;
     this.page = player.page;
@@ -57,6 +57,15 @@ class Buyer {
     await expect(tab.getByText('go back to the Polyhedral Dice tab')).toBeVisible();
     await this.page.bringToFront();
     return tab;
+  }
+
+  /** Reads the receipt that follows a payment, and puts it away. */
+  async takeReceipt() {
+    const dialog = this.page.getByRole('dialog', { name: 'Keep your purchase safe' });
+    const code = await dialog.getByTestId('recovery-code').textContent();
+    const reference = await dialog.getByTestId('order-reference').textContent();
+    await this.player.tap(this.player.button('Done'));
+    return { code, reference };
   }
 
   async restore() {

@@ -15,7 +15,9 @@ const BACKENDS = {
       await provide({
         async buy(result) {
           tab = await buyer.checkOut(SANDBOX_BUTTONS[result]);
+          if (result === 'Authorised') await buyer.takeReceipt();
         },
+        takeReceipt: () => buyer.takeReceipt(),
         async clear() {
           await tab.getByRole('link', { name: 'Change the test outcome' }).click();
           await tab.getByRole('button', { name: SANDBOX_BUTTONS.Authorised }).click();
@@ -70,7 +72,6 @@ for (const [name, test] of Object.entries(BACKENDS)) {
         player.expectToast('Thank you! Every skin is yours'),
         backend.buy('Authorised'),
       ]);
-      await player.tap(`skin-${PAID_SKIN.id}`);
       await expect(player.id(`skin-${PAID_SKIN.id}`)).toHaveAccessibleName(/in use$/);
       await player.back();
       await expect(page.getByText('Unlocked', { exact: true })).toBeVisible();
@@ -117,6 +118,21 @@ for (const [name, test] of Object.entries(BACKENDS)) {
       await page.goto('about:blank');
       await backend.clear();
       await page.goto(app);
+      await backend.takeReceipt?.();
+      await buyer.expectUnlocked(true);
+    });
+
+    test('a pending payment unlocks at the table when it clears', async ({
+      player,
+      buyer,
+      backend,
+    }) => {
+      await player.tap(player.id('ad-slot').getByRole('button'));
+      await backend.buy('Pending');
+      await expect(player.id('buy')).toHaveText('Check again');
+      await player.back();
+      await backend.clear();
+      await backend.takeReceipt?.();
       await buyer.expectUnlocked(true);
     });
   });

@@ -1,4 +1,4 @@
-import { PAID_SKIN, expect, test } from './purchase.fixtures';
+import { Buyer, PAID_SKIN, expect, test } from './purchase.fixtures';
 import { Player } from './support/player';
 import { startSite } from './support/site';
 
@@ -6,8 +6,19 @@ async function buyUnlock(player, buyer, url) {
   await player.open({ url });
   await buyer.openPurchase();
   const tab = await buyer.checkOut('Pay $4.99');
-  await expect(player.id('recovery-code')).toBeVisible();
+  const { code, reference } = await buyer.takeReceipt();
+  await expect(player.id('recovery-code')).toHaveText(code);
+  await expect(player.id('order-reference')).toHaveText(reference);
+  await expect(tab.getByText(`Order ${reference}`)).toBeVisible();
   return tab;
+}
+
+/** Loses all of IndexedDB, and these keys of localStorage. */
+function loseData(page, ...keys) {
+  return page.evaluate((lost) => {
+    for (const key of lost) localStorage.removeItem(key);
+    return new Promise((resolve) => (indexedDB.deleteDatabase('dice').onsuccess = () => resolve()));
+  }, keys);
 }
 
 test('a refund brings back the banner, the padlocks and the classic skin', async ({
@@ -24,19 +35,56 @@ test('a refund brings back the banner, the padlocks and the classic skin', async
   await buyer.relaunch();
   await buyer.expectUnlocked(false);
   await expect(player.id('skin-classic')).toHaveAccessibleName(/in use$/);
+  await player.back();
+  await buyer.restore();
+  await expect(player.page.getByRole('dialog')).toHaveAccessibleName('Your purchase was refunded');
 });
 
-test('Restore finds the purchase by the install ID', async ({ player, buyer, page }) => {
+test('the install ID alone, where release 1.0.0 kept it, brings the unlock back', async ({
+  player,
+  buyer,
+  page,
+}) => {
   await buyUnlock(player, buyer);
   const code = await player.id('recovery-code').textContent();
-  await page.evaluate(() => localStorage.removeItem('entitlement'));
+  await loseData(page, 'entitlement');
   await buyer.relaunch();
-  await expect(player.id('ad-slot')).toBeVisible();
-
-  await player.tap('open-settings');
-  await buyer.restore();
   await player.expectToast('Purchase restored');
+  await player.tap('open-settings');
   await expect(player.id('recovery-code')).toHaveText(code);
+});
+
+test('a purchase in a new profile outlasts a browser that is killed at once', async ({
+  playwright,
+  launchOptions,
+  site,
+}, testInfo) => {
+  async function launch() {
+    const context = await playwright.chromium.launchPersistentContext(
+      testInfo.outputPath('profile'),
+      launchOptions,
+    );
+    await context.addInitScript(() => {
+      if (navigator.storage) navigator.storage.persist = async () => (window.askedToPersist = true);
+    });
+    const player = new Player(await context.newPage(), site.url);
+    await player.open();
+    return { context, buyer: new Buyer(player) };
+  }
+
+  const first = await launch();
+  await first.buyer.openPurchase();
+  await first.buyer.checkOut('Pay $4.99');
+  expect(await first.buyer.page.evaluate(() => window.askedToPersist)).toBe(true);
+  const session = await first.context.browser().newBrowserCDPSession();
+  const { processInfo } = await session.send('SystemInfo.getProcessInfo');
+  const closed = first.context.waitForEvent('close');
+  // Playwright starts the browser as the leader of a process group.
+  process.kill(-processInfo.find(({ type }) => type === 'browser').id, 'SIGKILL');
+  await closed;
+
+  const second = await launch();
+  await second.buyer.expectUnlocked(true).finally(() => second.context.close());
 });
 
 test('a copied recovery code unlocks a new install', async ({ player, buyer, page, context }) => {
@@ -45,9 +93,7 @@ test('a copied recovery code unlocks a new install', async ({ player, buyer, pag
   await player.tap(player.button('Copy code'));
   await player.expectToast('Copied to the clipboard');
   const code = await page.evaluate(() => navigator.clipboard.readText());
-  await page.evaluate(() => {
-    for (const key of ['entitlement', 'dice.installId']) localStorage.removeItem(key);
-  });
+  await loseData(page, 'entitlement', 'dice.installId');
   await buyer.relaunch();
 
   await buyer.openPurchase();
@@ -62,8 +108,10 @@ test('a copied recovery code unlocks a new install', async ({ player, buyer, pag
 
   await expect(player.id('recovery-code')).toHaveText(code);
   await expect(page.getByRole('dialog')).toHaveCount(0);
+  await page.evaluate(() => localStorage.setItem('entitlement', '{"version":1,"da'));
   await buyer.relaunch();
   await buyer.expectUnlocked(true);
+  await expect(player.id('recovery-code')).toHaveText(code);
 });
 
 test('a payment made after the app was closed at checkout is found', async ({
@@ -81,6 +129,7 @@ test('a payment made after the app was closed at checkout is found', async ({
   await expect(tab.getByText('Thank you')).toBeVisible();
 
   await page.goto(purchaseScreen);
+  await buyer.takeReceipt();
   await buyer.expectUnlocked(true);
   await page.goto(purchaseScreen);
   await expect(player.id('roll')).toBeVisible();

@@ -89,15 +89,14 @@ for (const on of [true, false]) {
   });
 }
 
-test('Settings leads to the privacy policy, the notices and a way to report an ad', async ({
+test('Settings leads to the privacy policy and the notices, and has no ad to report', async ({
   player,
   page,
 }) => {
-  await page.addInitScript(() => (window.open = (url) => ((window.opened = url), {})));
   await player.open();
   await player.tap('open-settings');
-  await player.tap(player.button('Report an ad'));
-  expect(await page.evaluate(() => String(window.opened))).toMatch(/^https:/);
+  await expect(player.button('Privacy policy')).toBeVisible();
+  await expect(page.getByText('Report an ad')).toHaveCount(0);
   await player.tap(player.button('Privacy policy'));
   await expect(player.text(/account/)).toBeVisible();
   await player.back();

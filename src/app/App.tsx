@@ -3,6 +3,7 @@ import { ErrorBoundary } from 'react-error-boundary';
 import { StatusBar } from 'react-native';
 import { SafeAreaProvider, initialWindowMetrics } from 'react-native-safe-area-context';
 import { ToastHost } from '../platform/ToastHost';
+import { ReceiptDialog } from '../purchase/screens/ReceiptDialog';
 import { StoresContext } from '../ui/stores';
 import { CrashScreen } from './CrashScreen';
 import { createRoot } from './createRoot';
@@ -15,14 +16,18 @@ export function App() {
   const [stores] = useState(() => Object.values(root.stores));
   const [hasFailed, setHasFailed] = useState(false);
   return (
-    <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-      <StatusBar barStyle="light-content" />
-      <StoresContext value={stores}>
-        <ErrorBoundary FallbackComponent={CrashScreen} onReset={() => setHasFailed(true)}>
-          <Navigator tray={root.tray} startAtTable={hasFailed} />
-        </ErrorBoundary>
-      </StoresContext>
+    <>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <StatusBar barStyle="light-content" />
+        <StoresContext value={stores}>
+          <ErrorBoundary FallbackComponent={CrashScreen} onReset={() => setHasFailed(true)}>
+            <Navigator tray={root.tray} startAtTable={hasFailed} />
+            <ReceiptDialog />
+          </ErrorBoundary>
+        </StoresContext>
+      </SafeAreaProvider>
+      {/* In a browser, a toast inside any view would lie under the dialogs. */}
       <ToastHost />
-    </SafeAreaProvider>
+    </>
   );
 }

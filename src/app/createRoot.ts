@@ -1,4 +1,4 @@
-import { autorun, untracked } from 'mobx';
+import { autorun } from 'mobx';
 import { TalliesStore } from '../fairness/tallies';
 import { HistoryStore } from '../history/history';
 import { DeviceStore } from '../platform/device';
@@ -11,6 +11,7 @@ import type {
   Toaster,
 } from '../platform/services';
 import { EntitlementStore } from '../purchase/entitlement';
+import { followPayments } from '../purchase/followPayments';
 import type { PaymentService } from '../purchase/paymentService';
 import { PurchaseStore } from '../purchase/purchase';
 import { SetsStore } from '../sets/sets';
@@ -80,10 +81,9 @@ export function createRoot(services: Services) {
   const table = new TableStore({ ...stores, saver, tray, toaster });
   autorun(() => tray.show(table.dice));
 
-  const purchase = new PurchaseStore({ ...services, entitlement, saver });
-  autorun(() => {
-    if (device.inFront) void untracked(() => purchase.resume());
-  });
+  const applySkin = (selectedSkinId: string) => settings.change({ selectedSkinId });
+  const purchase = new PurchaseStore({ ...services, entitlement, saver, applySkin });
+  followPayments(purchase, device, services.connectivity);
 
   return { stores: { ...stores, table, entitlement, purchase }, tray };
 }

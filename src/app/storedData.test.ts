@@ -11,6 +11,7 @@ import paid from './testing/stored/ea71288-paid.json';
 import paying from './testing/stored/ea71288-paying.json';
 import version1 from './testing/stored/v1-every-field.json';
 import basics from './testing/stored/v1-fewest-fields.json';
+import orderForSkin from './testing/stored/v1-order-for-skin.json';
 import withRules from './testing/stored/v1-with-rules.json';
 import { flush, launch, stored } from './testing/testApp';
 
@@ -55,6 +56,7 @@ describe.each([
   ['version 1 with every field', version1],
   ["a buyer's data from ea71288", parsed(paid)],
   ['open orders from ea71288', parsed(paying)],
+  ['version 1 with an order for a skin', parsed(orderForSkin)],
   ['version 1 with rules', parsed(withRules)],
 ])('%s', (_, fixture) => {
   test.each(Object.keys(fixture))('has every field after it is opened and saved: %s', (key) => {

@@ -26,6 +26,13 @@ test('calls at the same time, and later ones, get one ID', async () => {
   expect(vault.write).toHaveBeenCalledTimes(1);
 });
 
+test('asking whether there is an ID makes none', async () => {
+  const { identity } = setUp();
+  expect([await identity.exists(), await identity.exists()]).toEqual([false, false]);
+  await identity.get();
+  expect(await identity.exists()).toBe(true);
+});
+
 test('a damaged ID is replaced', async () => {
   const { identity, vault } = setUp('{"truncated');
   expect(vault.write.mock.calls).toEqual([]);

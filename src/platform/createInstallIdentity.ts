@@ -8,6 +8,10 @@ interface Vault {
 
 const UUID = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/;
 
+export function isInstallId(value: unknown): value is string {
+  return typeof value === 'string' && UUID.test(value);
+}
+
 /**
  * A purchase is tied to the ID, so one that could not be saved is never handed out, and a vault
  * that could not be read is never written over. Both reject, and the next call tries again.
@@ -17,7 +21,7 @@ export function createInstallIdentity(vault: Vault, random: RandomSource): Insta
 
   async function readOrCreate() {
     const saved = await vault.read();
-    if (saved !== undefined && UUID.test(saved)) return saved;
+    if (isInstallId(saved)) return saved;
     const id = randomUuid(random);
     await vault.write(id);
     return id;
@@ -25,6 +29,7 @@ export function createInstallIdentity(vault: Vault, random: RandomSource): Insta
 
   return {
     get: () => (pending ??= readOrCreate().finally(() => (pending = undefined))),
+    exists: async () => isInstallId(await vault.read()),
   };
 }
 

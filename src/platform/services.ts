@@ -25,6 +25,7 @@ export interface Connectivity {
 export interface InstallIdentity {
   /** The random ID of this install, created on first use. */
   get(): Promise<string>;
+  exists(): Promise<boolean>;
 }
 
 export interface LinkOpener {

@@ -51,15 +51,16 @@ export class EntitlementStore {
     return this.unlocked ? this.stored.value.recoveryCode : null;
   }
 
-  /** Returns whether it was saved. The merchant tells a code only to its buyer, so it is kept. */
-  grant({ purchaseRef, recoveryCode }: Purchase): boolean {
+  /** Returns whether it was saved. The merchant cannot always tell the code again, so it is kept. */
+  grant({ purchaseRef, recoveryCode, codeReplaced }: Purchase): boolean {
     return this.stored.update((stored) => ({
       ...stored,
       unlocked: true,
       purchaseRef,
       verifiedAt: new Date().toISOString(),
       recoveryCode:
-        recoveryCode ?? (stored.purchaseRef === purchaseRef ? stored.recoveryCode : null),
+        recoveryCode ??
+        (stored.purchaseRef === purchaseRef && !codeReplaced ? stored.recoveryCode : null),
     }));
   }
 

@@ -57,6 +57,7 @@ export function createHttpPaymentService({
   }
 
   return {
+    mayKnowInstall: () => installIdentity.exists().catch(() => false),
     createOrder: () => post('/order', { item: ITEM, channel }, orderReply),
     confirm: (orderId) => post('/confirm', { orderId }, confirmReply),
     restore: (recoveryCode) => post('/restore', { recoveryCode }, restoreReply),

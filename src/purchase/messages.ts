@@ -1,4 +1,4 @@
-import { CODE_INSTALLS } from '../../contract/recoveryCode';
+import { CODE_RATE } from '../../contract/recoveryCode';
 
 /** What the Purchase screen can have to say. */
 export const NOTICES = {
@@ -9,6 +9,8 @@ export const NOTICES = {
   unreachable: "Couldn't reach payment, try again",
   declined: 'Payment was declined',
   processing: 'Payment processing',
+  cancelled: 'Your pending payment was cancelled',
+  refunded: 'Your purchase was refunded',
   checkout: 'Finish paying on the checkout page',
   blocked: "Couldn't open the checkout page",
   unsaved: "This device can't save a purchase",
@@ -20,11 +22,19 @@ export const TOASTS = {
   unlocked: 'Thank you! Every skin is yours',
   restored: 'Purchase restored',
   unsaved: 'Unlocked, but not saved on this device',
-  refunded: 'Your purchase was refunded',
 } as const;
+
+/** What Restore can find in place of a purchase. */
+export const FINDINGS = {
+  'not-found': 'No purchase found',
+  processing: NOTICES.processing,
+  refunded: NOTICES.refunded,
+} as const;
+
+export type Finding = keyof typeof FINDINGS;
 
 export const CODE_ERRORS = {
   unknown_code: 'No purchase has that code. Check it and try again.',
-  code_used_up: `That code has been used on ${CODE_INSTALLS} installs already, which is its limit.`,
+  code_used_up: `That code has been used ${CODE_RATE.installs} times in ${CODE_RATE.days} days. Try again later, or ask support for a new one.`,
   code_refunded: 'The purchase with that code was refunded.',
 } as const;

@@ -10,6 +10,8 @@ export type Answer<Reply> = { reply: Reply; failure?: never } | { reply?: never;
 
 /** The app's whole view of paying, on behalf of this install. No method rejects. */
 export interface PaymentService {
+  /** False for an install that has never dealt with the merchant. It sends nothing. */
+  mayKnowInstall(): Promise<boolean>;
   createOrder(): Promise<Answer<OrderReply>>;
   /** Safe to repeat: an order is paid at most once. */
   confirm(orderId: string): Promise<Answer<ConfirmReply>>;

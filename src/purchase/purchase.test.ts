@@ -22,13 +22,32 @@ describe('where confirming takes the payment', () => {
     app = launch(disk, payments);
   });
 
-  test('someone who has not tapped Buy causes no request at launch', async () => {
+  test('someone who has not opened Purchase causes no request at launch', async () => {
     await relaunch();
-    expect(payments.createOrder).not.toHaveBeenCalled();
+    for (const method of ['createOrder', 'confirm', 'restore']) {
+      expect(payments[method]).not.toHaveBeenCalled();
+    }
     await app.open();
     await relaunch();
     expect(payments.confirm).not.toHaveBeenCalled();
-    expect(payments.restore).not.toHaveBeenCalled();
+  });
+
+  test('a payment applies the skin that was tapped and shows the receipt, also days later', async () => {
+    payments.result = 'Pending';
+    await app.buy('nebula');
+    expect(app.applySkin).not.toHaveBeenCalled();
+    payments.result = 'Authorised';
+    await relaunch();
+    expect(app.applySkin.mock.calls).toEqual([['nebula']]);
+    expect(app.purchase.delivery.showsReceipt).toBe(true);
+  });
+
+  test('a skin that was tapped on an earlier visit is not applied', async () => {
+    await app.open('nebula');
+    app.close();
+    await app.buy();
+    expect(app.entitlement.unlocked).toBe(true);
+    expect(app.applySkin).not.toHaveBeenCalled();
   });
 
   test('Buy waits for the price', async () => {
@@ -74,7 +93,7 @@ describe('where confirming takes the payment', () => {
   test('a pending payment is asked after at each launch until it clears', async () => {
     payments.result = 'Pending';
     await app.buy();
-    expect(app.purchase).toMatchObject({ notice: 'processing', buyOnlyChecks: true });
+    expect(app.purchase).toMatchObject({ notice: 'processing', isProcessing: true });
     await relaunch();
     expect(app.entitlement.unlocked).toBe(false);
     expect(app.purchase.isProcessing).toBe(true);
@@ -84,13 +103,16 @@ describe('where confirming takes the payment', () => {
     expect(app.purchase.isProcessing).toBe(false);
   });
 
-  test('a pending payment that is declined later is told once', async () => {
+  test.each([
+    ['Refused', 'Payment was declined'],
+    ['Cancelled', 'Your pending payment was cancelled'],
+  ])('a pending payment that ends as %s is told once', async (result, toast) => {
     payments.result = 'Pending';
     await app.buy();
-    payments.result = 'Refused';
+    payments.result = result;
     await relaunch();
     await app.purchase.resume();
-    expect(app.toasts).toEqual(['Payment was declined']);
+    expect(app.toasts).toEqual([toast]);
   });
 
   test('killed before the answer, the next launch unlocks', async () => {
@@ -188,6 +210,8 @@ describe('with a checkout page', () => {
         return { reply: { orderId, amount: 499, currency: 'USD', checkoutUrl } };
       },
       confirm: jest.fn(async (orderId) => answers.get(orderId) ?? AT_CHECKOUT),
+      mayKnowInstall: async () => orders > 0,
+      restore: jest.fn(async () => ({ reply: { purchase: null, refunded: [] } })),
     };
     app = launch(disk, payments);
   });
@@ -251,6 +275,29 @@ describe('with a checkout page', () => {
     await merchantSays({ reply: { resultCode: 'Pending' } });
     await app.purchase.buy();
     expect(app.linkOpener.open).toHaveBeenCalledTimes(1);
+  });
+
+  test('nor is a newer order, until that payment falls through', async () => {
+    await app.buy();
+    await merchantSays({ reply: { resultCode: 'Refused' } });
+    await merchantSays({ reply: { resultCode: 'Pending' } });
+    await app.purchase.buy();
+    expect(app.linkOpener.open).toHaveBeenCalledTimes(1);
+    await merchantSays({ reply: { resultCode: 'Cancelled' } });
+    expect(app.purchase.notice).toBe('cancelled');
+    await app.purchase.buy();
+    expect(app.linkOpener.open).toHaveBeenCalledTimes(2);
+  });
+
+  test.each([
+    [{ pending: 'forgotten' }, { notice: 'processing' }],
+    [{ purchase: { purchaseRef: 'forgotten' } }, { canBuy: false }],
+  ])('a payment that only the merchant knows of is not made again: %j', async (found, state) => {
+    answers.set('forgotten', { reply: { resultCode: 'Pending' } });
+    payments.restore.mockResolvedValue({ reply: { purchase: null, refunded: [], ...found } });
+    await app.buy();
+    expect(app.purchase).toMatchObject(state);
+    expect(app.linkOpener.open).not.toHaveBeenCalled();
   });
 
   test('the retry message goes when the merchant answers again', async () => {

@@ -1,22 +1,20 @@
 import { action, makeObservable, observableRef } from 'mobx';
-import type { ConfirmReply, OrderReply, Purchase } from '../../contract/api';
+import type { ConfirmReply, OrderReply } from '../../contract/api';
 import type { Price } from '../../contract/price';
-import type { Connectivity, LinkOpener, Toaster } from '../platform/services';
+import type { Connectivity, LinkOpener } from '../platform/services';
 import type { Saver } from '../storage/persisted';
-import type { EntitlementStore } from './entitlement';
-import { NOTICES, type Notice, TOASTS } from './messages';
+import { Delivery, type DeliveryDependencies } from './delivery';
+import { NOTICES, type Notice } from './messages';
 import type { Answer, PaymentService } from './paymentService';
 import { Restorer } from './restorer';
 import { type SavedOrder, SavedOrders } from './savedOrders';
 
-interface Dependencies {
+interface Dependencies extends DeliveryDependencies {
   /** Undefined when no merchant is configured. */
   payments: PaymentService | undefined;
-  entitlement: EntitlementStore;
   saver: Saver;
   connectivity: Connectivity;
   linkOpener: LinkOpener;
-  toaster: Toaster;
 }
 
 /** What lasts for as long as the Purchase screen is open. */
@@ -41,8 +39,19 @@ function isOver(status: SavedOrder['status']): boolean {
   return status === 'declined' || status === 'cancelled';
 }
 
+/** What to tell the buyer when an order that was last known as `was` gets this reply. */
+function newsOf(was: SavedOrder['status'], reply: ConfirmReply): Notice | undefined {
+  const status = statusOf(reply);
+  if (status === was) return undefined;
+  if (reply.resultCode === 'Refunded') return 'refunded';
+  if (status === 'declined' || status === 'processing') return status;
+  // Someone who left the checkout page knows that, but not that a pending payment fell through.
+  return status === 'cancelled' && was === 'processing' ? 'cancelled' : undefined;
+}
+
 /** Buying the unlock, and following each order until it is known whether it was paid. */
 export class PurchaseStore {
+  readonly delivery: Delivery;
   readonly restorer: Restorer;
   private visit: Visit | undefined = undefined;
   private readonly orders: SavedOrders;
@@ -50,8 +59,13 @@ export class PurchaseStore {
 
   constructor(private readonly deps: Dependencies) {
     this.orders = new SavedOrders(deps.saver);
-    this.restorer = new Restorer(deps.payments, deps.entitlement, deps.toaster);
+    this.delivery = new Delivery(deps, this.orders);
+    this.restorer = new Restorer(deps, this.orders, this.delivery);
     makeObservable<this, 'visit' | 'setVisit'>(this, { visit: observableRef, setVisit: action });
+  }
+
+  get isOpen(): boolean {
+    return this.visit !== undefined;
   }
 
   get price(): Price | undefined {
@@ -71,13 +85,13 @@ export class PurchaseStore {
     return Boolean(this.deps.payments && visit?.online && !visit.offer && !visit.pricing);
   }
 
+  /** While this holds, `buy` only checks on that payment. */
   get isProcessing(): boolean {
-    return this.orders.all.some(({ status }) => status === 'processing');
+    return this.orders.processing !== undefined;
   }
 
-  /** Whether Buy would only check on a payment that is being processed. */
-  get buyOnlyChecks(): boolean {
-    return this.underWay?.status === 'processing';
+  get awaitsPayment(): boolean {
+    return this.awaited.length > 0;
   }
 
   get notice(): Notice | undefined {
@@ -92,14 +106,16 @@ export class PurchaseStore {
     return this.isProcessing ? 'processing' : undefined;
   }
 
-  /** For launch and each return to the foreground. Sends nothing unless Buy was once tapped. */
+  /** For launch, reconnecting, and each return to the foreground. */
   async resume(): Promise<void> {
-    await Promise.all([this.checkAll(this.orders.all), this.restorer.verify()]);
+    await this.checkAll(this.orders.all);
+    await this.restorer.verify();
   }
 
-  /** Starts a visit to the Purchase screen. Returns the way to end it. */
-  open(): () => void {
+  /** Starts a visit to the Purchase screen, for the sake of a skin or not. Returns the way to end it. */
+  open(skinId?: string): () => void {
     let wasOnline = false;
+    this.delivery.tappedSkinId = skinId;
     this.setVisit({ online: true, pricing: true, tried: [] });
     const stopWatching = this.deps.connectivity.watch((online) => {
       this.change({ online });
@@ -111,6 +127,7 @@ export class PurchaseStore {
     });
     return () => {
       stopWatching();
+      this.delivery.tappedSkinId = undefined;
       this.setVisit(undefined);
     };
   }
@@ -119,6 +136,8 @@ export class PurchaseStore {
     if (!this.deps.payments || !this.visit) return;
     this.change({ offer: undefined, pricing: true });
     const { reply } = await this.deps.payments.createOrder();
+    // The install may have paid, or be paying, in an order that this app has no note of.
+    if (reply?.checkoutUrl) await this.restorer.verify();
     // A slow answer must not replace the order that a quicker one has put on offer.
     if (this.visit?.offer) return;
     this.change({ pricing: false, ...(reply && { offer: reply, price: reply }) });
@@ -133,7 +152,7 @@ export class PurchaseStore {
       underWay && !isOver(underWay.status)
         ? underWay
         : { orderId, hosted: Boolean(checkoutUrl), status: 'unanswered' };
-    if (!this.orders.save(order)) {
+    if (!this.orders.save({ ...order, skinId: this.delivery.tappedSkinId ?? order.skinId })) {
       if (!underWay) this.orders.forget(orderId);
       return this.change({ problem: 'unsaved' });
     }
@@ -150,15 +169,17 @@ export class PurchaseStore {
     }
   }
 
-  /** Checks on the checkouts that the buyer may have open. A declined card can be retried on the page. */
-  async poll(): Promise<void> {
-    const { visit } = this;
-    if (!visit?.online) return;
-    await this.checkAll(
-      this.orders.all.filter(
-        ({ orderId, hosted }) =>
-          hosted && (orderId === visit.offer?.orderId || visit.tried.includes(orderId)),
-      ),
+  poll(): Promise<void> {
+    return this.checkAll(this.awaited);
+  }
+
+  /** The orders that may be paid at any moment. A card declined on this visit can be retried on the page. */
+  private get awaited(): SavedOrder[] {
+    if (this.deps.entitlement.unlocked) return [];
+    return this.orders.all.filter(
+      ({ orderId, hosted, status }) =>
+        status === 'processing' ||
+        (hosted && (!isOver(status) || this.visit?.tried.includes(orderId))),
     );
   }
 
@@ -168,7 +189,7 @@ export class PurchaseStore {
    */
   private get underWay(): SavedOrder | undefined {
     const offer = this.visit?.offer;
-    if (offer?.checkoutUrl) return this.orders.find(offer.orderId);
+    if (offer?.checkoutUrl) return this.orders.processing ?? this.orders.find(offer.orderId);
     return this.orders.all.find(({ hosted }) => !hosted);
   }
 
@@ -189,8 +210,8 @@ export class PurchaseStore {
   }
 
   private handleAnswer(orderId: string, { reply, failure }: Answer<ConfirmReply>): void {
-    if (reply?.resultCode === 'Authorised') return this.unlock(reply);
     const order = this.orders.find(orderId);
+    if (reply?.resultCode === 'Authorised') return this.delivery.deliver(reply, { paid: order });
     if (!order) return;
     const isCurrent = order === this.underWay;
     const isUnknown = failure === 'unknown_order' || (failure === 'not_found' && !order.hosted);
@@ -206,26 +227,15 @@ export class PurchaseStore {
     if (isOver(status) && !mayYetBePaid) this.orders.forget(orderId);
     else if (status !== order.status) this.orders.save({ ...order, status });
 
-    if (status !== order.status) this.announce(status);
+    const news = reply && newsOf(order.status, reply);
+    if (news) this.announce(news);
     if (isOver(status) && isCurrent) void this.loadOffer();
   }
 
-  private announce(status: SavedOrder['status']): void {
-    if (this.visit) {
-      if (status === 'declined') this.change({ problem: 'declined' });
-      if (status === 'processing') this.change({ problem: undefined });
-    } else if (status === 'declined' || status === 'processing') {
-      this.deps.toaster.show(NOTICES[status], status === 'declined' ? 'error' : undefined);
-    }
-  }
-
-  private unlock(purchase: Purchase): void {
-    const { entitlement, toaster } = this.deps;
-    const isNews = !entitlement.unlocked;
-    const saved = entitlement.grant(purchase);
-    if (isNews) toaster.show(saved ? TOASTS.unlocked : TOASTS.unsaved, saved ? 'done' : 'error');
-    // An unlock that could not be saved is found again at the next launch, through its order.
-    if (saved) this.orders.clear();
+  private announce(news: Notice): void {
+    const isFault = news !== 'processing';
+    if (this.visit) this.change({ problem: isFault ? news : undefined });
+    else this.deps.toaster.show(NOTICES[news], isFault ? 'error' : undefined);
   }
 
   private change(changes: Partial<Visit>): void {

@@ -40,6 +40,25 @@ describe('the check at launch', () => {
     expect(buyer.toasts).toEqual([]);
   });
 
+  test.each([{}, { entitlement: '{"version":1,"da' }])(
+    'unlocks by itself from %j',
+    async (left) => {
+      const app = launch(memoryStorage(left), payments);
+      await app.purchase.resume();
+      await app.purchase.resume();
+      expect(app.entitlement).toMatchObject({ unlocked: true, recoveryCode: CODE });
+      expect(app.toasts).toEqual(['Purchase restored']);
+      expect(app.purchase.delivery.showsReceipt).toBe(false);
+    },
+  );
+
+  test('a code that the owner has replaced is shown no more', async () => {
+    const purchase = { purchaseRef: 'local-1', codeReplaced: true };
+    payments.restore.mockResolvedValue({ reply: { purchase, refunded: [] } });
+    await buyer.purchase.resume();
+    expect(buyer.entitlement).toMatchObject({ unlocked: true, recoveryCode: null });
+  });
+
   test('a refund that fails brings back the unlock and its code', async () => {
     payments.refund();
     await buyer.purchase.resume();
@@ -62,8 +81,18 @@ describe('Restore', () => {
     async (answer) => {
       payments.restore.mockResolvedValue(answer);
       expect(await fresh.purchase.restorer.restore()).toBe('not-found');
+      expect(await buyer.purchase.restorer.restore()).toBe('not-found');
+      expect([buyer.entitlement.unlocked, buyer.toasts]).toEqual([true, []]);
     },
   );
+
+  test.each([
+    [{ pending: 'local-2', refunded: ['local-1'] }, 'processing'],
+    [{ refunded: ['local-1'] }, 'refunded'],
+  ])('tells what it found in %j', async (found, finding) => {
+    payments.restore.mockResolvedValue({ reply: { purchase: null, ...found } });
+    for (const app of [fresh, buyer]) expect(await app.purchase.restorer.restore()).toBe(finding);
+  });
 
   test('does not take a failure for "no purchase"', async () => {
     payments.result = 'unreachable';
@@ -85,7 +114,7 @@ describe('a recovery code', () => {
 
   test.each([
     ['unknown_code', 'No purchase has that code'],
-    ['code_used_up', 'used on 5 installs'],
+    ['code_used_up', 'used 10 times in 30 days'],
     ['code_refunded', 'was refunded'],
     ['unreachable', "Couldn't reach payment"],
   ])('that meets %s is explained', async (failure, message) => {

@@ -2,7 +2,7 @@ import { z } from 'zod/v3';
 import { referenceSchema } from '../../contract/api';
 import type { Format } from '../storage/format';
 import { Persisted, type Saver } from '../storage/persisted';
-import { soundEntries, storedObject } from '../storage/schemas';
+import { idSchema, soundEntries, storedObject } from '../storage/schemas';
 
 /** The merchant is asked about each at every launch. Restore finds a payment for an older one. */
 const MAX_ORDERS = 10;
@@ -13,6 +13,8 @@ const savedOrder = storedObject({
   hosted: z.boolean(),
   /** What the merchant last said of it. */
   status: z.enum(['unanswered', 'checkout', 'processing', 'declined', 'cancelled']),
+  /** The skin to apply once it is paid. */
+  skinId: idSchema.optional(),
 });
 
 export type SavedOrder = z.infer<typeof savedOrder>;
@@ -35,6 +37,10 @@ export class SavedOrders {
 
   get all(): readonly SavedOrder[] {
     return this.stored.value;
+  }
+
+  get processing(): SavedOrder | undefined {
+    return this.all.find(({ status }) => status === 'processing');
   }
 
   find(orderId: string): SavedOrder | undefined {

@@ -147,6 +147,7 @@ test("a buyer's app has no ad slot and never touches the ad library", async () =
 });
 
 test.each([
+  [[], /Report an ad/],
   [['Skins'], /Classic/],
   [['Skins', 'skin-nebula'], /unavailable/i],
   [['Sets'], /No saved sets/],

@@ -9,7 +9,7 @@ export type Routes = {
   SetEditor: SetEditorParams | undefined;
   Settings: undefined;
   Skins: undefined;
-  Purchase: undefined;
+  Purchase: { skin?: string } | undefined;
   FairDice: undefined;
   Privacy: undefined;
   Notices: undefined;

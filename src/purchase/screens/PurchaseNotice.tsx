@@ -18,6 +18,8 @@ const DETAILS: Record<Notice, { icon?: Icon; advice?: string }> = {
   unreachable: { icon: Warning },
   declined: { icon: Warning, advice: 'Nothing was charged. You can try again.' },
   processing: { icon: Clock, advice: 'The app unlocks by itself when it clears.' },
+  cancelled: { icon: Warning, advice: 'Nothing was charged. You can try again.' },
+  refunded: { icon: Warning },
   checkout: { icon: ExternalLink, advice: 'If it closed, tap Buy to open it again.' },
   blocked: { icon: Warning, advice: 'Allow pop-ups, then tap Buy again.' },
   unsaved: { icon: Warning, advice: 'Free some storage, or allow it, and try again.' },

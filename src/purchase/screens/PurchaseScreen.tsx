@@ -3,7 +3,7 @@ import { observer } from 'mobx-react-lite';
 import { useCallback, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { formatPrice } from '../../../contract/price';
-import { DeviceStore } from '../../platform/device';
+import { skinById } from '../../skins/skins';
 import { Button } from '../../ui/Button';
 import { Page } from '../../ui/Page';
 import { useStore } from '../../ui/stores';
@@ -13,9 +13,6 @@ import { PurchaseStore } from '../purchase';
 import { Pitch } from './Pitch';
 import { PurchaseNotice } from './PurchaseNotice';
 import { Restore } from './Restore';
-
-/** The provider's report can reach the merchant some seconds after the buyer is back. */
-const POLL_MS = 2000;
 
 const Actions = observer(function Actions() {
   const purchase = useStore(PurchaseStore);
@@ -33,7 +30,7 @@ const Actions = observer(function Actions() {
         <Button
           testID="buy"
           kind="primary"
-          label={purchase.buyOnlyChecks ? 'Check again' : offer}
+          label={purchase.isProcessing ? 'Check again' : offer}
           disabled={!purchase.canBuy}
           onPress={() => void purchase.buy()}
           style={styles.buy}
@@ -43,27 +40,20 @@ const Actions = observer(function Actions() {
   );
 });
 
-export const PurchaseScreen = observer(function PurchaseScreen() {
+export const PurchaseScreen = observer(function PurchaseScreen({
+  route,
+}: {
+  route: { params?: { skin?: string } };
+}) {
   const purchase = useStore(PurchaseStore);
   const entitlement = useStore(EntitlementStore);
-  const device = useStore(DeviceStore);
+  const skinId = skinById(route.params?.skin ?? '')?.id;
   const { unlocked } = entitlement;
   const navigation = useNavigation();
   const isFocused = useIsFocused();
 
   useFocusEffect(
-    useCallback(() => {
-      if (unlocked) return undefined;
-      const close = purchase.open();
-      const poller = setInterval(() => {
-        // The app does not check while it is in the background, where a toast would go unseen.
-        if (device.inFront) void purchase.poll();
-      }, POLL_MS);
-      return () => {
-        clearInterval(poller);
-        close();
-      };
-    }, [purchase, device, unlocked]),
+    useCallback(() => (unlocked ? undefined : purchase.open(skinId)), [purchase, skinId, unlocked]),
   );
 
   useEffect(() => {

@@ -4,10 +4,18 @@ import { Button } from '../../ui/Button';
 import { Dialog } from '../../ui/Dialog';
 import { Field } from '../../ui/Field';
 import { useStore } from '../../ui/stores';
+import { Text } from '../../ui/Text';
 import { space } from '../../ui/theme';
 import { PurchaseStore } from '../purchase';
 
-export function RecoveryForm({ onClose }: { onClose: () => void }) {
+interface Props {
+  title: string;
+  /** Says more about the title. */
+  detail?: string;
+  onClose: () => void;
+}
+
+export function RecoveryForm({ title, detail, onClose }: Props) {
   const purchase = useStore(PurchaseStore);
   const [typed, setTyped] = useState('');
   const [error, setError] = useState<string>();
@@ -25,7 +33,7 @@ export function RecoveryForm({ onClose }: { onClose: () => void }) {
 
   return (
     <Dialog
-      title="No purchase found"
+      title={title}
       onDismiss={onClose}
       buttons={
         <>
@@ -41,6 +49,7 @@ export function RecoveryForm({ onClose }: { onClose: () => void }) {
       }
     >
       <View style={styles.form}>
+        {detail !== undefined && <Text>{detail}</Text>}
         <Field
           label="Recovery code"
           placeholder="XXXX-XXXX-XXXX-XXXX-XXXX"
@@ -65,6 +74,6 @@ export function RecoveryForm({ onClose }: { onClose: () => void }) {
 }
 
 const styles = StyleSheet.create({
-  form: { paddingHorizontal: space.l, paddingBottom: space.xs },
+  form: { gap: space.m, paddingHorizontal: space.l, paddingBottom: space.xs },
   button: { flexGrow: 1 },
 });

@@ -6,20 +6,27 @@ import { Row } from '../../ui/Row';
 import { useStore } from '../../ui/stores';
 import { colors } from '../../ui/theme';
 import { EntitlementStore } from '../entitlement';
+import { type Finding, FINDINGS } from '../messages';
 import { PurchaseStore } from '../purchase';
 import { RecoveryForm } from './RecoveryForm';
 
-/** The Restore purchase button, which asks for a recovery code when its lookup finds nothing. */
+const DETAILS: Partial<Record<Finding, string>> = {
+  processing: 'The app unlocks by itself when it clears.',
+};
+
+/** The Restore purchase button, which asks for a recovery code when its lookup finds no purchase. */
 export const Restore = observer(function Restore() {
   const purchase = useStore(PurchaseStore);
   const entitlement = useStore(EntitlementStore);
   const [looking, setLooking] = useState(false);
-  const [asksForCode, setAsksForCode] = useState(false);
+  const [finding, setFinding] = useState<Finding>();
+  if (finding === 'processing' && !purchase.isProcessing) setFinding(undefined);
 
   async function restore() {
     if (looking) return;
     setLooking(true);
-    if ((await purchase.restorer.restore()) === 'not-found') setAsksForCode(true);
+    const outcome = await purchase.restorer.restore();
+    if (outcome !== 'done') setFinding(outcome);
     setLooking(false);
   }
 
@@ -38,7 +45,13 @@ export const Restore = observer(function Restore() {
           )
         }
       />
-      {asksForCode && <RecoveryForm onClose={() => setAsksForCode(false)} />}
+      {finding && (
+        <RecoveryForm
+          title={FINDINGS[finding]}
+          detail={entitlement.unlocked ? 'This device stays unlocked.' : DETAILS[finding]}
+          onClose={() => setFinding(undefined)}
+        />
+      )}
     </>
   );
 });

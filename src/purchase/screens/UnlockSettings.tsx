@@ -1,11 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { observer } from 'mobx-react-lite';
-import { Platform, StyleSheet, View } from 'react-native';
-import { CODE_INSTALLS } from '../../../contract/recoveryCode';
-import { share } from '../../platform/share';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '../../ui/Button';
 import { Heading } from '../../ui/Heading';
-import { Check, Share } from '../../ui/icons';
+import { Check } from '../../ui/icons';
 import { Row } from '../../ui/Row';
 import { useStore } from '../../ui/stores';
 import { Text } from '../../ui/Text';
@@ -13,28 +12,23 @@ import { colors, space } from '../../ui/theme';
 import { EntitlementStore } from '../entitlement';
 import { NOTICES } from '../messages';
 import { PurchaseStore } from '../purchase';
+import { Receipt } from './Receipt';
+import { RecoveryForm } from './RecoveryForm';
 import { Restore } from './Restore';
 
 const TITLE = 'Remove ads / unlock';
 
-function RecoveryCode({ code }: { code: string }) {
+/** For an install whose code the owner has replaced. */
+function EnterCode() {
+  const [asksForCode, setAsksForCode] = useState(false);
   return (
-    <View style={styles.recovery}>
-      <Text>Recovery code</Text>
-      <Text testID="recovery-code" variant="heading" color="accent" selectable>
-        {code}
-      </Text>
+    <>
       <Text variant="caption" color="muted">
-        Keep it somewhere safe and private. It restores your purchase on a new phone or after a
-        reinstall, up to {CODE_INSTALLS} times.
+        Not on this device. If you were sent one, enter it to keep it here.
       </Text>
-      <Button
-        label={Platform.OS === 'web' ? 'Copy code' : 'Save or copy code'}
-        icon={Share}
-        onPress={() => void share(code)}
-        style={styles.share}
-      />
-    </View>
+      <Button label="Enter code" onPress={() => setAsksForCode(true)} style={styles.enter} />
+      {asksForCode && <RecoveryForm title="Enter code" onClose={() => setAsksForCode(false)} />}
+    </>
   );
 }
 
@@ -65,7 +59,11 @@ export const UnlockSettings = observer(function UnlockSettings() {
           onPress={() => navigation.navigate('Purchase')}
         />
       )}
-      {entitlement.recoveryCode !== null && <RecoveryCode code={entitlement.recoveryCode} />}
+      {entitlement.unlocked && !purchase.delivery.showsReceipt && (
+        <View style={styles.receipt}>
+          <Receipt withoutCode={<EnterCode />} />
+        </View>
+      )}
       <Restore />
     </>
   );
@@ -73,12 +71,10 @@ export const UnlockSettings = observer(function UnlockSettings() {
 
 const styles = StyleSheet.create({
   state: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
-  recovery: {
-    gap: space.xs,
-    paddingHorizontal: space.l,
+  receipt: {
     paddingVertical: space.m,
     borderBottomWidth: StyleSheet.hairlineWidth,
     borderColor: colors.line,
   },
-  share: { alignSelf: 'flex-start', marginTop: space.s },
+  enter: { alignSelf: 'flex-start', marginTop: space.s },
 });

@@ -12,19 +12,22 @@ export function launch(disk, payments, { online = true } = {}) {
   const watchers = new Set();
   const entitlement = new EntitlementStore(saver);
   const linkOpener = { open: jest.fn(async () => {}) };
+  const applySkin = jest.fn();
+  const connectivity = {
+    watch(listener) {
+      watchers.add(listener);
+      listener(online);
+      return () => watchers.delete(listener);
+    },
+  };
   const purchase = new PurchaseStore({
     payments,
     entitlement,
     saver,
     linkOpener,
     toaster: { show: (message) => toasts.push(message) },
-    connectivity: {
-      watch(listener) {
-        watchers.add(listener);
-        listener(online);
-        return () => watchers.delete(listener);
-      },
-    },
+    connectivity,
+    applySkin,
   });
 
   const app = {
@@ -32,17 +35,19 @@ export function launch(disk, payments, { online = true } = {}) {
     entitlement,
     toasts,
     linkOpener,
+    connectivity,
+    applySkin,
     async setOnline(value) {
       watchers.forEach((listener) => listener(value));
       await settle();
     },
-    async open() {
-      app.close = purchase.open();
+    async open(skinId) {
+      app.close = purchase.open(skinId);
       await settle();
     },
     /** Opens Purchase and taps Buy. */
-    async buy() {
-      await app.open();
+    async buy(skinId) {
+      await app.open(skinId);
       await purchase.buy();
       await settle();
     },

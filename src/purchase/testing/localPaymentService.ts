@@ -13,6 +13,10 @@ export class LocalPaymentService implements PaymentService {
   private paid: Purchase[] = [];
   private readonly refunded: string[] = [];
 
+  async mayKnowInstall(): Promise<boolean> {
+    return this.orders > 0;
+  }
+
   async createOrder(): Promise<Answer<OrderReply>> {
     if (this.result === 'unreachable') return { failure: 'unreachable' };
     return { reply: { orderId: `local-${++this.orders}`, ...this.price } };

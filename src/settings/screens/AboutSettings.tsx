@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { observer } from 'mobx-react-lite';
+import { Platform } from 'react-native';
 import { useAdPrivacyOptions } from '../../ads/useAdPrivacyOptions';
 import { config } from '../../platform/config';
 import { linkOpener } from '../../platform/linkOpener';
@@ -11,7 +12,9 @@ import { useStore } from '../../ui/stores';
 export const AboutSettings = observer(() => {
   const entitlement = useStore(EntitlementStore);
   const navigation = useNavigation();
-  const showAdPrivacyOptions = useAdPrivacyOptions(!entitlement.unlocked);
+  // A browser shows only the app's own banner.
+  const showsAds = !entitlement.unlocked && Platform.OS !== 'web';
+  const showAdPrivacyOptions = useAdPrivacyOptions(showsAds);
   const reportFailure = () => toaster.show("Couldn't open that, try again", 'error');
   const open = (url: string) => linkOpener.open(url).catch(reportFailure);
   const { privacyPolicyUrl, reportAdUrl } = config;
@@ -27,7 +30,7 @@ export const AboutSettings = observer(() => {
           onPress={() => showAdPrivacyOptions().catch(reportFailure)}
         />
       )}
-      {!entitlement.unlocked && <Row title="Report an ad" onPress={() => open(reportAdUrl)} />}
+      {showsAds && <Row title="Report an ad" onPress={() => open(reportAdUrl)} />}
       <Row title="Third-party notices" onPress={() => navigation.navigate('Notices')} />
     </>
   );

@@ -24,7 +24,7 @@ export const SkinsScreen = observer(() => {
   const columns = Math.min(3, Math.max(1, Math.floor(room / TILE_WIDTH)));
 
   const choose = (skin: Skin) => {
-    if (settings.isLocked(skin)) return navigation.navigate('Purchase');
+    if (settings.isLocked(skin)) return navigation.navigate('Purchase', { skin: skin.id });
     if (settings.change({ selectedSkinId: skin.id })) toaster.show(`${skin.name} applied`, 'done');
   };
 
