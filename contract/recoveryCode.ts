@@ -15,10 +15,6 @@ export const CODE_RATE = { installs: 10, days: 30 };
 // Keyboards and chat apps swap hyphens for other dashes, and pasted text brings invisible marks.
 const SEPARATORS = /[\s\-_.\u00AD\u200B-\u2015\u2060\u2212]/g;
 
-export function withoutSeparators(typed: string): string {
-  return typed.replace(SEPARATORS, '');
-}
-
 export function groupCode(characters: string): string {
   return characters.replace(/.{4}(?=.)/g, '$&-');
 }
@@ -27,7 +23,7 @@ export function groupCode(characters: string): string {
 export const recoveryCodeSchema = z
   .string()
   .transform((typed) =>
-    withoutSeparators(typed).toUpperCase().replace(/O/g, '0').replace(/[IL]/g, '1'),
+    typed.replace(SEPARATORS, '').toUpperCase().replace(/O/g, '0').replace(/[IL]/g, '1'),
   )
   .refine((code) => code.length === CODE_LENGTH && /^[0-9A-Z]*$/.test(code), {
     message: `A recovery code has ${CODE_LENGTH} letters and digits`,

@@ -22,7 +22,7 @@ describeEachDatabase('the command line', (database) => {
     expect(found).toContain(`Order     ${orderId}\nStanding  paid`);
     expect(found).toContain(`${payment}: $4.99 paid, $4.99 kept`);
     for (const words of [
-      [` ${orderId.toUpperCase()}.\n`],
+      [` “${orderId.toUpperCase()}”,\n`],
       ['Order:', orderId.replaceAll('-', '–')],
       recoveryCode.toLowerCase().split('-'),
       [payment.toLowerCase()],

@@ -1,7 +1,7 @@
 // What the owner does for a buyer. Each returns what to tell the owner, or throws the reason why not.
 import { referenceSchema } from '../../contract/api';
 import { formatPrice } from '../../contract/price';
-import { recoveryCodeSchema, withoutSeparators } from '../../contract/recoveryCode';
+import { recoveryCodeSchema } from '../../contract/recoveryCode';
 import { Cashier, PAYMENTS_LOCK, type Refunder } from '../cashier';
 import { hashCredential, randomRecoveryCode } from '../credentials';
 import type { Ledger } from '../database/ledger';
@@ -14,7 +14,7 @@ type Found = Sale & { paymentRef?: string };
 /** Takes a reference as it comes pasted from a buyer's message. */
 export async function findSale(ledger: Ledger, words: string[]): Promise<Found> {
   const typed = words.join(' ').trim();
-  const bare = withoutSeparators(typed).replace(/^(order(reference)?|recoverycode)[:#]?/i, '');
+  const bare = typed.replace(/[^\p{L}\d]/gu, '').replace(/^(order(reference)?|recoverycode)/i, '');
 
   const orderId = /^(\w{8})(\w{4})(\w{4})(\w{4})(\w{12})$/.exec(bare.toLowerCase());
   const code = recoveryCodeSchema.safeParse(bare).data;

@@ -29,4 +29,5 @@ export async function restore(location: string, file: string): Promise<void> {
   await engine.restore(resolve(file)).catch((error: Error) => {
     throw new Error(`${file} was not restored: ${error.message}`);
   });
+  if (!(await holdsShop(engine))) throw new Error(`${file} is a backup of some other database`);
 }

@@ -19,9 +19,14 @@ export function connect(engine: Engine): Database {
 /** Whether the merchant's tables are there. It makes and changes nothing. */
 export async function holdsShop(engine: Engine): Promise<boolean> {
   if (engine.isAbsent?.()) return false;
-  const db = connect(engine);
-  const tables = await db.introspection.getTables().finally(() => db.destroy());
-  return tables.some(({ name }) => name === 'orders');
+  try {
+    const db = connect(engine);
+    const tables = await db.introspection.getTables().finally(() => db.destroy());
+    return tables.some(({ name }) => name === 'orders');
+  } catch (cause) {
+    const { message, code } = cause as NodeJS.ErrnoException;
+    throw new Error(`DATABASE_URL: Cannot read ${engine.place}: ${message || code}`, { cause });
+  }
 }
 
 /** A mistaken location must not pass for a shop that has sold nothing. */
