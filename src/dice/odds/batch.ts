@@ -7,7 +7,7 @@ import {
   highestOf,
   mix,
 } from './distribution';
-import { type Work, withMoreToCome } from './work';
+import { type Work, expectRepeats } from './work';
 
 /** Independent values that all have one distribution. Explosions leave their number to chance too. */
 export interface Batch {
@@ -25,13 +25,15 @@ export function* addBatch(start: Distribution, { value, count }: Batch): Work<Di
   expectSpan(start.chances.length + highestOf(count) * (value.chances.length - 1));
   let sum = IMPOSSIBLE;
   for (let left = highestOf(count); left >= 0; left--) {
+    const stepsBefore = yield 0;
     const chance = count.chances[left - count.lowest];
     if (chance)
       sum = yield* mix([
         { chance: 1, of: sum },
         { chance, of: start },
       ]);
-    if (left > 0) sum = yield* withMoreToCome(left - 1, add(sum, value));
+    if (left > 0) sum = yield* add(sum, value);
+    yield* expectRepeats(left - 1, stepsBefore);
   }
   return sum;
 }

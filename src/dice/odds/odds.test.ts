@@ -42,6 +42,7 @@ test.each([
   ['3d4!ro4', 3 * 2 + 2.5],
   ['10d10!=10>=8', 3 / 0.9],
   ['{9d2!+9d2!+9d2!}dl2', 27 * 3 - 2],
+  ['2d100000kh2', 100_001],
   ['3d10000-3d9999', 1.5],
 ])('the mean of %s is %d', (notation, mean) => {
   expect(meanOf(oddsFor(notation)) / mean).toBeCloseTo(1, 8);

@@ -60,7 +60,11 @@ function* oddsOfSum(terms: Term[], held: readonly Faces[]): Work<Odds> {
 
   const chances: number[] = [];
   yield* inChunks(length - below - above, 8, (from, to) => {
-    for (let at = from; at < to; at++) chances[at] = Math.min(1, whole.chances[below + at]!);
+    for (let at = from; at < to; at++) {
+      const chance = whole.chances[below + at]!;
+      // Rounding can take a certain reading just past 1.
+      chances[at] = chance < 1 ? chance : 1;
+    }
   });
   return { lowest: whole.lowest + below, chances };
 }

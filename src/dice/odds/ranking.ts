@@ -4,7 +4,7 @@ import { sumOf } from '../sum';
 import { type Batch, addBatch } from './batch';
 import { type Case, type Distribution, certain, mix } from './distribution';
 import { type Turn, scoresOver, turnsOf } from './turns';
-import { type Work, expectSteps, giveUp, withMoreToCome } from './work';
+import { type Work, expectRepeats, expectSteps, giveUp } from './work';
 
 export interface RankedBatch extends Batch {
   /** The rules that keep or drop among its values, outermost first. Batches may share a rule. */
@@ -158,13 +158,20 @@ export function* scoreRanked(batches: readonly RankedBatch[]): Work<Distribution
   let last = 0;
   for (const [at, turn] of turns.entries()) {
     yield* countOnce(turn.batch);
-    // Turns get no quicker until some batch has had its last.
+    const stepsBefore = yield 0;
+    const finishedBefore = finished.length;
+    yield* advance(turn.batch, (state) => takeTurn(state, turn));
+    // Turns get no quicker until some batch has had its last. What they finish costs steps later.
     while (last < at || turns[last]!.later > 0) last++;
-    const work = advance(turn.batch, (state) => takeTurn(state, turn));
-    yield* withMoreToCome(last - at, work);
+    const unmixed = sumOf(finished.slice(finishedBefore).map(({ of }) => of.chances.length));
+    yield* expectRepeats(last - at, stepsBefore + unmixed);
+
     if (mostStates > MANY_STATES) {
-      for (const state of states.filter(keepsTheRest))
-        finished.push(yield* withMoreToCome(last - at, addTheRest(state, turns.slice(at + 1))));
+      for (const state of states.filter(keepsTheRest)) {
+        const steps = yield 0;
+        finished.push(yield* addTheRest(state, turns.slice(at + 1)));
+        yield* expectRepeats(last - at, steps);
+      }
       states = states.filter((state) => !keepsTheRest(state));
     }
     if (states.length === 0) break;

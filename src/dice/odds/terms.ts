@@ -4,6 +4,7 @@ import {
   type DiceTerm,
   type Selection,
   type Term,
+  choicesIn,
   diceTermsOf,
   signOf,
 } from '../formula';
@@ -27,7 +28,11 @@ const MAX_OVERRUN = 7.5e-10;
 /** A term's rules for its values, and its sign. */
 type Rules = Selection & { negative?: boolean };
 
-const ranks = ({ keep, drop }: Selection) => Boolean(keep ?? drop);
+/** Whether a term may drop any of its values. */
+function ranks(term: DiceTerm | BracesTerm): boolean {
+  const mayGrow = diceTermsOf([term]).some(({ explode }) => explode && !explode.compound);
+  return Boolean(term.drop ?? (term.keep && (mayGrow || term.keep.count < choicesIn(term))));
+}
 
 /** The distribution of the value that `evaluate` gives a sum. */
 export function* distributionOf(

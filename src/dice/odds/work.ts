@@ -22,13 +22,10 @@ export function* expectSteps(steps: number): Work<void> {
   if (steps > left) giveUp();
 }
 
-/** Does the work, and then gives up if there are too few steps left to do as much `again` more times. */
-export function* withMoreToCome<Result>(again: number, work: Work<Result>): Work<Result> {
-  const before = yield 0;
-  const result = yield* work;
+/** The same, for doing again this many `times` all that was done since `leftBefore` steps were left. */
+export function* expectRepeats(times: number, leftBefore: number): Work<void> {
   const left = yield 0;
-  if (again * (before - left) > left) giveUp();
-  return result;
+  yield* expectSteps(times * (leftBefore - left));
 }
 
 /** Loops from 0 to `length`, a part at a time. */
