@@ -76,6 +76,17 @@ describeEachDatabase('the merchant', (database) => {
       });
     });
 
+    test('confirms that arrive together each get their own answer', async () => {
+      const buyers = Array.from({ length: 20 }, stranger);
+      const orders = await Promise.all(
+        buyers.map((each, i) => (i % 2 ? each.buy() : { orderId: 'none' })),
+      );
+      const replies = await Promise.all(buyers.map((each, i) => each.confirm(orders[i])));
+      const codesOf = (list) => list.map(({ recoveryCode }) => recoveryCode);
+      expect(codesOf(replies)).toEqual(codesOf(orders));
+      expect(new Set(codesOf(replies)).size).toBe(11);
+    });
+
     test("another install's order looks like no order at all", async () => {
       const order = await buyer.buy();
       const other = stranger();

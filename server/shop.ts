@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import DataLoader from 'dataloader';
 import type { Channel, ConfirmReply, RestoreReply } from '../contract/api';
 import { isSamePrice, type Price } from '../contract/price';
 import { hashCredential, recoveryCodeFor } from './credentials';
@@ -35,6 +36,13 @@ async function salesKnownTo(ledger: Ledger, installHash: string): Promise<Sale[]
 
 /** What the app may ask, apart from HTTP and from any one provider. */
 export class Shop {
+  /** Polls that arrive together share one query. Nothing is cached. */
+  private readonly polls = new DataLoader((ids: readonly string[]) => this.ledger.salesByIds(ids), {
+    batchScheduleFn: (run) => setImmediate(run),
+    maxBatchSize: 16,
+    cache: false,
+  });
+
   constructor(
     private readonly ledger: Ledger,
     private readonly price: Price,
@@ -55,7 +63,7 @@ export class Shop {
   /** Only reads: the purchase was made when the provider's report was recorded. */
   async confirm(installId: string, orderId: string): Promise<ConfirmReply> {
     const installHash = hashCredential(installId);
-    let sale = await this.ledger.saleById(orderId);
+    let sale = await this.polls.load(orderId);
     if (sale && sale.order.installHash !== installHash) {
       const recovered = await salesRecoveredBy(this.ledger, installHash);
       sale = recovered.find(({ order }) => order.id === orderId);

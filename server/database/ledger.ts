@@ -1,4 +1,4 @@
-import type { CompiledQuery, InferResult } from 'kysely';
+import type { InferResult } from 'kysely';
 import { standingOf, type Sale } from '../standing';
 import { RefundQueue } from './refundQueue';
 import type { Database, NewOrder, Order, PaymentEvent } from './schema';
@@ -43,7 +43,6 @@ function salesOf(rows: Row[]): Sale[] {
 export class Ledger {
   readonly seats: Seats;
   readonly refundQueue: RefundQueue;
-  private byId: CompiledQuery<Row> | undefined;
 
   constructor(
     private readonly db: Database,
@@ -68,11 +67,14 @@ export class Ledger {
     return ordersWithEvents(this.db, this.gateway).orderBy('createdAt').orderBy('id');
   }
 
-  /** Every poll runs this, and building a query costs more than running it. */
+  /** One entry for each ID, in the same place. */
+  async salesByIds(ids: readonly string[]): Promise<(Sale | undefined)[]> {
+    const sales = salesOf(await this.sales.where('id', 'in', ids).execute());
+    return ids.map((id) => sales.find(({ order }) => order.id === id));
+  }
+
   async saleById(id: string): Promise<Sale | undefined> {
-    this.byId ??= ordersWithEvents(this.db, this.gateway).where('id', '=', id).compile();
-    const { rows } = await this.db.executeQuery({ ...this.byId, parameters: [this.gateway, id] });
-    return salesOf(rows as Row[])[0];
+    return (await this.salesByIds([id]))[0];
   }
 
   async saleByCode(codeHash: string): Promise<Sale | undefined> {

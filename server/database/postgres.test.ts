@@ -40,12 +40,12 @@ describePostgres('an instance', (database) => {
 
   test('recovers when every pooled connection goes silent', async () => {
     const buyer = shop.buyer();
-    const sale = await shop.buy(buyer);
-    const confirmMany = () => Promise.all(Array.from({ length: 40 }, () => buyer.confirm(sale)));
-    await confirmMany();
+    const { purchaseRef } = await shop.buy(buyer);
+    const askOnAll = () => Promise.all(Array.from({ length: 40 }, () => buyer.restore()));
+    await askOnAll();
     relay.goSilent();
-    expect((await confirmMany()).map(({ status }) => status)).toContain(500);
-    for (const { resultCode } of await confirmMany()) expect(resultCode).toBe('Authorised');
+    expect((await askOnAll()).map(({ status }) => status)).toContain(500);
+    for (const { purchase } of await askOnAll()) expect(purchase).toMatchObject({ purchaseRef });
     expect(await health()).toBe(200);
   });
 
