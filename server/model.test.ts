@@ -27,6 +27,11 @@ function newWorld(shop, origins) {
   const isPending = (attempt) =>
     heard(attempt, 'pending') && !heard(attempt, 'paid') && !heard(attempt, 'failed');
 
+  function newAttempt({ orderId }) {
+    attempts.push({ orderId, psp: newPspReference(), heard: new Set() });
+    return attempts.at(-1);
+  }
+
   function queue(attempt, word, eventCode, fields = { pspReference: attempt.psp }) {
     attempt.state = word;
     const item = signedItem({ eventCode, merchantReference: attempt.orderId, ...fields });
@@ -65,21 +70,20 @@ function newWorld(shop, origins) {
 
   const steps = {
     async buy(n) {
+      shop.adyen.down = false;
       const [order, same] = await Promise.all(buyers.map((buyer) => buyer.order()));
       expect(same.orderId).toBe(order.orderId);
       const { status } = await shop.open(pick([order, same], n).checkoutUrl);
       expect(status).toBe(keeper || attempts.some(isPending) ? 200 : 303);
       if (status === 303) pages.push(order);
     },
-    async reopen(n) {
-      const { status } = await shop.checkout(pick(pages, n));
-      if (keeper || attempts.some(isPending)) expect(status).toBe(200);
+    async declineAndBuy(n) {
+      outcomes.decline(newAttempt(pages.at(-1)));
+      await deliver(reports.at(-1));
+      await steps.buy(n);
     },
-    attempt(n, m) {
-      const attempt = { orderId: pick(pages, n).orderId, psp: newPspReference(), heard: new Set() };
-      attempts.push(attempt);
-      outcomes[pick(['pay', 'decline', 'decline', 'wait'], m)](attempt);
-    },
+    attempt: (n, m) =>
+      outcomes[pick(['pay', 'pay', 'decline', 'wait'], m)](newAttempt(pick(pages, n))),
     settle(n, m) {
       const attempt = inState('pending', n);
       if (attempt) outcomes[pick(['pay', 'decline', 'lapse'], m)](attempt);
@@ -105,12 +109,11 @@ function newWorld(shop, origins) {
     expect(purchase?.purchaseRef).toBe(keeper?.orderId);
     expect(purchase?.recoveryCode).toBe((code ??= purchase?.recoveryCode));
     expect(Boolean(pending)).toBe(!keeper && attempts.some(isPending));
+    if (purchase || pending) expect((await shop.checkout(pages.at(-1))).status).toBe(200);
   }
 
   return {
     async step(name, n, m) {
-      // No checkout opens while Adyen is down.
-      if (name === 'buy') shop.adyen.down = false;
       await steps[name](n, m);
       await check(n);
     },
@@ -125,8 +128,8 @@ function newWorld(shop, origins) {
 }
 
 const WEIGHTS = {
-  buy: 3,
-  reopen: 1,
+  buy: 2,
+  declineAndBuy: 3,
   attempt: 5,
   settle: 2,
   refundOrFail: 3,
