@@ -52,12 +52,13 @@ function checkSelection(term: DiceTerm | BracesTerm): NotationError | undefined 
 }
 
 function checkThrows(term: DiceTerm): NotationError | undefined {
-  const { sides, explode, reroll } = term;
+  const { sides, explode, reroll, spareTens } = term;
   const stops =
     (1 - chanceOf(sides, explode?.on)) *
     (1 - chanceOf(sides, reroll?.once ? undefined : reroll?.on));
   if (stops === 0) return { kind: 'endless', text: formatTerm(term) };
-  return Math.round(1 / stops) > LIMITS.meanThrows
+  // At worst, every spare tens die must make a value that stops too.
+  return Math.round(1 / stops ** (1 + (spareTens?.count ?? 0))) > LIMITS.meanThrows
     ? { kind: 'too-slow', text: formatTerm(term) }
     : undefined;
 }

@@ -93,6 +93,7 @@ test.each([
   ['1d6!>=1', /never end/],
   ['1d6r<7', /never end/],
   ['1d100r<100', /more than 10 times/],
+  ['1d100!>20 penalty 2', /more than 10 times/],
   ['{{d6, d8}kh1, d4}kl1', /braces cannot hold braces/],
   ['((((d6))))', /at most 3 deep/],
   ['d6+'.repeat(100), /at most 200 characters/],
