@@ -53,6 +53,12 @@ async function buildWeb(): Promise<void> {
     build: { outDir: out('web') },
   });
   compressAssets(out('web/assets'));
+  // The service worker's own scripts.
+  for (const name of fs.readdirSync(out('web')).filter((each) => each.endsWith('.js')))
+    fs.writeFileSync(
+      out(`web/${name}.br`),
+      brotliCompressSync(fs.readFileSync(out(`web/${name}`))),
+    );
 }
 
 async function buildServers(): Promise<void> {

@@ -11,7 +11,7 @@ export async function serveWeb(server: FastifyInstance, folder: string, merchant
   for (const url of ['/', '/index.html']) {
     server.get(url, (_, reply) => reply.type('text/html; charset=utf-8').send(page));
   }
-  await server.register(fastifyStatic, { root: folder });
+  await server.register(fastifyStatic, { root: folder, preCompressed: true });
   // An asset's name carries a hash of its content.
   await server.register(fastifyStatic, {
     root: path.join(folder, 'assets'),
