@@ -1,5 +1,5 @@
 import { evaluate } from '../dice/evaluate';
-import { type Formula, diceTermsOf } from '../dice/formula';
+import { type Formula, diceTermsOf, isPlain } from '../dice/formula';
 import { type Handful, facesOf, heldSlotsOf } from '../dice/handful';
 import { formatNotation } from '../dice/notation/format';
 import { readingOf } from '../dice/readings';
@@ -26,11 +26,14 @@ function asRolled(handful: Handful): Pick<LastRoll, 'evaluation' | 'dice'> {
   return { evaluation, dice: handful.dice };
 }
 
-export function fromEarlierLaunch(roll: Roll): LastRoll {
+/** A roll that is known only from its record, as one from an earlier launch is. */
+export function fromRecord(roll: Roll): LastRoll {
   return { roll, evaluation: evaluationOf(roll), dice: [], streak: 1, isCurrent: false };
 }
 
 export function following(last: LastRoll | undefined, roll: Roll, handful: Handful): LastRoll {
+  // A roll that was cut short before its rule could be read is recorded as plain dice.
+  if (!roll.workings && !isPlain(handful.formula)) return fromRecord(roll);
   const repeats = last && last.roll.id !== roll.id && summaryOf(last.roll) === summaryOf(roll);
   return { roll, ...asRolled(handful), streak: repeats ? last.streak + 1 : 1, isCurrent: true };
 }

@@ -45,7 +45,8 @@ test('if the random source fails midway, the faces so far are recorded', () => {
   app.table.rollFormula(formulaFrom('30d13'));
   app.faults.random = true;
   app.land();
-  expect([app.table.status, app.toasts]).toEqual(['settled', ["Couldn't roll, try again"]]);
+  expect([app.table.status, app.toasts]).toEqual(['idle', ["Couldn't roll, try again"]]);
+  expect(app.table.last.evaluation.values).toEqual([app.table.lastRoll.total]);
   expect(app.relaunch().history.rolls[0].results).toHaveLength(30);
 });
 

@@ -19,7 +19,7 @@ import type { Flick, Thrower } from '../tray/thrower';
 import { describeNotationError } from '../ui/words/notationError';
 import { type Loss, adding, changingRule, laidOutFor, layingOut, removing, undoing } from './edits';
 import { TABLE_FORMAT, type TableContents } from './format';
-import { type LastRoll, following, fromEarlierLaunch, hasLostHeldDie, readAgain } from './lastRoll';
+import { type LastRoll, following, fromRecord, hasLostHeldDie, readAgain } from './lastRoll';
 import { Roller } from './roller';
 import type { Landing } from './unfinishedRoll';
 
@@ -54,7 +54,7 @@ export class TableStore {
     this.stored = new Persisted(saver, TABLE_FORMAT);
     this.contents = this.stored.value;
     const [roll] = history.rolls;
-    this.last = roll && fromEarlierLaunch(roll);
+    this.last = roll && fromRecord(roll);
     this.roller = new Roller({
       tray,
       isUnseen: () => settings.values.quickRolls || device.reduceMotion,
