@@ -7,9 +7,10 @@ const FEATURES = {
   purchase: [],
   sets: [],
   history: [],
+  odds: [],
   fairness: ['throw'],
   settings: ['ads', 'purchase'],
-  table: ['throw', 'tray', 'ads', 'purchase', 'sets', 'history', 'fairness', 'settings'],
+  table: ['throw', 'tray', 'ads', 'purchase', 'sets', 'history', 'odds', 'fairness', 'settings'],
 };
 
 /** The folders of `src` that each one may import. A folder may always import itself. */
@@ -29,7 +30,7 @@ const LAYERS = {
 };
 
 /** Stores, and what they are made of. A feature's components are in its `screens` folder. */
-const STORES = 'storage|purchase|sets|history|fairness|settings|table';
+const STORES = 'storage|purchase|sets|history|odds|fairness|settings|table';
 
 /** These run in plain Node, and some on the UI thread, so they import no UI library. */
 const PLAIN = `dice|physics|skins|throw|render|tray/(layout|animation|impacts)|ui/words|${STORES}`;

@@ -8,6 +8,7 @@ const stored = {
     ...setsOf({ 'Fireball at a level that nobody can cast': ['d6', 'd6'] }),
     recent: [['d20']],
   },
+  luck: { runs: [{ notation: '2d6', since: '2025-07-01T20:00:00Z', counts: { 7: 1200, 12: 3 } }] },
   tallies: { d6: [9, 12, 8, 10, 11, 10] },
   table: {
     dice: [
@@ -17,12 +18,29 @@ const stored = {
   },
 };
 
-const SCREENS = 'history roll&id=roll-1 sets set settings skins purchase fair-dice privacy notices';
+const SCREENS =
+  'history roll&id=roll-1 sets set bags odds&notation=2d6 odds&notation=d1000000 settings skins purchase fair-dice privacy notices';
 
 /** Opens each screen and dialog in turn, and calls `check` on it. */
 async function onEveryScreen(player, check) {
   const { page } = player;
   await player.open();
+  await check();
+  for (const target of [
+    'open-sets',
+    player.button(/^Dice pools/),
+    player.button('Games'),
+    player.button(/^d20 fantasy/),
+    'open-sets',
+    player.button('New set'),
+    'build-d100',
+    player.button(/Colour and rules/),
+  ]) {
+    await player.tap(target);
+    await check();
+  }
+  await page.goto(`${player.url}/?screen=import`);
+  await player.id('pasted').fill(`Attack: d4\nBroken: ${'x'.repeat(99)}\n${'W'.repeat(40)}: d6`);
   await check();
   await page.evaluate(() => localStorage.clear());
   await player.open({ stored });

@@ -89,6 +89,8 @@ test('the set editor says what is wrong, and loses no typing without asking', as
 }) => {
   await player.open({ stored: { sets: setsOf({ First: ['d4'], Second: ['d8'] }) } });
   await player.tap('open-sets');
+  await player.tap('edit-sets');
+  await player.tap(player.button('Reorder Second'));
   await player.tap(player.button('Move Second up'));
   await expect(player.id('set-row')).toContainText(['Second', 'First']);
   await player.tap(player.button(/^Edit First/));

@@ -1,5 +1,3 @@
-import { formulaFrom } from '../src/dice/testing/formulas';
-import { toStored } from '../src/sets/format';
 import { expect, test } from './support/fixtures';
 import { diceInSight, expectDiceInSight } from './support/sight';
 
@@ -9,34 +7,42 @@ const sorted = (numbers) => [...numbers].sort((a, b) => b - a);
 const hits = (numbers, least) => numbers.filter((value) => value >= least).length;
 
 const expectReading = (player, reading) => expect(player.id('reading')).toHaveText(String(reading));
-const tapChip = (player) => player.roll(() => player.tap(player.id('chip').first()));
 
-/** Opens the app with one saved set. The throws are watched. */
-async function openWith(player, notation) {
-  const saved = [{ id: 'set', name: 'Set', ...toStored(formulaFrom(notation)) }];
-  await player.open({ stored: { sets: { saved, recent: [] } } });
+/** Chooses a starter bag, and returns the way to roll one of its sets. The throws are watched. */
+async function openWith(player, [bag, set]) {
+  await player.open();
+  await player.tap('open-sets');
+  await player.tap(
+    player.id('starter').filter({ has: player.page.getByText(bag, { exact: true }) }),
+  );
+  await player.tap(player.button('Close'));
   await player.trayIsDrawn();
+  player.taps = 0;
+  return () => player.roll(() => player.tap(player.button(new RegExp(`^Roll ${set} `))));
 }
 
 /** A game that is played by one tap on its set. `check` is given the faces. */
-function inOneTap(name, notation, check) {
+function inOneTap(name, starter, check) {
   test(`${name}: 1 tap`, async ({ player }) => {
-    await openWith(player, notation);
-    const roll = await tapChip(player);
+    const roll = await (await openWith(player, starter))();
     expect([player.taps, roll.total]).toEqual([1, sum(values(roll))]);
     await check(player, values(roll), roll);
   });
 }
 
-inOneTap('advantage with a blessing and +7', 'd20 adv + d4 + 7', async (player, [a, b, d4]) => {
-  await expectReading(player, Math.max(a, b) + d4 + 7);
-  const dropped = player.id('breakdown').getByText(String(Math.min(a, b)), { exact: true });
-  await expect(dropped.first()).toHaveCSS('text-decoration-line', 'line-through');
-});
+inOneTap(
+  'advantage with a blessing and +7',
+  ['d20 fantasy', 'Blessed advantage'],
+  async (player, [a, b, d4]) => {
+    await expectReading(player, Math.max(a, b) + d4 + 7);
+    const dropped = player.id('breakdown').getByText(String(Math.min(a, b)), { exact: true });
+    await expect(dropped.first()).toHaveCSS('text-decoration-line', 'line-through');
+  },
+);
 
 inOneTap(
   'a critical hit with two damage types',
-  '4d6 + 4 slashing + 6d8 radiant',
+  ['d20 fantasy', 'Critical smite'],
   async (player, faces) => {
     await expectReading(player, sum(faces) + 4);
     await expect(player.id('breakdown')).toHaveText(
@@ -45,45 +51,50 @@ inOneTap(
   },
 );
 
-inOneTap("eight monsters' initiative, sorted", '8x 1d20+2', (player, faces) =>
-  expectReading(player, sorted(faces.map((face) => face + 2)).join(', ')),
+inOneTap(
+  "eight monsters' initiative, sorted",
+  ['d20 fantasy', 'Monster initiative'],
+  (player, faces) => expectReading(player, sorted(faces.map((face) => face + 2)).join(', ')),
 );
 
-inOneTap('six ability scores', '6x 4d6dl1', (player, faces) => {
+inOneTap('six ability scores', ['d20 fantasy', 'Ability scores'], (player, faces) => {
   const scores = [0, 4, 8, 12, 16, 20].map((at) =>
     sum(sorted(faces.slice(at, at + 4)).slice(0, 3)),
   );
   return expectReading(player, sorted(scores).join(', '));
 });
 
-inOneTap('a percentile check with a bonus die', 'd100 bonus', (player, [d100, spare]) =>
-  expectReading(player, Math.min(d100, (spare % 10) * 10 + (d100 % 10) || 100)),
+inOneTap(
+  'a percentile check with a bonus die',
+  ['Percentile', 'Bonus die'],
+  (player, [d100, spare]) =>
+    expectReading(player, Math.min(d100, (spare % 10) * 10 + (d100 % 10) || 100)),
 );
 
 inOneTap(
   'seven d10, two of a special colour',
-  '5d10>=6 + 2d10>=6 hunger',
+  ['Dice pools', 'Seven d10, two special'],
   async (player, faces) => {
     await expectReading(player, hits(faces, 6));
     await expect(player.id('breakdown')).toHaveText(
-      new RegExp(`hunger ${hits(faces.slice(5), 6)} hits?: ${sorted(faces.slice(5)).join(', ')} `),
+      new RegExp(`special ${hits(faces.slice(5), 6)} hits?: ${sorted(faces.slice(5)).join(', ')} `),
     );
   },
 );
 
-inOneTap('two d12 of different colours', 'd12 hope + d12 fear', (player, [hope, fear]) =>
+inOneTap('two d12 of different colours', ['Story games', 'Paired d12'], (player, [white, purple]) =>
   expect(player.id('readings')).toHaveText(
-    hope === fear ? 'Tied' : `${hope > fear ? 'hope' : 'fear'} is higher`,
+    white === purple ? 'Tied' : `${white > purple ? 'white' : 'purple'} is higher`,
   ),
 );
 
-inOneTap('four Fate dice', '4dF', (player, faces) =>
+inOneTap('four Fate dice', ['Story games', 'Fate dice'], (player, faces) =>
   expectReading(player, hits(faces, 5) + hits(faces, 3) - 4),
 );
 
 inOneTap(
   'three attack dice against two, sorted',
-  '3d6 attack + 2d6 defence',
+  ['Board games', 'Battle 3 v 2'],
   async (player, faces) => {
     const [attack, defence] = [faces.slice(0, 3), faces.slice(3)].map(sorted);
     await expect(player.id('breakdown')).toHaveText(
@@ -99,9 +110,9 @@ inOneTap(
 test('an exploding trait die against a wild die: 1 tap, however often it explodes', async ({
   player,
 }) => {
-  await openWith(player, '{1d4!!, 1d6!!}kh1');
+  const tapChip = await openWith(player, ['Wild die', 'Trait d4']);
   let roll;
-  do roll = await tapChip(player);
+  do roll = await tapChip();
   while (roll.results.length === 2);
   const sumOf = (die) => sum(values({ results: roll.results.filter(({ type }) => type === die) }));
   await expectReading(player, Math.max(sumOf('d4'), sumOf('d6')));
@@ -109,8 +120,7 @@ test('an exploding trait die against a wild die: 1 tap, however often it explode
 });
 
 test('two chosen dice of ten are re-rolled: 3 taps', async ({ player }) => {
-  await openWith(player, '10d6');
-  const first = await tapChip(player);
+  const first = await (await openWith(player, ['Wargame', 'Ten dice']))();
   player.taps = 0;
   await player.tap(player.id('entry').nth(3));
   await player.tap(player.id('pick').nth(8));
@@ -119,12 +129,12 @@ test('two chosen dice of ten are re-rolled: 3 taps', async ({ player }) => {
   const others = (roll) => values(roll).filter((_, at) => at !== 3 && at !== 8);
   expect(others(second)).toEqual(others(first));
   await player.tap('open-history');
-  await expect(player.id('history-row')).toContainText(['Re-roll of 2 dice', 'Set · 10d6']);
+  await expect(player.id('history-row')).toContainText(['Re-roll of 2 dice', 'Ten dice · 10d6']);
 });
 
 test('30 shots that hit on 3+, re-roll 1s and wound on 4+: 9 taps', async ({ player, page }) => {
-  await openWith(player, '30d6ro1>=3');
-  const shots = values(await tapChip(player));
+  const tapChip = await openWith(player, ['Wargame', '30 shots']);
+  const shots = values(await tapChip());
   await expectReading(player, hits(shots, 3));
   const miss = Math.max(...shots.filter((face) => face < 3));
   await player.tap(player.id('entry').filter({ hasText: `${miss}×` }));
@@ -150,8 +160,8 @@ test('a pool of 12d6 for hits and 1s, then a pool of 9: 1 tap, then 3', async ({
     ];
     await expect(player.id('readings')).toContainText(`${ones} 1`);
   };
-  await openWith(player, '12d6>=5');
-  await expectPool(await tapChip(player), 12, 1);
+  const tapChip = await openWith(player, ['Dice pools', 'Pool of 12']);
+  await expectPool(await tapChip(), 12, 1);
   await player.tap('open-notation');
   await player.tap(player.button('9 d6'));
   await expectPool(await player.roll(), 9, 1 + 3);
@@ -160,9 +170,9 @@ test('a pool of 12d6 for hits and 1s, then a pool of 9: 1 tap, then 3', async ({
 test("a five-dice turn, then the next player's: 3 taps, and 1 for each face kept", async ({
   player,
 }) => {
-  await openWith(player, '5d6');
+  const tapChip = await openWith(player, ['Five dice', 'New turn']);
   const held = async () => (await player.stored('table')).dice.filter((die) => die.held);
-  let roll = await tapChip(player);
+  let roll = await tapChip();
   for (const count of [1, 2]) {
     await player.pressAt(
       (await diceInSight(player)).at(-1),
@@ -172,7 +182,7 @@ test("a five-dice turn, then the next player's: 3 taps, and 1 for each face kept
   }
   expect(player.taps).toBe(3 + 2);
   await expectReading(player, roll.total + sum(values({ results: await held() })));
-  expect([values(await tapChip(player)).length, await held()]).toEqual([5, []]);
+  expect([values(await tapChip()).length, await held()]).toEqual([5, []]);
 });
 
 test('a number from 1 to 37 is typed, and kept by its chip and by Roll again', async ({

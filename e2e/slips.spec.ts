@@ -62,6 +62,7 @@ test.describe('a double tap does one thing:', () => {
     const backAtSets = () => expect(title).toHaveText('Sets');
     await player.open({ stored: { sets } });
     await player.tap('open-sets');
+    await player.tap('edit-sets');
     await player.tap(player.button(/^Edit Set0/));
     await player.doubleTap(player.button('Save'), backAtSets);
     await backAtSets();
@@ -70,6 +71,13 @@ test.describe('a double tap does one thing:', () => {
     await player.doubleTap(player.button('Delete'), backAtSets);
     await backAtSets();
     await expect(player.id('set-row')).toHaveCount(11);
+  });
+
+  test("a group's last die in the editor", async ({ player, page }) => {
+    await player.open();
+    await page.goto(`${player.url}/?screen=set&notation=1d4,3d6`);
+    await player.doubleTap(player.button(/^Lower the number of d4/));
+    await expect(page.getByLabel('Dice', { exact: true })).toHaveValue('3d6');
   });
 
   test("the banner's Unlock buys nothing", async ({ player }) => {

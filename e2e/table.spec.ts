@@ -7,7 +7,7 @@ test('a fresh install has an empty table and no history', async ({ player }) => 
   await player.open();
   await expect(player.text('Tap a die to add it')).toBeVisible();
   await expect(player.id('roll')).toBeDisabled();
-  await expect(player.id('open-sets')).toHaveCount(0);
+  await expect(player.id('open-odds')).toHaveCount(0);
   await player.tap('open-history');
   await expect(player.text('No rolls yet')).toBeVisible();
 });

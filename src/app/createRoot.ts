@@ -1,6 +1,7 @@
 import { autorun } from 'mobx';
 import { TalliesStore } from '../fairness/tallies';
 import { HistoryStore } from '../history/history';
+import { LuckStore } from '../odds/luck';
 import { DeviceStore } from '../platform/device';
 import type {
   Connectivity,
@@ -63,6 +64,7 @@ export function createRoot(services: Services) {
   const history = new HistoryStore(saver);
   const sets = new SetsStore(saver);
   const tallies = new TalliesStore(saver);
+  const luck = new LuckStore(saver);
 
   const { onImpacts } = createFeedback({
     sound: services.sound,
@@ -77,7 +79,7 @@ export function createRoot(services: Services) {
     },
   });
   const tray = createTray({ random, onImpacts });
-  const stores = { device, settings, history, sets, tallies };
+  const stores = { device, settings, history, sets, tallies, luck };
   const table = new TableStore({ ...stores, saver, tray, toaster });
   autorun(() => tray.show(table.dice));
 

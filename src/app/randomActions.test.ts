@@ -16,6 +16,8 @@ import { formatNotation } from '../dice/notation/format';
 import { evaluationOf } from '../dice/roll';
 import { sumOf } from '../dice/sum';
 import { anyNotation, formulaFrom } from '../dice/testing/formulas';
+import { fromStored } from '../sets/format';
+import { STARTERS, setsOf } from '../sets/starters';
 import { valuesShown } from '../tray/testing/tables';
 import { flush, launch } from './testing/testApp';
 
@@ -68,12 +70,19 @@ const ACTIONS = {
   deleteSet({ sets }, n) {
     sets.delete(pick(sets.saved, n)?.id);
   },
+  changeBags({ sets }, n) {
+    const { id } = pick(sets.bags, n >> 2);
+    if (n % 3 === 0) sets.addBag('Bag', setsOf(pick(STARTERS, n)));
+    else if (n % 3 === 1) sets.switchTo(id);
+    else sets.deleteBag(id);
+  },
   rollAndCheckName(app) {
     if (!app.table.canRoll || app.faults.random) return;
     const { name } = app.roll();
-    const named = app.sets.saved
+    const named = app.sets.bags
+      .flatMap(({ saved }) => saved)
       .filter((set) => set.name === name)
-      .map(({ formula }) => formatNotation(formula));
+      .map((set) => fromStored(set).notation);
     if (name) expect(named).toContain(formatNotation(app.table.handful.formula));
   },
   slipAndUndo(app, n) {

@@ -13,6 +13,7 @@ import version1 from './testing/stored/v1-every-field.json';
 import basics from './testing/stored/v1-fewest-fields.json';
 import orderForSkin from './testing/stored/v1-order-for-skin.json';
 import withRules from './testing/stored/v1-with-rules.json';
+import withBags from './testing/stored/with-bags-and-luck.json';
 import { flush, launch, stored } from './testing/testApp';
 
 const mapValues = (object, map) =>
@@ -44,9 +45,9 @@ const contentsOf = (app) => ({
 });
 
 /** Each store's own stored value, with every field that it read. */
-const valuesOf = ({ history, settings, table, sets, tallies, entitlement, purchase }) =>
+const valuesOf = ({ history, settings, table, sets, tallies, luck, entitlement, purchase }) =>
   mapValues(
-    { history, settings, table, sets, tallies, entitlement, orders: purchase.orders },
+    { history, settings, table, sets, tallies, luck, entitlement, orders: purchase.orders },
     (store) => store.stored,
   );
 
@@ -58,12 +59,16 @@ describe.each([
   ['open orders from ea71288', parsed(paying)],
   ['version 1 with an order for a skin', parsed(orderForSkin)],
   ['version 1 with rules', parsed(withRules)],
+  ["bags and tonight's luck", withBags],
 ])('%s', (_, fixture) => {
   test.each(Object.keys(fixture))('has every field after it is opened and saved: %s', (key) => {
     const disk = diskOf(fixture);
     const value = valuesOf(launch({ disk, payments: null }))[key];
     expect(value.update((data) => data)).toBe(true);
-    expect(disk.dataOf(key)).toMatchObject(fixture[key].data);
+    const { version, data } = fixture[key];
+    expect(disk.dataOf(key)).toMatchObject(
+      key === 'sets' && version === 1 ? { bags: [data] } : data,
+    );
     expect(disk.values.has(`${key}.unreadable`)).toBe(false);
   });
 
@@ -111,7 +116,9 @@ function writeEveryKey(app) {
 
 describe("a newer release's", () => {
   test('versions are untouched, and the player can still roll and is told', () => {
-    const disk = diskOf(mapValues(EVERY_KEY, (value) => ({ ...value, version: 2 })));
+    const disk = diskOf(
+      mapValues({ ...EVERY_KEY, ...withBags }, (value) => ({ ...value, version: 99 })),
+    );
     const before = new Map(disk.values);
     const app = launch({ disk, payments: null });
     writeEveryKey(app);
@@ -215,7 +222,7 @@ function* damagedTexts(original) {
 
 const ORDERS = { version: 1, data: [{ orderId: 'o1', hosted: true, status: 'checkout' }] };
 
-test.each(Object.entries({ ...version1, orders: ORDERS }))(
+test.each([{ ...version1, orders: ORDERS }, withBags].flatMap(Object.entries))(
   'no damage to %s stops a roll or touches another key',
   (key, original) => {
     const sound = contentsOf(launch({ disk: diskOf(version1) }));
@@ -269,6 +276,12 @@ test('one damaged set, die or tally is lost alone', () => {
     table: { dice: [{ id: 'y2' }] },
     tallies: { d6: version1.tallies.data.d6 },
   });
+});
+
+test('damage to a bag loses only the part that is damaged', () => {
+  const sets = JSON.stringify(withBags.sets).replace('"Thorin"', '7').replace('"d12"', '"d7"');
+  const { bags } = launch({ disk: memoryStorage({ sets }) }).sets;
+  expect(bags.map(({ saved }) => saved.map(({ id }) => id))).toEqual([['s1'], ['s3']]);
 });
 
 test('with storage full, rolling goes on, the user is told once, and later writes catch up', () => {

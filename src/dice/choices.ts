@@ -6,6 +6,7 @@ import {
   diceTermsOf,
   mapDice,
   signOf,
+  withoutBraces,
 } from './formula';
 import { rangeOf } from './sides';
 import { sumOf } from './sum';
@@ -26,16 +27,7 @@ const highestOf = ({ sides }: DiceTerm) => rangeOf(sides).highest;
 const isBonus = (term: Term) => term.kind === 'number' && term.label === undefined;
 
 function withoutSelections(terms: readonly Term[]): Term[] {
-  return terms.flatMap((term): Term[] => {
-    if (term.kind === 'number') return [term];
-    if (term.kind === 'braces') {
-      return term.sums
-        .flatMap(withoutSelections)
-        .map((each) => ({ ...each, negative: signOf(each) !== signOf(term) }));
-    }
-    const { keep, drop, hit, fail, ...rest } = term;
-    return [rest];
-  });
+  return mapDice(withoutBraces(terms), ({ keep, drop, hit, fail, ...rest }) => rest);
 }
 
 /** The dice to choose among: the largest if there are several, as with two d20 and a d4, or else all. */

@@ -19,7 +19,7 @@ export function bodyKindsOf(type: DieType): BodyKind[] {
 }
 
 export function countBodies(types: readonly DieType[]): number {
-  return types.flatMap(bodyKindsOf).length;
+  return types.reduce((count, type) => count + bodyKindsOf(type).length, 0);
 }
 
 export function fitsOnTable(types: readonly DieType[]): boolean {

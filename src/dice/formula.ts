@@ -84,6 +84,28 @@ export function choicesIn(term: DiceTerm | BracesTerm): number {
   return term.sums.flat().reduce((sum, each) => sum + (each.kind === 'dice' ? each.count : 0), 0);
 }
 
+/** Lifts a keep or a drop that has too few dice left to choose among. */
+export function withSoundSelection(term: Term): Term {
+  if (term.kind === 'number') return term;
+  const choices = choicesIn(term);
+  return {
+    ...(term.kind === 'dice'
+      ? term
+      : { ...term, sums: term.sums.map((sum) => sum.map(withSoundSelection)) }),
+    keep: term.keep && term.keep.count <= choices ? term.keep : undefined,
+    drop: term.drop && term.drop.count < choices ? term.drop : undefined,
+  };
+}
+
+/** The dice and numbers as one sum, without the rules of any braces around them. */
+export function withoutBraces(terms: readonly Term[]): Term[] {
+  return terms.flatMap((term): Term[] =>
+    term.kind === 'braces'
+      ? term.sums.flat().map((each) => ({ ...each, negative: signOf(each) !== signOf(term) }))
+      : [term],
+  );
+}
+
 /** The physical dice that one of a term's dice is read from. */
 export function typesPerDie({ sides, spareTens }: DiceTerm): DieType[] {
   return [...typesFor(sides), ...Array<DieType>(spareTens?.count ?? 0).fill('d10')];

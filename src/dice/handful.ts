@@ -3,12 +3,11 @@ import type { DieType } from './dieType';
 import {
   type DiceTerm,
   type Formula,
-  type Term,
-  choicesIn,
   diceTerm,
   diceTermsOf,
   mapDice,
   typesPerDie,
+  withSoundSelection,
 } from './formula';
 import { colorsOf } from './groups';
 import { checkFormula } from './notation/check';
@@ -93,19 +92,6 @@ function fit(laidOut: Formula, dice: readonly TableDie[]): Handful | undefined {
 function groupAlike(dice: readonly TableDie[]): TableDie[][] {
   const kindOf = ({ type, color }: TableDie) => `${type} ${color}`;
   return [...new Set(dice.map(kindOf))].map((kind) => dice.filter((die) => kindOf(die) === kind));
-}
-
-/** Lifts a keep or a drop that has too few dice left to choose among. */
-function withSoundSelection(term: Term): Term {
-  if (term.kind === 'number') return term;
-  const choices = choicesIn(term);
-  return {
-    ...(term.kind === 'dice'
-      ? term
-      : { ...term, sums: term.sums.map((sum) => sum.map(withSoundSelection)) }),
-    keep: term.keep && term.keep.count <= choices ? term.keep : undefined,
-    drop: term.drop && term.drop.count < choices ? term.drop : undefined,
-  };
 }
 
 /** The term that a new die joins: one of its type and colour, or a further repetition of it. */

@@ -4,17 +4,23 @@ import type { NotationError } from '../dice/notation/errors';
 import { formatNotation } from '../dice/notation/format';
 import { parseNotation } from '../dice/notation/parse';
 import { Persisted, type Saver } from '../storage/persisted';
-import { MAX_NAME_LENGTH } from '../storage/schemas';
 import {
+  type Bag,
+  FIRST_BAG,
   MAX_RECENT,
+  type Rollable,
   SETS_FORMAT,
-  type StoredSet,
+  type StoredBags,
   type StoredFormula,
-  type StoredSets,
+  type StoredSet,
   fromStored,
   toStored,
 } from './format';
+import { cleanName, freeName, isTooLong } from './names';
 
+export const MAX_BAGS = 20;
+
+/** In one bag. */
 export const MAX_SETS = 50;
 
 /** The set editor's fields, as typed. */
@@ -25,7 +31,7 @@ export interface SetFields {
 
 /** Why a set was not saved. */
 export interface SetErrors {
-  name?: 'empty' | 'too-long';
+  name?: 'too-long';
   notation?: NotationError;
   set?: 'no-room' | 'not-saved';
 }
@@ -36,100 +42,166 @@ export interface SetReference {
   name?: string;
 }
 
-export interface SavedSet {
+/** A set to put in a bag. It takes the place of the one with its `id`, if there is one. */
+export type NewSet = Omit<Rollable, 'notation'>;
+
+export interface SavedSet extends Rollable {
   id: string;
-  name: string;
-  formula: Formula;
 }
 
-const notationOf = (stored: StoredFormula) => formatNotation(fromStored(stored));
+const opened = (set: StoredSet) => fromStored(set) as SavedSet;
 
-function unsavedRecent({ saved, recent }: StoredSets): StoredFormula[] {
-  const named = saved.map(notationOf);
-  return recent.filter((each) => !named.includes(notationOf(each)));
-}
+const lists = (formulas: readonly StoredFormula[], notation: string) =>
+  formulas.some((each) => fromStored(each).notation === notation);
 
-const isListed = ({ saved, recent }: StoredSets, notation: string) =>
-  [...recent, ...saved].some((each) => notationOf(each) === notation);
+const unsavedRecent = ({ saved, recent }: Bag) =>
+  recent.filter((each) => !lists(saved, fromStored(each).notation));
 
-/** A change to the saved sets is made only if it reaches storage. */
+const holds = ({ saved }: Bag, id: string) => saved.some((set) => set.id === id);
+
+const withSet = (bag: Bag, set: StoredSet): Bag => ({
+  ...bag,
+  saved: holds(bag, set.id)
+    ? bag.saved.map((each) => (each.id === set.id ? { ...each, ...set } : each))
+    : [...bag.saved, set],
+});
+
+/** The bags and their sets. A change to either is made only if it reaches storage. */
 export class SetsStore {
-  private readonly stored: Persisted<StoredSets>;
+  private readonly stored: Persisted<StoredBags>;
 
   constructor(private readonly saver: Saver) {
     this.stored = new Persisted(saver, SETS_FORMAT);
-    makeObservable(this, { saved: computed, recent: computed });
+    makeObservable(this, { bag: computed, saved: computed, recent: computed, rollables: computed });
   }
 
-  get saved(): readonly SavedSet[] {
-    return this.stored.value.saved.map((set) => ({
-      id: set.id,
-      name: set.name,
-      formula: fromStored(set),
-    }));
+  get bags(): readonly Bag[] {
+    return this.stored.value.bags;
   }
 
-  /** Recent handfuls that no saved set already holds. */
+  /** The one in use. */
+  get bag(): Bag {
+    return this.bags.find(({ id }) => id === this.stored.value.inUse) ?? this.bags[0]!;
+  }
+
+  get saved(): SavedSet[] {
+    return this.bag.saved.map(opened);
+  }
+
+  /** Recent handfuls that no set of the bag already holds. */
   get recent(): readonly Formula[] {
-    return unsavedRecent(this.stored.value).map(fromStored);
+    return unsavedRecent(this.bag).map((each) => fromStored(each).formula);
   }
 
-  /** The set that is referred to, if it still exists and has exactly this formula. */
+  /** What Table offers: the sets, then the recent handfuls. */
+  get rollables(): readonly Rollable[] {
+    return [...this.saved, ...unsavedRecent(this.bag).map(fromStored)];
+  }
+
+  /** The set that is referred to, if some bag still has it with exactly this formula. */
   find({ setId, name }: SetReference, formula: Formula): SavedSet | undefined {
-    return this.saved.find(
-      (set) =>
-        (setId ? set.id === setId : set.name === name) &&
-        formatNotation(set.formula) === formatNotation(formula),
-    );
+    const notation = formatNotation(formula);
+    return [this.bag, ...this.bags]
+      .flatMap(({ saved }) => saved)
+      .filter((set) => (setId ? set.id === setId : name && set.name === name))
+      .map(opened)
+      .find((set) => set.notation === notation);
   }
 
   /** A handful that is already listed keeps its place, so that no chip moves under a finger. */
   noteHandful(formula: Formula): void {
     const notation = formatNotation(formula);
-    if (isListed(this.stored.value, notation)) return;
+    const isListed = ({ saved, recent }: Bag) => lists([...recent, ...saved], notation);
+    if (isListed(this.bag)) return;
     const stored = toStored(formula);
     const entry = stored.notation ? stored : stored.dice;
-    this.stored.update((sets) =>
-      isListed(sets, notation)
-        ? sets
-        : { ...sets, recent: [entry, ...unsavedRecent(sets)].slice(0, MAX_RECENT) },
+    this.stored.update(
+      changingBag(this.bag.id, (bag) =>
+        isListed(bag)
+          ? bag
+          : { ...bag, recent: [entry, ...unsavedRecent(bag)].slice(0, MAX_RECENT) },
+      ),
     );
   }
 
   /** Saves a new set, or changes the one with `id`. Returns the errors when it does neither. */
   save(fields: SetFields, id = this.saver.createId()): SetErrors | undefined {
-    const name = fields.name.replace(/\s+/g, ' ').trim();
-    const parsed = parseNotation(fields.notation);
-    const isNewTo = (saved: readonly { id: string }[]) => !saved.some((set) => set.id === id);
-    const errors: SetErrors = parsed.formula ? {} : { notation: parsed.error };
-    if (name === '') errors.name = 'empty';
-    if (name.length > MAX_NAME_LENGTH) errors.name = 'too-long';
-    if (isNewTo(this.saved) && this.saved.length >= MAX_SETS) errors.set = 'no-room';
-    if (errors.name || errors.set || !parsed.formula) return errors;
+    const name = cleanName(fields.name);
+    const { formula, error } = parseNotation(fields.notation);
+    const home = this.bags.find((bag) => holds(bag, id));
+    const errors: SetErrors = error ? { notation: error } : {};
+    if (isTooLong(name)) errors.name = 'too-long';
+    if (!home && this.saved.length >= MAX_SETS) errors.set = 'no-room';
+    if (errors.name || errors.set || !formula) return errors;
+    return this.put([{ id, name, formula }], home) ? undefined : { set: 'not-saved' };
+  }
 
-    const set = { id, name, ...toStored(parsed.formula) };
-    const done = this.changeSaved((saved) =>
-      isNewTo(saved)
-        ? [...saved, set]
-        : saved.map((each) => (each.id === id ? { ...each, ...set } : each)),
-    );
-    return done ? undefined : { set: 'not-saved' };
+  put(sets: readonly NewSet[], { id } = this.bag): boolean {
+    const stored = sets.map((set) => this.packed(set));
+    return this.stored.updateIfSaved(changingBag(id, (bag) => stored.reduce(withSet, bag)));
   }
 
   delete(id: string): boolean {
-    return this.changeSaved((saved) => saved.filter((set) => set.id !== id));
+    return this.changeSets((saved) => saved.filter((set) => set.id !== id));
   }
 
-  move(id: string, places: number): boolean {
-    return this.changeSaved((saved) => {
-      const from = saved.findIndex((set) => set.id === id);
+  move(id: string, toIndex: number): boolean {
+    return this.changeSets((saved) => {
       const others = saved.filter((set) => set.id !== id);
-      others.splice(Math.max(0, from + places), 0, ...saved.filter((set) => set.id === id));
+      others.splice(Math.max(0, toIndex), 0, ...saved.filter((set) => set.id === id));
       return others;
     });
   }
 
-  private changeSaved(change: (saved: StoredSet[]) => StoredSet[]): boolean {
-    return this.stored.updateIfSaved((sets) => ({ ...sets, saved: change(sets.saved) }));
+  switchTo(inUse: string): void {
+    this.stored.update((stored) => ({ ...stored, inUse }));
   }
+
+  /** Makes a bag and switches to it. A first bag that was never used becomes this one. */
+  addBag(name: string, sets: readonly NewSet[]): boolean {
+    const created = { ...FIRST_BAG, id: this.saver.createId() };
+    const saved = sets.map((set) => this.packed(set));
+    const add = (stored: StoredBags) => {
+      const unused = stored.bags.find((bag) => !bag.name && bag.saved.length === 0);
+      const others = stored.bags.filter((bag) => bag !== unused);
+      const bag = { ...(unused ?? created), name: freeName(name, namesOf(others)), saved };
+      return { ...stored, bags: [...others, bag], inUse: bag.id };
+    };
+    return this.bags.length < MAX_BAGS && this.stored.updateIfSaved(add);
+  }
+
+  renameBag(id: string, wanted: string): boolean {
+    const name = freeName(wanted, namesOf(this.bags.filter((bag) => bag.id !== id)));
+    return this.stored.updateIfSaved(changingBag(id, (bag) => ({ ...bag, name })));
+  }
+
+  deleteBag(id: string): boolean {
+    return this.stored.updateIfSaved((stored) => {
+      const bags = stored.bags.filter((bag) => bag.id !== id);
+      return { ...stored, bags: bags.length > 0 ? bags : [FIRST_BAG] };
+    });
+  }
+
+  private packed({ id = this.saver.createId(), name, formula }: NewSet): StoredSet {
+    return { id, name, ...toStored(formula) };
+  }
+
+  /** In every bag, since another tab may have switched bags. */
+  private changeSets(change: (saved: StoredSet[]) => StoredSet[]): boolean {
+    return this.stored.updateIfSaved((stored) => ({
+      ...stored,
+      bags: stored.bags.map((bag) => ({ ...bag, saved: change(bag.saved) })),
+    }));
+  }
+}
+
+function namesOf(bags: readonly Bag[]) {
+  return bags.map(({ name }) => name);
+}
+
+function changingBag(id: string, change: (bag: Bag) => Bag) {
+  return (stored: StoredBags): StoredBags => ({
+    ...stored,
+    bags: stored.bags.map((bag) => (bag.id === id ? change(bag) : bag)),
+  });
 }

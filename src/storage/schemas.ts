@@ -1,8 +1,9 @@
 import { z } from 'zod/v3';
-import { DIE_TYPES, fitsOnTable, sidesOf } from '../dice/dieType';
+import { DIE_TYPES, type DieType, fitsOnTable, sidesOf } from '../dice/dieType';
 import { type DieResult, resultShowing } from '../dice/result';
 
-export const MAX_NAME_LENGTH = 40;
+/** In UTF-16 units: room for 40 of the longest emoji. */
+export const MAX_STORED_NAME = 600;
 
 /** An object that keeps the fields that it does not know, which a newer release may have added. */
 export function storedObject<Shape extends z.ZodRawShape>(shape: Shape): z.ZodObject<Shape> {
@@ -11,14 +12,21 @@ export function storedObject<Shape extends z.ZodRawShape>(shape: Shape): z.ZodOb
 
 export const idSchema = z.string().min(1).max(100);
 
-export const nameSchema = z.string().min(1).max(MAX_NAME_LENGTH);
+export const nameSchema = z.string().min(1).max(MAX_STORED_NAME);
 
 /** A formula is stored as its notation. What this release cannot read is kept, and has no effect. */
 export const notationSchema = z.string().min(1);
 
 export const dieTypeSchema = z.enum(DIE_TYPES);
 
-export const handfulSchema = z.array(dieTypeSchema).min(1).refine(fitsOnTable);
+/** Full bags have 30,000 dice, and a schema for each would slow the launch. */
+export const handfulSchema = z.custom<DieType[]>(
+  (list) =>
+    Array.isArray(list) &&
+    list.length > 0 &&
+    list.every((type) => DIE_TYPES.includes(type)) &&
+    fitsOnTable(list),
+);
 
 function isPossible(stored: Partial<DieResult> | null): boolean {
   const { type, value = 0, tens, units } = stored ?? {};

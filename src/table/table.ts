@@ -10,9 +10,10 @@ import type { Roll, Trigger } from '../dice/roll';
 import type { TableDie } from '../dice/tableDie';
 import type { TalliesStore } from '../fairness/tallies';
 import type { HistoryStore } from '../history/history';
+import type { LuckStore } from '../odds/luck';
 import type { DeviceStore } from '../platform/device';
 import type { Toaster } from '../platform/services';
-import type { SetReference, SetsStore } from '../sets/sets';
+import type { SavedSet, SetReference, SetsStore } from '../sets/sets';
 import type { SettingsStore } from '../settings/settings';
 import { Persisted, type Saver } from '../storage/persisted';
 import type { Flick, Thrower } from '../tray/thrower';
@@ -29,6 +30,7 @@ interface TableParts {
   toaster: Toaster;
   device: DeviceStore;
   history: HistoryStore;
+  luck: LuckStore;
   sets: SetsStore;
   settings: SettingsStore;
   tallies: TalliesStore;
@@ -85,6 +87,11 @@ export class TableStore {
   /** What the Roll button would roll. */
   get handful(): Handful {
     return handfulOf(laidOutFor(this.contents), this.dice);
+  }
+
+  /** The saved set that these dice still are. */
+  get set(): SavedSet | undefined {
+    return this.parts.sets.find(this.contents, this.handful.formula);
   }
 
   get held(): TableDie[] {
@@ -244,14 +251,14 @@ export class TableStore {
     cause: { trigger: Trigger; rerolled?: DieResult[] },
     flick?: Flick,
   ): void {
-    const { saver, sets, settings } = this.parts;
+    const { saver, settings } = this.parts;
     const { contents } = this;
     const start = {
       id: saver.createId(),
       createdAt: new Date().toISOString(),
       ...cause,
       skinId: settings.skin.id,
-      name: sets.find(contents, this.handful.formula)?.name,
+      name: this.set?.name,
     };
     this.roller.start(
       { laidOut: laidOutFor(contents), dice: contents.dice, start },
@@ -262,14 +269,17 @@ export class TableStore {
 
   /** The table is saved last, so that an app killed in between comes back to record the rest. */
   private record(dice: TableDie[], roll: Roll, landings: readonly Landing[]): void {
-    const { history, tallies, sets } = this.parts;
+    const { history, tallies, sets, luck } = this.parts;
     history.record(roll);
     tallies.record(
       roll.id,
       landings.map(({ result }) => result),
     );
     // What is thrown beside held dice is part of a turn, and no handful of its own.
-    if (!roll.held && !roll.rerolled) sets.noteHandful(this.handful.formula);
+    if (!roll.held && !roll.rerolled) {
+      sets.noteHandful(this.handful.formula);
+      luck.record(roll);
+    }
     this.save({ dice, rolling: undefined });
     this.last = following(this.last, roll, this.handful);
   }

@@ -10,10 +10,13 @@ interface Props extends TextInputProps {
   /** Shown under the field while there is no error. */
   hint?: string;
   error?: string;
+  /** Room is kept for this many lines under the field, so that what follows stays still. */
+  noteLines?: number;
 }
 
-export function Field({ label, hint, error, ...props }: Props) {
+export function Field({ label, hint, error, noteLines = 1, ...props }: Props) {
   const { style, maxFontSizeMultiplier } = useTypography('body');
+  const minHeight = noteLines * useTypography('caption').lineHeight;
   const noteId = useId();
   const note = error ?? hint;
   return (
@@ -28,10 +31,15 @@ export function Field({ label, hint, error, ...props }: Props) {
         selectionColor={colors.accent}
         maxFontSizeMultiplier={maxFontSizeMultiplier}
         {...props}
-        style={[style, styles.input, error !== undefined && styles.invalid]}
+        style={[style, styles.input, error !== undefined && styles.invalid, props.style]}
       />
       {note !== undefined && (
-        <Text id={noteId} variant="caption" color={error ? 'danger' : 'muted'}>
+        <Text
+          id={noteId}
+          variant="caption"
+          color={error ? 'danger' : 'muted'}
+          style={{ minHeight }}
+        >
           {note}
         </Text>
       )}

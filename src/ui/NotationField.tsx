@@ -1,11 +1,10 @@
-import type { TextInputProps } from 'react-native';
+import type { ComponentProps } from 'react';
 import { parseNotation } from '../dice/notation/parse';
 import { Field } from './Field';
 import { describeFormula } from './words/formula';
 import { describeNotationError } from './words/notationError';
 
-interface Props extends TextInputProps {
-  label: string;
+interface Props extends ComponentProps<typeof Field> {
   value: string;
   /** Until then a fault is only a hint, since notation is faulty while it is half typed. */
   wasSubmitted: boolean;

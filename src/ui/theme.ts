@@ -13,6 +13,8 @@ export const colors = {
   onAccent: '#21160A',
   danger: '#F29382',
   felt: '#17402F',
+  /** What has come up, on a chart of what is expected. */
+  tonight: '#7FD6B2',
   scrim: 'rgba(8, 6, 4, 0.72)',
 } as const;
 
@@ -46,6 +48,7 @@ export const textVariants = {
   small: { font: fonts.body, size: 15, line: 22, max: 2 },
   label: { font: fonts.strong, size: 16, line: 21, max: 2 },
   caption: { font: fonts.body, size: 14, line: 19, max: 2 },
+  chip: { font: fonts.strong, size: 14, line: 16, max: 1.5 },
   tag: { font: fonts.strong, size: 13, line: 16, max: 1.5 },
 } as const;
 

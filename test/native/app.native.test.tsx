@@ -158,3 +158,13 @@ test.each([
   await tap('open-settings', ...path);
   expect(screen.getAllByText(text)[0]).toBeOnTheScreen();
 });
+
+test('a starter bag is chosen, rolled, charted and edited', async () => {
+  await tap('open-sets', 'Five dice', 'Close', 'New turn');
+  await wait(ROLL_MS);
+  await tap('open-odds');
+  expect(screen.getByText('17.5')).toBeOnTheScreen();
+  await restart();
+  await tap('open-sets', 'edit-sets', 'Six dice', 'build-d6', 'save-set');
+  expect(screen.getByText('7d6')).toBeOnTheScreen();
+});

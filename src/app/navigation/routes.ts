@@ -1,12 +1,14 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import type { SetEditorParams } from '../../sets/screens/SetEditorScreen';
 
 export type Routes = {
   Table: undefined;
   History: undefined;
   RollDetail: { id: string };
   Sets: undefined;
-  SetEditor: SetEditorParams | undefined;
+  SetEditor: { id?: string; notation?: string } | undefined;
+  Bags: undefined;
+  Import: undefined;
+  Odds: { notation: string; setId?: string } | undefined;
   Settings: undefined;
   Skins: undefined;
   Purchase: { skin?: string } | undefined;
@@ -23,6 +25,9 @@ export const ADDRESSES: Record<OtherRoute, string> = {
   RollDetail: 'roll',
   Sets: 'sets',
   SetEditor: 'set',
+  Bags: 'bags',
+  Import: 'import',
+  Odds: 'odds',
   Settings: 'settings',
   Skins: 'skins',
   Purchase: 'purchase',

@@ -1,10 +1,8 @@
 import type { DieType } from '../../dice/dieType';
 import { sumOf } from '../../dice/sum';
+import { counted } from '../../ui/words/counted';
 import { type Band, STRAY_ODDS, isOutside } from '../band';
 import { FALSE_ALARM_ODDS, type Verdict, rollsNeeded } from '../verdict';
-
-const plural = (count: number, noun: string) =>
-  `${count.toLocaleString()} ${noun}${count === 1 ? '' : 's'}`;
 
 /** A headline, and a sentence that says no more than the chart beneath it shows. */
 export function describeVerdict(
@@ -13,11 +11,11 @@ export function describeVerdict(
   counts: readonly number[],
   band: Band,
 ): string[] {
-  const rolls = plural(sumOf(counts), 'roll');
+  const rolls = counted(sumOf(counts), 'roll');
   const strays = counts.filter((count) => isOutside(count, band));
   const outside =
     strays.length === 1
-      ? `the ${counts.indexOf(strays[0]!) + 1} came up ${plural(strays[0]!, 'time')}, outside the band`
+      ? `the ${counts.indexOf(strays[0]!) + 1} came up ${counted(strays[0]!, 'time')}, outside the band`
       : `${strays.length} faces are outside the band`;
   const uneven =
     strays.length > 0 ? outside : 'every face is in the band, but many are near its edges';

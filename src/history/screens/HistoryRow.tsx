@@ -6,8 +6,8 @@ import { colors, space } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
 import { entriesOf } from '../../ui/words/breakdown';
 import { remarksOn } from '../../ui/words/roll';
+import { formatTime } from '../../ui/words/time';
 import { RollFigures } from './RollFigures';
-import { formatTime } from './rollText';
 import { RollTitle } from './RollTitle';
 
 interface Props {

@@ -1,4 +1,5 @@
-import { formatTime, shareText } from './rollText';
+import { formatTime } from '../../ui/words/time';
+import { shareText } from './rollText';
 
 const now = new Date(2027, 0, 6, 23, 50);
 const at = (...parts) => new Date(...parts).toISOString();

@@ -1,102 +1,105 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import type { Formula } from '../../dice/formula';
+import { NO_FORMULA } from '../../dice/handful';
 import { formatNotation } from '../../dice/notation/format';
+import { parseNotation } from '../../dice/notation/parse';
 import { toaster } from '../../platform/toaster';
-import { MAX_NAME_LENGTH } from '../../storage/schemas';
 import { Button } from '../../ui/Button';
-import { Field } from '../../ui/Field';
 import { IconButton } from '../../ui/IconButton';
-import { Trash } from '../../ui/icons';
+import { Percent, Trash } from '../../ui/icons';
 import { NotationField } from '../../ui/NotationField';
 import { Page } from '../../ui/Page';
 import { useStore } from '../../ui/stores';
 import { Text } from '../../ui/Text';
 import { space } from '../../ui/theme';
-import { useConfirmation } from '../../ui/useConfirmation';
-import { MAX_SETS, type SetErrors, type SetFields, SetsStore } from '../sets';
+import { useUnsavedGuard } from '../../ui/useUnsavedGuard';
+import { describeNotationError } from '../../ui/words/notationError';
+import { MAX_SETS, type SavedSet, type SetErrors, SetsStore } from '../sets';
+import { Builder } from './Builder';
+import { NameField } from './NameField';
+import { MESSAGES } from './words';
 
-/** `id` edits a saved set; `notation` starts a new one from those dice. */
-export interface SetEditorParams {
-  id?: string;
-  notation?: string;
+interface Props {
+  /** Of the set to edit. */
+  id: string | undefined;
+  /** What a new set starts from. */
+  start: Formula;
 }
 
-const MESSAGES = {
-  empty: 'Give the set a name',
-  'too-long': `A name can be at most ${MAX_NAME_LENGTH} characters long`,
-  'no-room': `There is room for ${MAX_SETS} sets. Delete one first`,
-  'not-saved': 'This set was not saved. Storage is full or blocked, or the app needs an update.',
-};
-
-export function SetEditorScreen({ route }: { route: { params?: SetEditorParams } }) {
+export function SetEditorScreen({ id, start }: Props) {
   const navigation = useNavigation();
   const sets = useStore(SetsStore);
-  const { ask, dialog } = useConfirmation();
-  const [original] = useState(() => sets.saved.find(({ id }) => id === route.params?.id));
-  const initial = {
-    name: original?.name ?? '',
-    notation: original ? formatNotation(original.formula) : (route.params?.notation ?? ''),
-  };
-  const [fields, setFields] = useState<SetFields>(initial);
-  const [errors, setErrors] = useState<SetErrors>({});
-  const [finished, setFinished] = useState(false);
-
-  const edited = fields.name !== initial.name || fields.notation !== initial.notation;
-  usePreventRemove(edited && !finished, ({ data }) =>
-    ask({
-      title: 'Discard changes?',
-      message: 'This set has changes that are not saved.',
-      action: 'Discard',
-      onConfirm: () => navigation.dispatch(data.action),
-    }),
+  const [original] = useState(() => sets.saved.find((set) => set.id === id));
+  // What the buttons work on: the last notation that could be read.
+  const [built, setBuilt] = useState(original?.formula ?? start);
+  const [initial] = useState({ name: original?.name ?? '', notation: formatNotation(built) });
+  const [name, setName] = useState(initial.name);
+  const [notation, setNotation] = useState(initial.notation);
+  const [errors, setErrors] = useState<SetErrors>(
+    !original && sets.saved.length >= MAX_SETS ? { set: 'no-room' } : {},
   );
-  // Leaves one render after saving, when the guard above has been lifted.
-  useEffect(() => {
-    if (finished) navigation.goBack();
-  }, [finished, navigation]);
+  const { ask, dialog, isLeaving, leaveBy } = useUnsavedGuard(
+    name !== initial.name || notation !== initial.notation,
+    'This set has changes that are not saved.',
+  );
 
-  const finish = (message: string) => {
+  function write(text: string, formula = parseNotation(text).formula) {
+    setNotation(text);
+    setBuilt(formula ?? (text.trim() ? built : NO_FORMULA));
+    setErrors({ ...errors, notation: undefined });
+  }
+  /** A button neither writes faulty notation nor overwrites it. */
+  function build(formula: Formula) {
+    const text = formatNotation(formula);
+    const [error] = [notation.trim(), text].flatMap(
+      (each) => (each && parseNotation(each).error) || [],
+    );
+    if (error) toaster.show(describeNotationError(error), 'error');
+    else write(text, formula);
+  }
+  function finish(message: string) {
     toaster.show(message, 'done');
-    setFinished(true);
-  };
-  const save = () => {
-    if (finished) return;
-    const problems = sets.save(fields, original?.id);
+    leaveBy(() => navigation.goBack());
+  }
+  function save() {
+    if (isLeaving) return;
+    const problems = sets.save({ name, notation }, original?.id);
     if (problems) setErrors(problems);
     else finish('Set saved');
-  };
-  const askToDelete = (id: string, name: string) =>
+  }
+  const askToDelete = (set: SavedSet) =>
     ask({
       title: 'Delete this set?',
-      message: `“${name}” leaves the table's row of sets. Its rolls stay in History.`,
+      message: `“${set.name ?? set.notation}” leaves the table's row of sets. Its rolls stay in History.`,
       action: 'Delete',
       onConfirm() {
-        if (sets.delete(id)) finish('Set deleted');
+        if (sets.delete(set.id)) finish('Set deleted');
         else toaster.show("Couldn't delete the set", 'error');
       },
     });
-  const bind = (field: keyof SetFields) => ({
-    value: fields[field],
-    onSubmitEditing: save,
-    onChangeText(text: string) {
-      setFields((previous) => ({ ...previous, [field]: text }));
-      setErrors((previous) => ({ ...previous, [field]: undefined }));
-    },
-  });
 
   return (
     <Page
       title={original ? 'Edit set' : 'New set'}
       actions={
-        original && (
+        <>
           <IconButton
-            icon={Trash}
-            label="Delete set"
-            color="danger"
-            onPress={() => askToDelete(original.id, original.name)}
+            icon={Percent}
+            label="Odds"
+            disabled={!parseNotation(notation).formula}
+            onPress={() => navigation.navigate('Odds', { notation, ...(id && { setId: id }) })}
           />
-        )
+          {original && (
+            <IconButton
+              icon={Trash}
+              label="Delete set"
+              color="danger"
+              onPress={() => askToDelete(original)}
+            />
+          )}
+        </>
       }
       footer={
         <>
@@ -105,30 +108,34 @@ export function SetEditorScreen({ route }: { route: { params?: SetEditorParams }
               {MESSAGES[errors.set]}
             </Text>
           )}
-          <Button label="Save" kind="primary" onPress={save} />
+          <Button testID="save-set" label="Save" kind="primary" onPress={save} />
         </>
       }
     >
       <View style={styles.form}>
-        <Field
-          label="Name"
+        <NameField
+          optional
           placeholder="Fireball"
-          autoFocus={!original}
-          error={errors.name && MESSAGES[errors.name]}
-          {...bind('name')}
+          value={name}
+          onChangeText={setName}
+          onSubmitEditing={save}
         />
         <NotationField
           label="Dice"
           placeholder="8d6 fire"
+          noteLines={3}
           wasSubmitted={errors.notation !== undefined}
-          {...bind('notation')}
+          value={notation}
+          onChangeText={(text) => write(text)}
+          onSubmitEditing={save}
         />
       </View>
+      <Builder formula={built} onChange={build} />
       {dialog}
     </Page>
   );
 }
 
 const styles = StyleSheet.create({
-  form: { gap: space.xl, padding: space.l },
+  form: { gap: space.m, paddingHorizontal: space.l, paddingVertical: space.s },
 });

@@ -1,70 +1,56 @@
 import { useNavigation } from '@react-navigation/native';
 import { observer } from 'mobx-react-lite';
+import { useCallback, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import DragList from 'react-native-draglist';
 import { formatNotation } from '../../dice/notation/format';
+import { share } from '../../platform/share';
 import { toaster } from '../../platform/toaster';
+import { Announcement } from '../../ui/Announcement';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { Heading } from '../../ui/Heading';
 import { IconButton } from '../../ui/IconButton';
-import { ArrowDown, ArrowUp, Bookmark, Plus } from '../../ui/icons';
+import { Bookmark, Paste, Plus, Share } from '../../ui/icons';
 import { Page } from '../../ui/Page';
 import { Row } from '../../ui/Row';
 import { useStore } from '../../ui/stores';
 import { Text } from '../../ui/Text';
-import { colors, space } from '../../ui/theme';
+import { space } from '../../ui/theme';
 import { wrapBetweenDice } from '../../ui/wrapBetweenDice';
-import { SetsStore } from '../sets';
+import { MAX_SETS, SetsStore } from '../sets';
+import { writeBag } from '../text/bagText';
+import { SetRow } from './SetRow';
+import { MESSAGES, titleOfBags, titleOfSets } from './words';
 
+/** The sets of the bag in use. */
 export const SetsScreen = observer(() => {
   const navigation = useNavigation();
   const sets = useStore(SetsStore);
-  const { saved, recent } = sets;
-  const move = (id: string, places: number) =>
-    sets.move(id, places) || toaster.show("Couldn't save the new order", 'error');
-  return (
-    <Page
-      title="Sets"
-      footer={
-        <Button
-          label="New set"
-          kind="primary"
-          icon={Plus}
-          onPress={() => navigation.navigate('SetEditor')}
-        />
-      }
-    >
-      {saved.length === 0 && (
-        <EmptyState
-          icon={Bookmark}
-          title="No saved sets"
-          message="Name a handful that you roll often, like Fireball for 8d6. One tap on the table then rolls it."
-        />
+  const [moved, setMoved] = useState<string>();
+  const [withArrows, setWithArrows] = useState<string>();
+  const gripped = useRef<string>(undefined);
+  const { bag, saved, recent } = sets;
+  const isFull = saved.length >= MAX_SETS;
+
+  const grip = useCallback((id: string) => (gripped.current = id), []);
+  const move = useCallback(
+    (from: number, to: number) => {
+      const { id, name, notation } = sets.saved[from]!;
+      const { length } = sets.saved;
+      if (!sets.move(id, to)) return toaster.show("Couldn't save the new order", 'error');
+      setMoved(`${name ?? notation} is now ${Math.min(to + 1, length)} of ${length}`);
+    },
+    [sets],
+  );
+
+  const belowSets = (
+    <>
+      {saved.length > 0 && (
+        <Text variant="caption" color="muted" style={styles.count}>
+          {`${saved.length} of ${MAX_SETS} sets. Drag a grip to reorder, or tap it for arrows.`}
+        </Text>
       )}
-      {saved.map(({ id, name, formula }, index) => (
-        <View key={id} style={styles.set}>
-          <Row
-            testID="set-row"
-            title={name}
-            detail={wrapBetweenDice(formatNotation(formula))}
-            aria-label={`Edit ${name} ${formatNotation(formula)}`}
-            onPress={() => navigation.navigate('SetEditor', { id })}
-            style={styles.name}
-          />
-          <IconButton
-            icon={ArrowUp}
-            label={`Move ${name} up`}
-            disabled={index === 0}
-            onPress={() => move(id, -1)}
-          />
-          <IconButton
-            icon={ArrowDown}
-            label={`Move ${name} down`}
-            disabled={index === saved.length - 1}
-            onPress={() => move(id, 1)}
-          />
-        </View>
-      ))}
       {recent.length > 0 && <Heading>Recent</Heading>}
       {recent.map(formatNotation).map((notation) => (
         <Row
@@ -79,17 +65,91 @@ export const SetsScreen = observer(() => {
           onPress={() => navigation.navigate('SetEditor', { notation })}
         />
       ))}
+    </>
+  );
+
+  return (
+    <Page
+      title={titleOfSets(sets)}
+      scrollsItself
+      actions={
+        <>
+          <IconButton
+            testID="open-import"
+            icon={Paste}
+            label="Import sets"
+            onPress={() => navigation.navigate('Import')}
+          />
+          <IconButton
+            icon={Share}
+            label="Share these sets"
+            disabled={saved.length === 0}
+            onPress={() => void share(writeBag(bag.name, saved))}
+          />
+        </>
+      }
+      footer={
+        <>
+          {isFull && (
+            <Text variant="caption" color="muted">
+              {MESSAGES['no-room']}
+            </Text>
+          )}
+          <View style={styles.buttons}>
+            <Button
+              testID="open-bags"
+              label={titleOfBags(sets)}
+              onPress={() => navigation.navigate('Bags')}
+              style={styles.fill}
+            />
+            <Button
+              label="New set"
+              kind="primary"
+              icon={Plus}
+              disabled={isFull}
+              onPress={() => navigation.navigate('SetEditor')}
+              style={styles.wide}
+            />
+          </View>
+        </>
+      }
+    >
+      <DragList
+        data={saved}
+        keyExtractor={({ id }) => id}
+        renderItem={(info) => (
+          <SetRow
+            {...info}
+            isLast={info.index === saved.length - 1}
+            showsArrows={info.item.id === withArrows}
+            onGrip={grip}
+            onAskForArrows={setWithArrows}
+            onMove={move}
+          />
+        )}
+        onReordered={move}
+        // A tap with the least slip of the finger counts as a drag, so that brings the arrows too.
+        onDragEnd={() => setWithArrows(gripped.current)}
+        containerStyle={styles.fill}
+        contentContainerStyle={styles.content}
+        ListEmptyComponent={
+          <EmptyState
+            icon={Bookmark}
+            title="No saved sets"
+            message="Save a handful that you roll often, like Fireball for 8d6, or start from a game. One tap on the table then rolls it."
+          />
+        }
+        ListFooterComponent={belowSets}
+      />
+      <Announcement text={moved} />
     </Page>
   );
 });
 
 const styles = StyleSheet.create({
-  set: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    paddingRight: space.xs,
-    borderBottomWidth: StyleSheet.hairlineWidth,
-    borderColor: colors.line,
-  },
-  name: { flex: 1, borderBottomWidth: 0, paddingRight: space.s },
+  fill: { flex: 1 },
+  wide: { flex: 1.6 },
+  content: { flexGrow: 1 },
+  count: { padding: space.l, paddingBottom: 0 },
+  buttons: { flexDirection: 'row', gap: space.s },
 });

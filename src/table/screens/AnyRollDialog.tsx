@@ -32,7 +32,7 @@ export function AnyRollDialog({ typed, onType, onClose }: Props) {
   return (
     <Dialog
       title="Any roll"
-      atTop
+      anchor="top"
       onDismiss={onClose}
       buttons={
         <>

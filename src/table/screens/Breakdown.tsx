@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { observer } from 'mobx-react-lite';
 import { StyleSheet, View } from 'react-native';
 import { hasRule } from '../../dice/formula';
@@ -5,7 +6,7 @@ import { formatNotation } from '../../dice/notation/format';
 import { HistoryStore } from '../../history/history';
 import { Entries } from '../../ui/Entries';
 import { IconButton } from '../../ui/IconButton';
-import { Hand } from '../../ui/icons';
+import { Hand, Percent } from '../../ui/icons';
 import { PagedLines } from '../../ui/PagedLines';
 import { useStore } from '../../ui/stores';
 import { Text } from '../../ui/Text';
@@ -21,8 +22,8 @@ import { useTableLayout } from './useTableLayout';
 /** One of these is shown under each of a newcomer's first rolls. */
 const TIPS = [
   'Long-press a die to hold it',
-  'Tap the total for highest, hits or a bonus',
-  'Tap a number to re-roll that die',
+  'Tap the total to add a rule',
+  'Tap a number to re-roll it',
 ];
 
 function hintFor(table: TableStore, history: HistoryStore): string | undefined {
@@ -47,6 +48,7 @@ function remarksFor({ last, status, handful }: TableStore): string[] {
 export const Breakdown = observer(({ open }: { open: OpenDialog }) => {
   const table = useStore(TableStore);
   const history = useStore(HistoryStore);
+  const navigation = useNavigation();
   const { compact, sideBySide } = useTableLayout();
   const variant = compact ? 'small' : 'body';
   const flexBasis = 2 * useTypography(variant).lineHeight;
@@ -100,13 +102,20 @@ export const Breakdown = observer(({ open }: { open: OpenDialog }) => {
         </PagedLines>
       </View>
       {table.dice.length > 0 && (
-        <IconButton
-          testID="list-dice"
-          icon={Hand}
-          label="Hold or remove dice"
-          onPress={() => open({ kind: 'list' })}
-          style={styles.hand}
-        />
+        <View style={styles.icons}>
+          <IconButton
+            testID="open-odds"
+            icon={Percent}
+            label="Odds"
+            onPress={() => navigation.navigate('Odds')}
+          />
+          <IconButton
+            testID="list-dice"
+            icon={Hand}
+            label="Hold or remove dice"
+            onPress={() => open({ kind: 'list' })}
+          />
+        </View>
       )}
     </View>
   );
@@ -115,5 +124,5 @@ export const Breakdown = observer(({ open }: { open: OpenDialog }) => {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
   lines: { flex: 1 },
-  hand: { alignSelf: 'flex-start' },
+  icons: { flexDirection: 'row', alignSelf: 'flex-start' },
 });

@@ -1,14 +1,14 @@
 import { observer } from 'mobx-react-lite';
 import { useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
-import { DIE_COLORS, type DieColor } from '../../dice/dieColor';
+import type { DieColor } from '../../dice/dieColor';
 import { DIE_TYPES, MAX_BODIES, countBodies } from '../../dice/dieType';
 import { Choice } from '../../ui/Choice';
+import { ColorTiles } from '../../ui/ColorTiles';
 import { useStore } from '../../ui/stores';
 import { Text } from '../../ui/Text';
-import { groupColors, space } from '../../ui/theme';
+import { space } from '../../ui/theme';
 import { Tile, Tiles } from '../../ui/Tiles';
-import { SYMBOLS } from '../../ui/words/breakdown';
 import { TableStore } from '../table';
 
 /** Sets how many dice of one type and colour are on the table. The other dice stay. */
@@ -39,21 +39,7 @@ export const CountPicker = observer(({ onPicked }: { onPicked: () => void }) => 
           setType(value);
         }}
       />
-      <Tiles role="radiogroup" aria-label="Colour">
-        <Tile columns={5} label="Plain" chosen={!color} onPress={() => setColor(undefined)} />
-        {DIE_COLORS.map((each) => (
-          <Tile
-            key={each}
-            columns={5}
-            aria-label={each}
-            note={each}
-            label={SYMBOLS[each]}
-            ink={groupColors[each]}
-            chosen={each === color}
-            onPress={() => setColor(each)}
-          />
-        ))}
-      </Tiles>
+      <ColorTiles color={color} onChange={setColor} />
       <Text variant="label">
         {most > 0 ? `How many ${name}? Up to ${most}` : `The table has no room for a ${name}`}
       </Text>

@@ -1,7 +1,7 @@
-import { useNavigation } from '@react-navigation/native';
 import { observer } from 'mobx-react-lite';
+import { memo } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { formatNotation } from '../../dice/notation/format';
+import type { Rollable } from '../../sets/format';
 import { SetsStore } from '../../sets/sets';
 import { IconButton } from '../../ui/IconButton';
 import { Bookmark, Keyboard } from '../../ui/icons';
@@ -9,63 +9,44 @@ import { useStore } from '../../ui/stores';
 import { space } from '../../ui/theme';
 import { TableStore } from '../table';
 import { Chip } from './Chip';
+import type { OpenDialog } from './TableDialog';
+import { useRollable } from './useRollable';
 
-/** The way to any other roll, then saved sets, then recent handfuls. */
-export const SetChips = observer(({ onAnyRoll }: { onAnyRoll: () => void }) => {
+/** The way to any other roll, the sets and recent handfuls, and the way to the whole bag. */
+export const SetChips = observer(({ open }: { open: OpenDialog }) => {
   const sets = useStore(SetsStore);
   const table = useStore(TableStore);
-  const navigation = useNavigation();
-  const anyHeld = table.held.length > 0;
-  const hasChips = sets.saved.length + sets.recent.length > 0;
+  const hasChips = sets.rollables.length > 0;
+  const isNewcomer = sets.saved.length === 0 && sets.bags.length === 1;
   const anyRoll = {
     testID: 'open-notation',
     label: 'Any roll',
     busy: table.rolling,
-    onPress: onAnyRoll,
+    onPress: () => open({ kind: 'any-roll' }),
   };
+  const bag = { testID: 'open-sets', busy: table.rolling, onPress: () => open({ kind: 'bag' }) };
 
   return (
     <View style={styles.row}>
       {hasChips ? <IconButton icon={Keyboard} color="muted" {...anyRoll} /> : <Chip {...anyRoll} />}
-      <ScrollView horizontal showsHorizontalScrollIndicator={false}>
-        {sets.saved.map(({ id, name, formula }) => (
-          <Chip
-            key={id}
-            testID="chip"
-            label={name}
-            note={formatNotation(formula)}
-            aria-label={`Roll ${name} ${formatNotation(formula)}`}
-            onPress={() => table.rollFormula(formula, { setId: id })}
-            onLongPress={() => navigation.navigate('SetEditor', { id })}
-          />
+      <ScrollView key={sets.bag.id} horizontal showsHorizontalScrollIndicator={false}>
+        {sets.rollables.map((set) => (
+          <SetChip key={set.id ?? set.notation} set={set} />
         ))}
-        {sets.recent.map((formula) => {
-          const notation = formatNotation(formula);
-          return (
-            <Chip
-              key={notation}
-              testID="chip"
-              label={notation}
-              aria-label={`Roll ${notation}`}
-              onPress={() => table.rollFormula(formula)}
-              onLongPress={() => navigation.navigate('SetEditor', { notation })}
-            />
-          );
-        })}
       </ScrollView>
-      {anyHeld && <Chip label="Return held" accented onPress={() => table.returnHeld()} />}
-      {hasChips && (
-        <IconButton
-          testID="open-sets"
-          icon={Bookmark}
-          label="Sets"
-          color="muted"
-          onPress={() => navigation.navigate('Sets')}
-        />
+      {table.held.length > 0 && (
+        <Chip label="Return held" accented onPress={() => table.returnHeld()} />
+      )}
+      {isNewcomer ? (
+        <Chip label="Games" {...bag} />
+      ) : (
+        <IconButton icon={Bookmark} label="Sets" color="muted" {...bag} />
       )}
     </View>
   );
 });
+
+const SetChip = memo(({ set }: { set: Rollable }) => <Chip testID="chip" {...useRollable(set)} />);
 
 const styles = StyleSheet.create({
   row: {

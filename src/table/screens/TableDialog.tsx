@@ -1,11 +1,12 @@
 import { useState } from 'react';
 import { AnyRollDialog } from './AnyRollDialog';
+import { BagDialog } from './BagDialog';
 import { DiceDialog } from './DiceDialog';
 import { PickDialog } from './PickDialog';
 import { ReadingDialog } from './ReadingDialog';
 
 export type DialogRequest =
-  { kind: 'list' | 'any-roll' | 'reading' } | { kind: 'pick'; ids: string[] };
+  { kind: 'list' | 'any-roll' | 'reading' | 'bag' } | { kind: 'pick'; ids: string[] };
 
 export type OpenDialog = (request: DialogRequest) => void;
 
@@ -24,6 +25,8 @@ export function TableDialog({ request, onClose }: Props) {
       return <AnyRollDialog typed={typed} onType={setTyped} onClose={onClose} />;
     case 'reading':
       return <ReadingDialog onClose={onClose} />;
+    case 'bag':
+      return <BagDialog onClose={onClose} />;
     case 'pick':
       return <PickDialog initial={[...new Set(request.ids)]} onClose={onClose} />;
     default:

@@ -8,6 +8,7 @@ import { DeviceStore } from '../../platform/device';
 import { KeepAwake } from '../../platform/KeepAwake';
 import { ShakeListener } from '../../platform/motion';
 import { EntitlementStore } from '../../purchase/entitlement';
+import { PurchaseStore } from '../../purchase/purchase';
 import { SettingsStore } from '../../settings/settings';
 import type { Tray } from '../../tray/tray';
 import { useStore } from '../../ui/stores';
@@ -29,11 +30,12 @@ export const TableScreen = observer(({ tray }: { tray: Tray }) => {
   const settings = useStore(SettingsStore);
   const device = useStore(DeviceStore);
   const entitlement = useStore(EntitlementStore);
+  const { delivery } = useStore(PurchaseStore);
   const { sideBySide } = useTableLayout();
   const main = useFocusOnShow();
   const inFront = useIsFocused() && device.inFront;
   const [dialog, setDialog] = useState<DialogRequest>();
-  const uncovered = inFront && !dialog;
+  const uncovered = inFront && !dialog && !delivery.showsReceipt;
   const [touched, setTouched] = useState(false);
   const { shakeEnabled, shakeSensitivity, keepAwake } = settings.values;
 
@@ -59,7 +61,7 @@ export const TableScreen = observer(({ tray }: { tray: Tray }) => {
             onTouchEnd={() => setTouched(false)}
             onTouchCancel={() => setTouched(false)}
           >
-            <SetChips onAnyRoll={() => setDialog({ kind: 'any-roll' })} />
+            <SetChips open={setDialog} />
             <Controls />
           </View>
           {!entitlement.unlocked && (
