@@ -53,15 +53,21 @@ async function record(page: Page): Promise<void> {
     await page.getByTestId('total').waitFor();
   };
   await page.locator('canvas').waitFor();
+  await tap('open-sets');
+  await page.getByTestId('starter').first().click();
+  await page.keyboard.press('Escape');
   for (const notation of ['d100', '4d6dl1', '12d6>=5', 'd20 adv + 7', '2d6 cold + 3d8 radiant + 4'])
     await roll(notation);
   await still(0);
   await tap('open-history');
   await still(1);
   await page.goBack();
+  await tap('open-odds');
+  await still(2);
+  await page.goBack();
   await tap('open-settings');
   await tap('open-skins');
-  await still(2);
+  await still(3);
   await page.goBack();
   await page.goBack();
 
@@ -94,7 +100,7 @@ async function main(): Promise<void> {
   ffmpeg('frame%d.png', `scale=300:-1:flags=lanczos,${palette}`, 'roll.gif');
   ffmpeg(
     'screen%d.png',
-    'scale=390:-1:flags=lanczos,tile=3x1:padding=16:color=0x3A3028',
+    'scale=390:-1:flags=lanczos,tile=4x1:padding=16:color=0x3A3028',
     'screens.png',
   );
   fs.rmSync(scratch, { recursive: true });
