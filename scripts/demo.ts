@@ -56,7 +56,7 @@ async function record(page: Page): Promise<void> {
   await tap('open-sets');
   await page.getByTestId('starter').first().click();
   await page.keyboard.press('Escape');
-  for (const notation of ['d100', '4d6dl1', '12d6>=5', 'd20 adv + 7', '2d6 cold + 3d8 radiant + 4'])
+  for (const notation of ['d100', '4d6dl1', '12d6>=5', 'd20 adv + 7', '2d6 cold + 2d8 fire + 4'])
     await roll(notation);
   await still(0);
   await tap('open-history');

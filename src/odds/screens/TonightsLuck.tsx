@@ -29,6 +29,7 @@ export function TonightsLuck({ odds, run }: { odds: Odds; run: Run }) {
     () => binsOf(odds, MOST_ROWS, run.counts).filter(({ chance }) => chance > 0),
     [odds, run],
   );
+  if (rolled < 2) return null;
   const top = Math.max(...rows.map(({ count, chance }) => Math.max(count, chance * rolled)));
   const sum = sumOf(Object.entries(run.counts).map(([reading, count]) => Number(reading) * count));
   const name = { flex: Math.max(...rows.map((row) => nameOf(row).length)) / 3 };
@@ -48,22 +49,21 @@ export function TonightsLuck({ odds, run }: { odds: Odds; run: Run }) {
         <Text color="muted">
           {`${counted(rolled, 'roll')} since ${formatTime(run.since, new Date())}, with a mean of ${formatNumber(sum / rolled)}`}
         </Text>
-        {rolled > 1 &&
-          rows.map((row) => (
-            <View key={row.from} testID="luck-row" accessible style={styles.row}>
-              <Text variant="label" maxScale={1} style={[styles.right, name]}>
-                {nameOf(row)}
-              </Text>
-              <View style={styles.track}>
-                <View style={[styles.bar, { width: `${(100 * row.count) / top}%` }]} />
-                <View style={[styles.tick, { left: `${(100 * row.chance * rolled) / top}%` }]} />
-              </View>
-              <Text variant="caption" color="muted" maxScale={1.3} style={styles.counts}>
-                <Text variant="label" maxScale={1.3}>{`${formatNumber(row.count)}×`}</Text>
-                {` expected ${formatNumber(row.chance * rolled)}`}
-              </Text>
+        {rows.map((row) => (
+          <View key={row.from} testID="luck-row" accessible style={styles.row}>
+            <Text variant="label" maxScale={1} style={[styles.right, name]}>
+              {nameOf(row)}
+            </Text>
+            <View style={styles.track}>
+              <View style={[styles.bar, { width: `${(100 * row.count) / top}%` }]} />
+              <View style={[styles.tick, { left: `${(100 * row.chance * rolled) / top}%` }]} />
             </View>
-          ))}
+            <Text variant="caption" color="muted" maxScale={1.3} style={styles.counts}>
+              <Text variant="label" maxScale={1.3}>{`${formatNumber(row.count)}×`}</Text>
+              {` expected ${formatNumber(row.chance * rolled)}`}
+            </Text>
+          </View>
+        ))}
         <Button label="Start a new game" onPress={askToReset} style={styles.button} />
       </View>
       {dialog}
