@@ -33,7 +33,7 @@ const contentsOf = (app) => ({
   table: { dice: app.table.dice },
   sets: {
     saved: app.sets.saved.map(({ id, name, formula }) => ({ id, name, dice: typesOf(formula) })),
-    recent: app.sets.recent.map(typesOf),
+    recent: app.sets.recent.map(({ formula }) => typesOf(formula)),
   },
   tallies: app.tallies.lifetime,
   entitlement: {

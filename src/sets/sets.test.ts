@@ -6,6 +6,7 @@ import { lengthOf } from './names';
 import { STARTERS, setsOf } from './starters';
 
 const names = (sets) => sets.saved.map(({ name }) => name);
+const recentOf = (sets) => sets.recent.map(({ formula }) => formula);
 
 let app, sets;
 beforeEach(() => {
@@ -66,7 +67,7 @@ test('a 51st set is refused, and the 50 can still be edited', () => {
 test('the five latest handfuls are kept, and a repeat does not move', () => {
   for (const type of ['d2', 'd4', 'd6', 'd8', 'd10', 'd12', 'd6'])
     sets.noteHandful(plainFormula([type]));
-  expect(sets.recent.flatMap(typesOf)).toEqual(['d12', 'd10', 'd8', 'd6', 'd4']);
+  expect(recentOf(sets).flatMap(typesOf)).toEqual(['d12', 'd10', 'd8', 'd6', 'd4']);
 });
 
 test('a handful that is saved is no longer listed as recent', () => {
@@ -80,7 +81,7 @@ test('sets and recent handfuls keep their rules, and the same dice may have seve
   formulas.forEach((formula) => sets.noteHandful(formula));
   sets.save({ name: 'Attack', notation: 'd20 adv + 5' });
   const { saved, recent } = app.relaunch().sets;
-  expect([saved[0].formula, ...recent]).toEqual(formulas.reverse());
+  expect([saved[0].formula, ...recentOf({ recent })]).toEqual(formulas.reverse());
 });
 
 describe('bags', () => {
@@ -94,7 +95,7 @@ describe('bags', () => {
     const again = app.relaunch().sets;
     expect([again.bag.name, names(again), again.recent]).toEqual(['Thorin', ['Axe'], []]);
     again.switchTo(again.bags[0].id);
-    expect([names(again), again.recent.map(formatNotation)]).toEqual([['Bow'], ['3d4']]);
+    expect([names(again), recentOf(again).map(formatNotation)]).toEqual([['Bow'], ['3d4']]);
   });
 
   test('a newcomer who picks a game still has one bag, with their recent handfuls', () => {

@@ -89,13 +89,21 @@ export class SetsStore {
   }
 
   /** Recent handfuls that no set of the bag already holds. */
-  get recent(): readonly Formula[] {
-    return unsavedRecent(this.bag).map((each) => fromStored(each).formula);
+  get recent(): readonly Rollable[] {
+    return unsavedRecent(this.bag).map(fromStored);
   }
 
   /** What Table offers: the sets, then the recent handfuls. */
   get rollables(): readonly Rollable[] {
-    return [...this.saved, ...unsavedRecent(this.bag).map(fromStored)];
+    return [...this.saved, ...this.recent];
+  }
+
+  get hasRoomForSet(): boolean {
+    return this.bag.saved.length < MAX_SETS;
+  }
+
+  get hasRoomForBag(): boolean {
+    return this.bags.length < MAX_BAGS;
   }
 
   /** The set that is referred to, if some bag still has it with exactly this formula. */
@@ -131,7 +139,7 @@ export class SetsStore {
     const home = this.bags.find((bag) => holds(bag, id));
     const errors: SetErrors = error ? { notation: error } : {};
     if (isTooLong(name)) errors.name = 'too-long';
-    if (!home && this.saved.length >= MAX_SETS) errors.set = 'no-room';
+    if (!home && !this.hasRoomForSet) errors.set = 'no-room';
     if (errors.name || errors.set || !formula) return errors;
     return this.put([{ id, name, formula }], home) ? undefined : { set: 'not-saved' };
   }
@@ -167,7 +175,7 @@ export class SetsStore {
       const bag = { ...(unused ?? created), name: freeName(name, namesOf(others)), saved };
       return { ...stored, bags: [...others, bag], inUse: bag.id };
     };
-    return this.bags.length < MAX_BAGS && this.stored.updateIfSaved(add);
+    return this.hasRoomForBag && this.stored.updateIfSaved(add);
   }
 
   renameBag(id: string, wanted: string): boolean {

@@ -176,7 +176,9 @@ describe('a held die', () => {
 
   test('makes no recent handful of the rest', () => {
     app.roll();
-    expect(app.sets.recent).toEqual([plainFormula(['d20', 'd6', 'd6'])]);
+    expect(app.sets.recent.map(({ formula }) => formula)).toEqual([
+      plainFormula(['d20', 'd6', 'd6']),
+    ]);
   });
 });
 

@@ -27,7 +27,7 @@ export const BagsScreen = observer(() => {
   const sets = useStore(SetsStore);
   const { ask, dialog } = useConfirmation();
   const [naming, setNaming] = useState<{ bag?: Bag }>();
-  const isFull = sets.bags.length >= MAX_BAGS;
+  const isFull = !sets.hasRoomForBag;
 
   function addStarter(starter: Starter) {
     if (sets.addBag(starter.name, setsOf(starter))) navigation.dispatch(StackActions.popToTop());

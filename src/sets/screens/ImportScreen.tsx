@@ -33,9 +33,8 @@ export const ImportScreen = observer(() => {
 
   const pasted = useMemo(() => readBag(text), [text]);
   const { title, lines = [] } = pasted ?? {};
-  const { bag, bags, saved } = sets;
-  const hasRoom = bags.length < MAX_BAGS;
-  const asNewBag = hasRoom && (wantsNewBag ?? title !== undefined);
+  const { bag, bags, saved, hasRoomForBag } = sets;
+  const asNewBag = hasRoomForBag && (wantsNewBag ?? title !== undefined);
   const newName = freeName(
     title ?? 'Imported',
     bags.map(({ name }) => name),
@@ -90,7 +89,7 @@ export const ImportScreen = observer(() => {
         />
       </View>
       {read.length > 0 &&
-        (hasRoom ? (
+        (hasRoomForBag ? (
           <SwitchRow
             title="Make a new bag"
             detail={`The sets go into “${asNewBag ? newName : nameOfBag(bag)}”`}

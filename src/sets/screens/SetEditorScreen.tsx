@@ -16,7 +16,7 @@ import { Text } from '../../ui/Text';
 import { space } from '../../ui/theme';
 import { useUnsavedGuard } from '../../ui/useUnsavedGuard';
 import { describeNotationError } from '../../ui/words/notationError';
-import { MAX_SETS, type SavedSet, type SetErrors, SetsStore } from '../sets';
+import { type SavedSet, type SetErrors, SetsStore } from '../sets';
 import { Builder } from './Builder';
 import { NameField } from './NameField';
 import { MESSAGES } from './words';
@@ -38,7 +38,7 @@ export function SetEditorScreen({ id, start }: Props) {
   const [name, setName] = useState(initial.name);
   const [notation, setNotation] = useState(initial.notation);
   const [errors, setErrors] = useState<SetErrors>(
-    !original && sets.saved.length >= MAX_SETS ? { set: 'no-room' } : {},
+    !original && !sets.hasRoomForSet ? { set: 'no-room' } : {},
   );
   const { ask, dialog, isLeaving, leaveBy } = useUnsavedGuard(
     name !== initial.name || notation !== initial.notation,

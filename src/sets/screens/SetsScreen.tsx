@@ -3,7 +3,6 @@ import { observer } from 'mobx-react-lite';
 import { useCallback, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import DragList from 'react-native-draglist';
-import { formatNotation } from '../../dice/notation/format';
 import { share } from '../../platform/share';
 import { toaster } from '../../platform/toaster';
 import { Announcement } from '../../ui/Announcement';
@@ -31,7 +30,7 @@ export const SetsScreen = observer(() => {
   const [withArrows, setWithArrows] = useState<string>();
   const gripped = useRef<string>(undefined);
   const { bag, saved, recent } = sets;
-  const isFull = saved.length >= MAX_SETS;
+  const isFull = !sets.hasRoomForSet;
 
   const grip = useCallback((id: string) => (gripped.current = id), []);
   const move = useCallback(
@@ -52,7 +51,7 @@ export const SetsScreen = observer(() => {
         </Text>
       )}
       {recent.length > 0 && <Heading>Recent</Heading>}
-      {recent.map(formatNotation).map((notation) => (
+      {recent.map(({ notation }) => (
         <Row
           key={notation}
           title={wrapBetweenDice(notation)}
